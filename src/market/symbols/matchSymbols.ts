@@ -1,0 +1,48 @@
+import { normalizeSymbol } from '@contract/symbol';
+
+import { SYMBOL_NAMES } from './symbolNames';
+
+export interface SymbolMatch {
+  symbol: string;
+  name: string | null;
+}
+
+const MOST_MATCHES = 5;
+
+/** Lower-case words, each after one space, so that "coca cola" finds Coca-Cola and "mcdonalds" McDonald's. */
+const asWords = (text: string) =>
+  ` ${text
+    .toLowerCase()
+    .replace(/['’.&]/g, '')
+    .replace(/[\s/-]+/g, ' ')
+    .trim()}`;
+
+// Filled as names are first searched, not at start-up.
+const nameWords = new Map<string, string>();
+
+function wordsOfName(symbol: string): string {
+  const words = nameWords.get(symbol) ?? asWords(SYMBOL_NAMES[symbol] ?? '');
+  nameWords.set(symbol, words);
+  return words;
+}
+
+/** Best first. Among equals, symbols looked up before (`known`) lead, then the more traded. */
+export function matchSymbols(typed: string, known: readonly string[]): SymbolMatch[] {
+  const words = asWords(typed);
+  if (words === ' ') return [];
+  // "BRK." is on its way to "BRK.B".
+  const start = normalizeSymbol(typed.trim().replace(/[./-]$/, ''));
+
+  const bestToWorst: ((symbol: string) => boolean)[] = [
+    (symbol) => symbol === start,
+    (symbol) => start !== null && symbol.startsWith(start),
+    (symbol) => wordsOfName(symbol).startsWith(words),
+    (symbol) => wordsOfName(symbol).includes(words),
+  ];
+  const candidates = [...known, ...Object.keys(SYMBOL_NAMES)];
+  const matches = new Set(bestToWorst.flatMap((fits) => candidates.filter(fits)));
+
+  return [...matches]
+    .slice(0, MOST_MATCHES)
+    .map((symbol) => ({ symbol, name: SYMBOL_NAMES[symbol] ?? null }));
+}
