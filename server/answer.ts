@@ -1,0 +1,28 @@
+import { type Failure, FAILURE_STATUS, type FailureReply } from '@contract/failures';
+
+/** A reply ready to send, so that a cache hit serialises nothing. */
+export interface Answer {
+  status: number;
+  json: string;
+  /** Epoch milliseconds; 0 for an answer that must not be reused. */
+  freshUntil: number;
+}
+
+export const failureAnswer = (error: Failure, freshUntil = 0): Answer => ({
+  status: FAILURE_STATUS[error],
+  json: JSON.stringify({ error } satisfies FailureReply),
+  freshUntil,
+});
+
+/** Plain headers and no middleware keep this on the Node adapter's fast path. */
+export function toResponse({ status, json, freshUntil }: Answer, now: number): Response {
+  const seconds = Math.ceil((freshUntil - now) / 1000);
+  return new Response(json, {
+    status,
+    headers: {
+      'Content-Type': 'application/json',
+      'Cache-Control': seconds > 0 ? `public, max-age=${seconds}` : 'no-store',
+      'Access-Control-Allow-Origin': '*',
+    },
+  });
+}

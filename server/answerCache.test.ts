@@ -1,0 +1,21 @@
+import { expect, test, vi } from 'vitest';
+
+import { createAnswerCache } from './answerCache';
+
+async function loadsOfSpyAround(outcomeOfOthers, others) {
+  const load = vi.fn(async (key) => (key === 'SPY' ? { value: 1 } : outcomeOfOthers));
+  const cache = createAnswerCache(load, 60_000, () => 0);
+  await cache('SPY');
+  for (let n = 0; n < others; n++) await cache(`S${n}`);
+  await cache('SPY');
+  return load.mock.calls.filter(([key]) => key === 'SPY').length;
+}
+
+test('holds 5,000 values and no more', async () => {
+  expect(await loadsOfSpyAround({ value: 2 }, 4999)).toBe(1);
+  expect(await loadsOfSpyAround({ value: 2 }, 5000)).toBe(2);
+});
+
+test.each(['unknown_symbol', 'source_unavailable'])('a flood of %s pushes out no value', async (failure) => {
+  expect(await loadsOfSpyAround({ failure, certain: failure === 'unknown_symbol' }, 10_000)).toBe(1);
+});
