@@ -14,7 +14,7 @@ const asWords = (text: string) =>
   ` ${text
     .toLowerCase()
     .replace(/['’.&]/g, '')
-    .replace(/[\s/-]+/g, ' ')
+    .replace(/[\s/(-]+/g, ' ')
     .trim()}`;
 
 // Filled as names are first searched, not at start-up.
