@@ -1,0 +1,55 @@
+import { rateReply } from '@contract/replies';
+import * as z from 'zod/mini';
+
+import { numberFields, startingTrade, type Defaults, type NumberSchema } from '../forms/calculator';
+import { INDEX_NAMES } from './indices';
+
+export const boxShape = (number: NumberSchema) =>
+  z.object({
+    index: z.enum(INDEX_NAMES),
+    mode: z.enum(['credit', 'debit', 'inverse']),
+    premiumUnit: z.enum(['currency', 'points']),
+    /** Inverse mode only: the other two modes are a side. */
+    side: z.enum(['borrow', 'lend']),
+    targetKind: z.enum(['rate', 'spread']),
+    manualRefKind: z.enum(['overnight', 'annual']),
+    /** The published fixing that a saved box was compared with. Null follows the latest. */
+    reference: z.nullable(rateReply),
+    ...numberFields(number, [
+      'lowK',
+      'highK',
+      'dte',
+      'premium',
+      'targetRate',
+      'targetBps',
+      'contracts',
+      'fees',
+      'amountWanted',
+      'manualRefRate',
+    ]),
+  });
+
+export type BoxInputs = z.output<ReturnType<typeof boxShape>>;
+export type Side = BoxInputs['side'];
+
+export const sideOf = ({ mode, side }: Pick<BoxInputs, 'mode' | 'side'>): Side =>
+  mode === 'inverse' ? side : mode === 'credit' ? 'borrow' : 'lend';
+
+export const blankBox = (defaults: Defaults): BoxInputs => ({
+  index: 'SPX',
+  mode: 'credit',
+  premiumUnit: 'currency',
+  side: 'borrow',
+  targetKind: 'rate',
+  manualRefKind: 'overnight',
+  reference: null,
+  lowK: null,
+  highK: null,
+  dte: null,
+  premium: null,
+  targetRate: null,
+  targetBps: null,
+  amountWanted: null,
+  manualRefRate: null,
+  ...startingTrade(defaults),
+});

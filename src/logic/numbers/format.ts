@@ -1,0 +1,50 @@
+import { roundHalfUp, type Amount } from './decimal';
+import { MAX_PLACES } from './parse';
+import type { Separators } from './separators';
+
+export type Currency = '$' | '€';
+
+/** What a result shows while it cannot be computed. */
+export const NO_FIGURE = '—';
+
+export function createFormat(separators: Separators, currency: Currency = '$') {
+  const marks = { decimalSeparator: separators.decimal, groupSeparator: separators.group, groupSize: 3 };
+  const withCurrency = (digits: string) =>
+    separators.decimal === ',' ? `${digits}\u00a0${currency}` : currency + digits;
+
+  function write(
+    value: Amount | null,
+    least: number,
+    most: number,
+    unit = (digits: string) => digits,
+    plus = '',
+  ) {
+    if (value === null) return NO_FIGURE;
+    const rounded = roundHalfUp(value, most);
+    const sign = rounded.isZero() ? '' : rounded.isNegative() ? '−' : plus;
+    return sign + unit(rounded.abs().toFormat(Math.max(least, rounded.decimalPlaces() ?? 0), marks));
+  }
+
+  return {
+    separators,
+    currency,
+    /** Every digit of a typed value, padded to `least` decimals. */
+    number: (value: Amount | null, least = 0, most = MAX_PLACES) => write(value, least, most),
+    money: (value: Amount | null, places = 2) => write(value, places, places, withCurrency),
+    /** Money that is never rounded, for typed prices and for lines that must add up. */
+    exact: (value: Amount | null) => write(value, 2, MAX_PLACES, withCurrency),
+    /** Money that always shows its direction. */
+    change: (value: Amount | null, most = 2) => write(value, 2, most, withCurrency, '+'),
+    /** Takes a fraction: 0.02 is 2.00%. */
+    percent: (value: Amount | null, least = 2, most = least) =>
+      write(
+        value === null ? null : roundHalfUp(value, most + 2).times(100),
+        least,
+        most,
+        (digits) => `${digits}%`,
+      ),
+    basisPoints: (value: Amount | null) => write(value, 1, 1, (digits) => `${digits}\u00a0bp`, '+'),
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;

@@ -1,0 +1,54 @@
+import * as z from 'zod/mini';
+
+import { numberFields, type Calculator, type NumberSchema } from '../forms/calculator';
+import { given, larger, ratio, type Decimal } from '../numbers/decimal';
+import { SHARES_PER_CONTRACT } from '../numbers/yields';
+
+export const MARGIN_SHOCKS = [-0.25, 0.25, 0.5];
+
+const sizingShape = (number: NumberSchema) =>
+  z.object(numberFields(number, ['capital', 'riskPct', 'marginPerContract', 'strike', 'multiplier']));
+
+export type SizingInputs = z.output<ReturnType<typeof sizingShape>>;
+export type SizingResult = ReturnType<typeof figures>;
+
+function figures({ capital, riskPct, marginPerContract, strike, multiplier }: SizingInputs) {
+  const budget = given([capital, riskPct], (all, percent) => all.times(percent).shiftedBy(-2));
+  const contractsWithin = (money: Decimal, margin: Decimal) => (margin.isZero() ? null : money.idiv(margin));
+  const maxContracts = given([budget, marginPerContract], contractsWithin);
+  const committed = given([maxContracts, marginPerContract], (count, margin) => count.times(margin));
+  const notional = given([maxContracts, strike, multiplier], (count, k, size) => count.times(k).times(size));
+
+  return {
+    budget,
+    maxContracts,
+    committed,
+    available: given([budget, committed], (all, used) => all.minus(used)),
+    reserve: given([capital, budget], (all, atRisk) => all.minus(atRisk)),
+    notional,
+    leverage: ratio(notional, capital),
+    stress: MARGIN_SHOCKS.map((shock) => {
+      const margin = given([marginPerContract], (each) => each.times(1 + shock));
+      return {
+        shock,
+        margin,
+        contractsAllowed: given([budget, margin], contractsWithin),
+        shortfall: given([maxContracts, margin, budget], (count, each, all) =>
+          larger(0, count.times(each).minus(all)),
+        ),
+      };
+    }),
+  };
+}
+
+export const sizingCalculator: Calculator<SizingInputs, SizingResult> = {
+  shape: sizingShape,
+  blank: () => ({
+    capital: null,
+    riskPct: null,
+    marginPerContract: null,
+    strike: null,
+    multiplier: SHARES_PER_CONTRACT,
+  }),
+  solve: (inputs) => ({ result: figures(inputs) }),
+};

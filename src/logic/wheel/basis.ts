@@ -1,0 +1,77 @@
+import { decimal, given, ZERO, type Decimal } from '../numbers/decimal';
+import { SHARES_PER_CONTRACT } from '../numbers/yields';
+import type { WheelInputs } from './inputs';
+import type { Closing, Row } from './timeline';
+
+/** What the typed basis contributes, once the shares that a listed put bought are taken out of it. */
+export interface OpeningLot {
+  shares: number;
+  cost: Decimal | null;
+  /** The put premium that a broker's basis had taken off, which `cost` has back. */
+  premiumAddedBack: Decimal | null;
+  /** Shares that the basis stood for and that an assignment buys at its strike instead. */
+  sharesFromPuts: number;
+  /** Assignments whose shares may or may not be the typed ones. */
+  questions: Closing[];
+}
+
+export const NO_LOT: OpeningLot = {
+  shares: 0,
+  cost: ZERO,
+  premiumAddedBack: ZERO,
+  sharesFromPuts: 0,
+  questions: [],
+};
+
+/** With no put marked as assigned, a broker's basis comes from the last one before the calls begin. */
+function unmarkedAssignment(rows: readonly Row[]): Closing[] {
+  const firstCall = rows.findIndex(({ entry }) => entry.type === 'call');
+  const row = rows
+    .slice(0, firstCall < 0 ? undefined : firstCall)
+    .filter(({ entry }) => entry.type === 'put' && entry.outcomes.length === 0)
+    .pop();
+  return row ? row.parts.map((part) => ({ row, part })) : [];
+}
+
+export function openingLot(
+  basis: number,
+  kind: WheelInputs['basisKind'],
+  shares: number,
+  rows: Row[],
+): OpeningLot {
+  const assignments = rows
+    .filter(({ entry }) => entry.type === 'put')
+    .flatMap((row) => row.parts.filter((part) => part.kind === 'assigned').map((part) => ({ row, part })));
+
+  let unexplained = shares;
+  let premiumInBasis: Decimal | null = ZERO;
+  const explain = ({ row, part }: Closing) => {
+    const covered = Math.min(unexplained, part.contracts * SHARES_PER_CONTRACT);
+    unexplained -= covered;
+    if (kind === 'broker' && covered > 0) {
+      premiumInBasis = given([premiumInBasis, row.entry.premium], (total, each) =>
+        total.plus(each.times(covered)),
+      );
+    }
+    return covered;
+  };
+
+  const priced = assignments.filter(({ row }) => row.entry.strike !== null);
+  let paidByPuts = ZERO;
+  for (const closing of priced.filter(({ part }) => part.lot === 'same')) {
+    paidByPuts = paidByPuts.plus(decimal(closing.row.entry.strike!).times(explain(closing)));
+  }
+  const own = unexplained;
+  // Shares held now come from the latest assignments.
+  const unpriced = assignments.filter((closing) => !priced.includes(closing)).reverse();
+  (assignments.length > 0 ? unpriced : unmarkedAssignment(rows)).forEach(explain);
+
+  if (own === 0) return { ...NO_LOT, sharesFromPuts: shares };
+  return {
+    shares: own,
+    cost: given([premiumInBasis], (premium) => decimal(basis).times(shares).plus(premium).minus(paidByPuts)),
+    premiumAddedBack: premiumInBasis,
+    sharesFromPuts: shares - own,
+    questions: priced.filter(({ part }) => part.lot === null),
+  };
+}

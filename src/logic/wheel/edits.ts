@@ -1,0 +1,100 @@
+import type { Typed } from '../forms/calculator';
+import { isCycle, type Entry, type Outcome } from './inputs';
+
+/** Changes to the list of entries as it is typed. None of them alters its argument. */
+export type TypedEntry = Typed<Entry>;
+export type TypedOutcome = Typed<Outcome>;
+
+export const newOutcome = (kind: Outcome['kind']): TypedOutcome => ({
+  kind,
+  date: null,
+  after: null,
+  lot: null,
+  contracts: '',
+  buyback: '',
+  fees: '',
+});
+
+/** Counts `after` marks too, so that a deleted entry's key is not handed out again. */
+export const latestKey = (entries: readonly TypedEntry[]): number =>
+  Math.max(
+    0,
+    ...entries.flatMap((entry) => [entry.key, ...entry.outcomes.map((outcome) => outcome.after ?? 0)]),
+  );
+
+export const withEntry = (
+  entries: readonly TypedEntry[],
+  type: Entry['type'],
+  filled: Partial<TypedEntry> = {},
+): TypedEntry[] => [
+  ...entries,
+  {
+    key: latestKey(entries) + 1,
+    type,
+    date: null,
+    outcomes: [],
+    premium: '',
+    strike: '',
+    contracts: '',
+    price: '',
+    shares: '',
+    fees: '',
+    ...filled,
+  },
+];
+
+export const withOutcomes = (
+  entries: readonly TypedEntry[],
+  index: number,
+  outcomes: TypedOutcome[],
+): TypedEntry[] => entries.map((entry, at) => (at === index ? { ...entry, outcomes } : entry));
+
+export function withEntryAt(entries: readonly TypedEntry[], entry: TypedEntry, index: number): TypedEntry[] {
+  const others = entries.filter((other) => other.key !== entry.key);
+  return [...others.slice(0, index), entry, ...others.slice(index)];
+}
+
+/** Puts a deleted entry back, under a new key if one made since has taken its own. */
+export const withEntryRestored = (
+  entries: readonly TypedEntry[],
+  entry: TypedEntry,
+  index: number,
+): TypedEntry[] =>
+  withEntryAt(
+    entries,
+    entries.some((other) => other.key === entry.key) ? { ...entry, key: latestKey(entries) + 1 } : entry,
+    index,
+  );
+
+/** The fee of the latest option trade, offered again for the next. */
+export const usualFee = (entries: readonly TypedEntry[]): string =>
+  entries.filter((entry) => isCycle(entry) && entry.fees !== '').pop()?.fees ?? '';
+
+/**
+ * Closes an open option after everything entered so far. The open outcome stays behind the new one,
+ * so that closing only some contracts leaves the rest open.
+ */
+export function withClosing(
+  entries: readonly TypedEntry[],
+  index: number,
+  at: number,
+  kind: Exclude<Outcome['kind'], 'open'>,
+): TypedEntry[] {
+  const outcomes = entries[index]?.outcomes ?? [];
+  const open = outcomes[at];
+  if (!open) return [...entries];
+  const closing: TypedOutcome = {
+    ...newOutcome(kind),
+    contracts: open.contracts,
+    date: kind === 'expired' ? open.date : null,
+    after: index < entries.length - 1 ? latestKey(entries) : null,
+    fees: kind === 'boughtBack' ? usualFee(entries) : '',
+  };
+  const rest = open.contracts === '' ? [open] : [];
+  return withOutcomes(entries, index, [
+    ...outcomes.slice(0, at),
+    closing,
+    ...rest,
+    ...outcomes.slice(at + 1),
+  ]);
+}

@@ -1,0 +1,95 @@
+import { daysBetween } from '../dates/calendarDate';
+import { given, ratio, type Decimal } from '../numbers/decimal';
+import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
+import type { Risk } from '../payoff/curve';
+import { payoffLimits, payoffOutline } from '../payoff/outline';
+import type { HeldOption } from '../payoff/position';
+import { allInCost, netProfit, perShare, stageOf, type Books } from './books';
+import { isCycle, type WheelInputs } from './inputs';
+import type { Ledger } from './ledger';
+import { planNextCall } from './plan';
+import type { Row } from './timeline';
+
+export type WheelFigures = ReturnType<typeof wheelFigures>;
+
+function daysSpanned(rows: readonly Row[]): number | null {
+  const dates = rows
+    .flatMap(({ entry, parts }) => [entry.date, ...parts.map((part) => part.date)])
+    .filter((date) => date !== null)
+    .sort();
+  return dates.length > 1 ? daysBetween(dates[0]!, dates[dates.length - 1]!) || null : null;
+}
+
+/** Null while an open option has no strike. */
+function openOptions(rows: readonly Row[]): HeldOption[] | null {
+  const options: HeldOption[] = [];
+  for (const { entry, parts } of rows) {
+    for (const part of parts) {
+      if (part.kind !== 'open' || !isCycle(entry)) continue;
+      if (entry.strike === null) return null;
+      options.push({ type: entry.type, strike: entry.strike, units: -part.contracts * SHARES_PER_CONTRACT });
+    }
+  }
+  return options;
+}
+
+function exposure(
+  books: Books,
+  rows: readonly Row[],
+  breakeven: Decimal | null,
+  currentPrice: number | null,
+) {
+  const options = openOptions(rows);
+  const cash = allInCost(books)?.negated();
+  if (!options || !cash || stageOf(books) === 'closed') return { maxProfit: null, maxLoss: null, risk: null };
+
+  const position = { options, shares: books.shares, cash };
+  const breakevens = breakeven?.gt(0) ? [breakeven.toNumber()] : [];
+  const averageCost = ratio(books.shareCost, books.shares)?.toNumber();
+  const centre = currentPrice ?? options[0]?.strike ?? averageCost;
+  const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens } : null;
+  return { ...payoffLimits(payoffOutline(position)), risk };
+}
+
+export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly Row[]) {
+  const { books, peakCapital: capital } = ledger;
+  const price = inputs.underlyingPrice;
+  const breakeven = perShare(books.netCost, books);
+  const profit = netProfit(books);
+  const datedDays = daysSpanned(rows);
+  const days = inputs.dte ?? datedDays;
+  const unrealized =
+    books.shares > 0
+      ? given([price, books.shareCost], (now, cost) => now.times(books.shares).minus(cost))
+      : null;
+  const distance = given([price, breakeven], (now, even) => now.minus(even));
+
+  return {
+    books,
+    lines: ledger.lines,
+    stage: stageOf(books),
+    everHeldShares: ledger.peakShares > 0,
+    breakeven,
+    allInCost: allInCost(books),
+    allInBreakeven: perShare(allInCost(books), books),
+    averageCost: ratio(books.shareCost, books.shares),
+    netProfit: profit,
+    capital,
+    days,
+    datedDays,
+    periodReturn: ratio(profit, capital),
+    annualized: annualYield(profit, capital, days),
+    unrealized,
+    totalProfit: given([profit, unrealized], (kept, open) => kept.plus(open)),
+    distance,
+    distanceShare: ratio(distance, price),
+    ...exposure(books, rows, breakeven, price),
+    plan: planNextCall(inputs, books, rows),
+    /** Where the campaign stood after each entry. */
+    history: ledger.booksAfter.map((after) => {
+      const stage = stageOf(after);
+      const hasBreakeven = stage === 'holding' || stage === 'putOpen';
+      return { stage, value: hasBreakeven ? perShare(after.netCost, after) : netProfit(after), hasBreakeven };
+    }),
+  };
+}

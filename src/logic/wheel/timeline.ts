@@ -1,0 +1,64 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import { isCycle, type Entry } from './inputs';
+import { partsOf, type Part } from './parts';
+
+export interface Row {
+  index: number;
+  entry: Entry;
+  /** Contracts sold; none for a dividend or a share trade. */
+  sold: number;
+  parts: Part[];
+}
+
+export interface Closing {
+  row: Row;
+  part: Part;
+}
+
+export const rowsOf = (entries: readonly Entry[], defaultContracts: number): Row[] =>
+  entries.map((entry, index) => {
+    const sold = isCycle(entry) ? (entry.contracts ?? defaultContracts) : 0;
+    return { index, entry, sold, parts: sold > 0 ? partsOf(entry, sold) : [] };
+  });
+
+export const partPath = ({ row, part }: Closing, field: string): string =>
+  `cycles.${row.index}.outcomes.${part.outcomeIndex ?? 0}.${field}`;
+
+/** Whether an option was still open when `next` was made. `latest` is the first date from `next` on. */
+function outlasts({ date, after }: Part, next: Entry, latest: CalendarDate | null): boolean {
+  if (date && latest && date > latest) return true;
+  if (date && next.date && date < next.date) return false;
+  return after !== null && next.key <= after;
+}
+
+/**
+ * For each row, the options that close after it and before the next. An option closes before the
+ * next entry unless a date or its `after` mark says that they overlapped.
+ */
+export function closingsAfter(rows: readonly Row[]): Closing[][] {
+  const firstDateFrom: (CalendarDate | null)[] = [];
+  for (let index = rows.length - 1; index >= 0; index -= 1) {
+    firstDateFrom[index] = rows[index]?.entry.date ?? firstDateFrom[index + 1] ?? null;
+  }
+
+  let waiting: Closing[] = [];
+  return rows.map((row) => {
+    const next = rows[row.index + 1]?.entry;
+    const live = [
+      ...waiting,
+      ...row.parts.filter((part) => part.kind !== 'open').map((part) => ({ row, part })),
+    ];
+    waiting = next
+      ? live.filter(({ part }) => outlasts(part, next, firstDateFrom[row.index + 1] ?? null))
+      : [];
+    return inDateOrder(live.filter((closing) => !waiting.includes(closing)));
+  });
+}
+
+/** Dated closings trade places among themselves; undated ones keep theirs. */
+function inDateOrder(closings: Closing[]): Closing[] {
+  const dated = closings
+    .filter(({ part }) => part.date)
+    .sort((a, b) => a.part.date!.localeCompare(b.part.date!));
+  return closings.map((closing) => (closing.part.date ? dated.shift()! : closing));
+}
