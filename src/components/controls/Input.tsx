@@ -1,0 +1,59 @@
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { RADIUS, SIZE, SPACE } from '@/theme/measures';
+import { themedStyles, usePalette } from '@/theme/scheme';
+import { TYPE } from '@/theme/type';
+
+export interface InputProps extends TextInputProps {
+  /** Gives the test id `input-<name>`. */
+  name: string;
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ name, label, invalid, style, onFocus, onBlur, ...rest }: InputProps) {
+  const styles = useStyles();
+  const { text } = usePalette();
+  const [focused, setFocused] = useState(false);
+  return (
+    <TextInput
+      testID={`input-${name}`}
+      aria-label={label}
+      aria-invalid={invalid}
+      autoComplete="off"
+      placeholderTextColor={text.secondary}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[styles.input, focused && styles.focused, invalid && styles.invalid, style]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ text, well, fill, tint }) => ({
+  input: {
+    ...TYPE.input,
+    color: text.primary,
+    minHeight: SIZE.touch,
+    minWidth: 0,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: well,
+    // The border shows the focus, in place of the browser's ring.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { borderColor: fill.blue },
+  invalid: { color: text.red, borderColor: fill.red, backgroundColor: tint.red },
+}));

@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
+import { themedStyles } from '@/theme/scheme';
+
+export function Divider() {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = themedStyles(({ divider }) => ({
+  line: { height: StyleSheet.hairlineWidth, backgroundColor: divider },
+}));

@@ -1,0 +1,15 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+
+import { Divider } from './Divider';
+
+/** Its children, with a hairline between each two. */
+export function Rows({ children }: { children: ReactNode }) {
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ));
+}

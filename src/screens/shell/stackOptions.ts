@@ -1,0 +1,10 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+import { TYPE } from '@/theme/type';
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerTitleAlign: 'center',
+  headerShadowVisible: false,
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleStyle: { fontFamily: TYPE.title.fontFamily, fontSize: TYPE.title.fontSize },
+};

@@ -1,0 +1,38 @@
+import { Platform, type TextStyle } from 'react-native';
+
+export const FONT_NAMES = {
+  regular: 'Inter_400Regular',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  heavy: 'Inter_800ExtraBold',
+} as const;
+
+/** The web paints before the font arrives, so it names what to use until then. */
+export const fontFamily = (weight: keyof typeof FONT_NAMES): string =>
+  Platform.OS === 'web' ? `${FONT_NAMES[weight]}, system-ui, sans-serif` : FONT_NAMES[weight];
+
+const text = (
+  fontSize: number,
+  weight: keyof typeof FONT_NAMES = 'regular',
+): TextStyle & { fontSize: number } => ({
+  fontSize,
+  fontFamily: fontFamily(weight),
+});
+const figure: typeof text = (...args) => ({ ...text(...args), fontVariant: ['tabular-nums'] });
+
+export const TYPE = {
+  hero: { ...figure(46, 'heavy'), letterSpacing: -1 },
+  sticky: figure(30, 'bold'),
+  amount: figure(17, 'bold'),
+  input: figure(17),
+  value: figure(14, 'semibold'),
+  title: text(17, 'semibold'),
+  rowTitle: text(16, 'semibold'),
+  label: text(16),
+  button: text(15, 'semibold'),
+  body: text(15),
+  detailStrong: text(14, 'semibold'),
+  detail: text(14),
+  heading: text(13, 'semibold'),
+  note: text(12),
+};

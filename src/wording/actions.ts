@@ -1,0 +1,8 @@
+export const ACTIONS = {
+  cancel: 'Cancel',
+  done: 'Done',
+  undo: 'Undo',
+  delete: 'Delete',
+  help: 'Help',
+  settings: 'Settings',
+};

@@ -1,0 +1,7 @@
+export const TABS = {
+  strategies: 'Strategies',
+  roll: 'Roll',
+  box: 'Box',
+  sizing: 'Sizing',
+  history: 'History',
+};
