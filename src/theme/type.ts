@@ -35,4 +35,5 @@ export const TYPE = {
   detail: text(14),
   heading: text(13, 'semibold'),
   note: text(12),
+  tab: text(10, 'semibold'),
 };

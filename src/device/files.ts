@@ -1,0 +1,61 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { PickedFile } from './pickedFile';
+
+/** Android reports a share as over while the receiving app may still be reading the file. */
+const ANDROID_GRACE_MS = 15 * 60_000;
+
+/** Holds one folder for each share, named after its time. */
+const outbox = () => new Directory(Paths.cache, 'shared');
+
+function discard(item: File | Directory) {
+  try {
+    item.delete();
+  } catch {
+    // Already gone, or left for the next sweep.
+  }
+}
+
+/** Deletes the files of earlier shares that no other app can still need, or all of them. */
+export function sweepSharedFiles(which: 'finished' | 'all' = 'finished'): void {
+  const folder = outbox();
+  for (const share of folder.exists ? folder.list() : []) {
+    const inUse = Math.abs(Date.now() - Number(share.name)) < ANDROID_GRACE_MS;
+    if (which === 'all' || !inUse) discard(share);
+  }
+}
+
+async function share(name: string, mimeType: string, fill: (file: File) => void | Promise<void>) {
+  const folder = new Directory(outbox(), String(Date.now()));
+  folder.create({ intermediates: true, idempotent: true });
+  try {
+    const file = new File(folder, name);
+    await fill(file);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  } catch (error) {
+    discard(folder);
+    throw error;
+  }
+  if (Platform.OS === 'android') setTimeout(() => discard(folder), ANDROID_GRACE_MS);
+  else discard(folder);
+}
+
+// The share sheet does not say whether the user went through with it, so these resolve either way.
+
+/** Takes over the temporary file at `uri`. iOS captures give a bare path for one. */
+export const shareFileAt = (uri: string, name: string, mimeType: string): Promise<void> =>
+  share(name, mimeType, (file) => new File(uri.startsWith('/') ? `file://${uri}` : uri).move(file));
+
+export const shareText = (text: string, name: string, mimeType: string): Promise<void> =>
+  share(name, mimeType, (file) => file.write(text));
+
+/** Null when the user backs out. Any type may be picked, since mail and chat apps rename files. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  if (!asset) return null;
+  const copy = new File(asset.uri);
+  return { name: asset.name, size: copy.size, text: () => copy.text(), release: () => discard(copy) };
+}

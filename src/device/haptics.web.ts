@@ -1,0 +1,3 @@
+export function hapticSaved(): void {}
+
+export function hapticChanged(): void {}

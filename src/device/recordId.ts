@@ -1,0 +1,1 @@
+export { randomUUID as newRecordId } from 'expo-crypto';

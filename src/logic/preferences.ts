@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+
+/** The settings that move to a new phone with a backup. */
+export const preferencesSchema = z.object({
+  theme: z.enum(THEMES),
+  defaultFees: z.number().check(z.minimum(0)),
+  defaultContracts: z.int().check(z.minimum(1)),
+  stayOffline: z.boolean(),
+});
+
+export type Preferences = z.output<typeof preferencesSchema>;
+
+export const FIRST_PREFERENCES: Preferences = {
+  theme: 'system',
+  defaultFees: 0,
+  defaultContracts: 1,
+  stayOffline: false,
+};

@@ -1,0 +1,65 @@
+import { BottomTabBar, Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+import { Icon } from '@/components/controls/Icon';
+import { SIZE, SPACE } from '@/theme/measures';
+import { usePalette } from '@/theme/scheme';
+import { TYPE } from '@/theme/type';
+import { TABS } from '@/wording/navigation';
+
+import { AdArea } from './AdArea';
+
+// Off by default on the web, where a hidden tab would then stay within reach of the keyboard.
+enableScreens();
+
+const ICONS = {
+  strategies: 'calculator',
+  roll: 'repeat',
+  box: 'cube',
+  sizing: 'pie-chart',
+  history: 'time',
+} as const satisfies Record<keyof typeof TABS, string>;
+
+const NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
+
+const adAboveTabs = (props: BottomTabBarProps) => (
+  <>
+    <AdArea />
+    <BottomTabBar {...props} />
+  </>
+);
+
+export function MainTabs() {
+  const { text } = usePalette();
+  return (
+    <Tabs
+      tabBar={adAboveTabs}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: text.blue,
+        tabBarInactiveTintColor: text.secondary,
+        tabBarLabelStyle: TYPE.tab,
+        // The default height cuts off the labels' descenders in a browser.
+        tabBarStyle: Platform.OS === 'web' && { height: SIZE.listRow + SPACE.s },
+      }}>
+      {NAMES.map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: TABS[name],
+            tabBarButtonTestID: `tab-${name}`,
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+                size={24}
+                tone={focused ? 'blue' : 'secondary'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,23 @@
+import { createLocalPurchases } from '@/purchases/localPurchases';
+import type { Purchases } from '@/purchases/purchases';
+import { createPurchaseFlag } from '@/storage/purchaseFlag';
+
+import { deviceStore } from './deviceStore';
+import { useSettings } from './settings';
+
+/** A store's billing plugs in here. */
+const purchases: Purchases = createLocalPurchases(createPurchaseFlag(deviceStore));
+
+export const purchasesCharge = purchases.charges;
+
+export type PurchaseOutcome = 'owned' | 'notOwned' | 'failed';
+
+export async function askPurchases(call: 'isAdsRemoved' | 'buy' | 'restore'): Promise<PurchaseOutcome> {
+  try {
+    const adsRemoved = await purchases[call]();
+    if (adsRemoved || call === 'isAdsRemoved') useSettings.setState({ adsRemoved });
+    return adsRemoved ? 'owned' : 'notOwned';
+  } catch {
+    return 'failed';
+  }
+}

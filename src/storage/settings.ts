@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+
+import { jsonOrNull } from '@/logic/json';
+import { FIRST_PREFERENCES, preferencesSchema, type Preferences } from '@/logic/preferences';
+
+import { KEYS } from './keys';
+import type { KeyValueStore } from './keyValueStore';
+import { createQueue } from './queue';
+
+export interface StoredSettings extends Preferences {
+  lastBackupAt: string | null;
+}
+
+export const FIRST_SETTINGS: StoredSettings = { ...FIRST_PREFERENCES, lastBackupAt: null };
+
+const FIELDS = { ...preferencesSchema.shape, lastBackupAt: z.nullable(z.iso.datetime()) };
+
+/** A field that cannot be read takes its first value and costs no other. */
+function understood(stored: Record<string, unknown>): StoredSettings {
+  const valid = Object.entries(FIELDS).filter(([name, schema]) => schema.safeParse(stored[name]).success);
+  return { ...FIRST_SETTINGS, ...Object.fromEntries(valid.map(([name]) => [name, stored[name]])) };
+}
+
+export function createSettingsStorage(store: KeyValueStore) {
+  const inTurn = createQueue();
+
+  async function readFields(): Promise<Record<string, unknown>> {
+    const text = await store.getItem(KEYS.settings);
+    return z.looseObject({}).safeParse(jsonOrNull(text ?? '')).data ?? {};
+  }
+
+  return {
+    read: () => inTurn(async () => understood(await readFields())),
+
+    /** Keeps every other stored field, including those of a newer version. */
+    change: (changes: Partial<StoredSettings>) =>
+      inTurn(async () => {
+        const fields = { format: 1, ...(await readFields()), ...changes };
+        await store.setItem(KEYS.settings, JSON.stringify(fields));
+      }),
+  };
+}
