@@ -15,6 +15,8 @@ interface Props {
   icon?: IconName;
   /** Shows the icon alone; the label still names the button. */
   iconOnly?: boolean;
+  /** Shown in place of the label, likewise. */
+  symbol?: string;
   disabled?: boolean;
   /** Gives the test id `action-<name>`. */
   name?: string;
@@ -28,6 +30,7 @@ export function Button({
   destructive,
   icon,
   iconOnly,
+  symbol,
   disabled,
   name,
   style,
@@ -49,7 +52,7 @@ export function Button({
           tone={tone}
           align="center"
           style={styles.label}>
-          {label}
+          {symbol ?? label}
         </Text>
       )}
     </Touchable>

@@ -30,3 +30,14 @@ export function comingExpiries(today: CalendarDate, market: IndexContract['marke
     .map((date) => ({ date, days: daysBetween(today, date) }))
     .filter(({ days }) => days >= 1 && days <= MAX_DAYS);
 }
+
+/** The date that lies `days` ahead, if it is a monthly expiry. */
+export function expiryIn(
+  days: number,
+  today: CalendarDate,
+  market: IndexContract['market'],
+): CalendarDate | null {
+  const date = daysAfter(today, days);
+  const [year = 0, month = 1] = date.split('-').map(Number);
+  return date === monthlyExpiry(year, month - 1, market) ? date : null;
+}

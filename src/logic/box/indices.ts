@@ -5,6 +5,8 @@ import type { Currency } from '../numbers/format';
 export const INDEX_NAMES = ['SPX', 'XSP', 'NDX', 'RUT', 'DAX', 'SX5E'] as const;
 export type IndexName = (typeof INDEX_NAMES)[number];
 
+export const DEFAULT_INDEX: IndexName = 'SPX';
+
 export interface IndexContract {
   currency: Currency;
   multiplier: number;

@@ -2,7 +2,7 @@ import { rateReply } from '@contract/replies';
 import * as z from 'zod/mini';
 
 import { numberFields, startingTrade, type Defaults, type NumberSchema } from '../forms/calculator';
-import { INDEX_NAMES } from './indices';
+import { DEFAULT_INDEX, INDEX_NAMES } from './indices';
 
 export const boxShape = (number: NumberSchema) =>
   z.object({
@@ -36,7 +36,7 @@ export const sideOf = ({ mode, side }: Pick<BoxInputs, 'mode' | 'side'>): Side =
   mode === 'inverse' ? side : mode === 'credit' ? 'borrow' : 'lend';
 
 export const blankBox = (defaults: Defaults): BoxInputs => ({
-  index: 'SPX',
+  index: DEFAULT_INDEX,
   mode: 'credit',
   premiumUnit: 'currency',
   side: 'borrow',

@@ -30,7 +30,7 @@ function contractsFor(amount: Decimal, premium: Decimal, { side, fees }: Terms) 
   const borrows = side === 'borrow';
   const signedFees = borrows ? -fees : fees;
   const contracts = roundToStep(amount.minus(signedFees).div(premium), 1, borrows ? 'up' : 'down');
-  return contracts.gt(0) ? { contracts, cash: premium.times(contracts).plus(signedFees) } : 'none';
+  return contracts.gt(0) ? { contracts, cash: premium.times(contracts).plus(signedFees) } : ('none' as const);
 }
 
 export function planOrder(inputs: BoxInputs, strikes: [low: number, high: number], deal: Deal, terms: Terms) {

@@ -8,6 +8,8 @@ export type CalendarDate = string;
 
 export const calendarDate = (moment: Date): CalendarDate => formatISO(moment, { representation: 'date' });
 
+export const today = (): CalendarDate => calendarDate(new Date());
+
 export const daysAfter = (date: CalendarDate, days: number): CalendarDate =>
   calendarDate(addDays(parseISO(date), days));
 

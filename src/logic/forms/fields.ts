@@ -84,3 +84,6 @@ export function tidyField(text: string, rule: FieldRule, typedIn: Separators, fo
   const value = parseNumber(text, typedIn, rule.kind);
   return typeof value === 'string' ? text : writeField(value, rule, format);
 }
+
+export const withSignFlipped = (text: string): string =>
+  /^\s*[-−]/.test(text) ? text.replace(/^\s*[-−]/, '') : `−${text.replace(/^\s*\+?/, '')}`;

@@ -16,7 +16,7 @@ export const newOutcome = (kind: Outcome['kind']): TypedOutcome => ({
 });
 
 /** Counts `after` marks too, so that a deleted entry's key is not handed out again. */
-export const latestKey = (entries: readonly TypedEntry[]): number =>
+const latestKey = (entries: readonly TypedEntry[]): number =>
   Math.max(
     0,
     ...entries.flatMap((entry) => [entry.key, ...entry.outcomes.map((outcome) => outcome.after ?? 0)]),
@@ -98,3 +98,14 @@ export function withClosing(
     ...outcomes.slice(at + 1),
   ]);
 }
+
+/** The latest date among some entries and their outcomes, leaving out the outcome being dated. */
+export const latestDate = (entries: readonly TypedEntry[], except?: TypedOutcome): string | null =>
+  entries
+    .flatMap(({ date, outcomes }) => [
+      date,
+      ...outcomes.map((outcome) => (outcome === except ? null : outcome.date)),
+    ])
+    .filter((date) => date !== null)
+    .sort()
+    .pop() ?? null;

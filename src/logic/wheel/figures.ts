@@ -4,7 +4,7 @@ import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
 import { payoffLimits, payoffOutline } from '../payoff/outline';
 import type { HeldOption } from '../payoff/position';
-import { allInCost, netProfit, perShare, stageOf, type Books } from './books';
+import { add, subtract, allInCost, netProfit, perShare, stageOf, type Books } from './books';
 import { isCycle, type WheelInputs } from './inputs';
 import type { Ledger } from './ledger';
 import { planNextCall } from './plan';
@@ -72,7 +72,8 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
     breakeven,
     allInCost: allInCost(books),
     allInBreakeven: perShare(allInCost(books), books),
-    averageCost: ratio(books.shareCost, books.shares),
+    pricePaid: ledger.pricePaid,
+    shareGains: subtract(books.shareCost, add(books.netCost, books.premiumsKept)),
     netProfit: profit,
     capital,
     days,

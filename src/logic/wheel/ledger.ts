@@ -1,5 +1,5 @@
 import type { Problems } from '../forms/problem';
-import { decimal, ZERO, type Decimal } from '../numbers/decimal';
+import { decimal, ratio, ZERO, type Decimal } from '../numbers/decimal';
 import { SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { OpeningLot } from './basis';
 import { add, emptyBooks, subtract, type Books, type Total } from './books';
@@ -30,6 +30,8 @@ export class Ledger {
   peakCapital: Total = ZERO;
   /** The most shares held at any time so far. */
   peakShares = 0;
+  /** The average price of the shares held, or of the last ones that were. */
+  pricePaid: Total = null;
 
   constructor(lot: OpeningLot, rows: readonly Row[], fees: Decimal) {
     this.books = emptyBooks(fees);
@@ -113,6 +115,7 @@ export class Ledger {
   private buy(line: CostLine) {
     this.books.shares += line.shares;
     this.books.shareCost = add(this.books.shareCost, line.amount);
+    this.pricePaid = ratio(this.books.shareCost, this.books.shares);
     this.peakShares = Math.max(this.peakShares, this.books.shares);
     this.record(line);
     this.notePeak();

@@ -35,7 +35,7 @@ export function planNextCall(inputs: WheelInputs, books: Books, rows: readonly R
       if (toGo.lte(0)) return decimal(0);
       return kept.gt(0)
         ? roundToStep(toGo.times(sharesWrittenOn).div(kept.times(covered)), 1, 'up')
-        : 'never';
+        : ('never' as const);
     }),
   };
 }

@@ -1,0 +1,1 @@
+export { RollScreen as default } from '@/screens/roll/RollScreen';

@@ -1,0 +1,1 @@
+export { SizingScreen as default } from '@/screens/sizing/SizingScreen';

@@ -1,0 +1,1 @@
+export { StrategyRoute as default } from '@/screens/strategies/StrategyRoute';

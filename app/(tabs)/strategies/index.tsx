@@ -1,0 +1,1 @@
+export { StrategyPicker as default } from '@/screens/strategies/StrategyPicker';

@@ -1,0 +1,1 @@
+export { WheelScreen as default } from '@/screens/wheel/WheelScreen';

@@ -1,0 +1,55 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/controls/Text';
+import { toast } from '@/components/feedback/toast';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { LineItem } from '@/components/results/LineItem';
+import { Table } from '@/components/results/Table';
+import type { BoxInputs } from '@/logic/box/inputs';
+import type { Order } from '@/logic/box/order';
+import type { CalendarDate } from '@/logic/dates/calendarDate';
+import type { Format } from '@/logic/numbers/format';
+import { amountLine, ladderNote, ladderRows, ORDER, orderWords } from '@/wording/box/order';
+
+interface Props {
+  inputs: BoxInputs;
+  order: Order;
+  expiry: CalendarDate | null;
+  format: Format;
+}
+
+async function copy(text: string) {
+  const copied = await setStringAsync(text).catch(() => false);
+  toast({ text: copied ? ORDER.copied : ORDER.notCopied, failed: !copied });
+}
+
+export function OrderCards({ inputs, order, expiry, format }: Props) {
+  const { summary, legs, limit, text } = orderWords(inputs, order, expiry, format);
+  return (
+    <>
+      {order.ladder.length > 0 && (
+        <Card rows heading={ORDER.ladder} note={ladderNote(inputs)}>
+          <Table columns={ORDER.ladderColumns} rows={ladderRows(order, format)} />
+        </Card>
+      )}
+      <Card heading={ORDER.heading}>
+        <Text variant="rowTitle">{summary}</Text>
+        {legs.map((leg, index) => (
+          <LineItem key={index} {...leg} />
+        ))}
+        <Divider />
+        <LineItem {...limit} />
+        {order.forAmount && <LineItem {...amountLine(inputs, order.forAmount, format)} />}
+        <Button
+          name="copyOrder"
+          look="tinted"
+          icon="copy-outline"
+          label={ORDER.copy}
+          onPress={() => copy(text)}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { toast } from '@/components/feedback/toast';
+import { Page } from '@/components/layout/Page';
+import { SlideIn } from '@/components/layout/SlideIn';
+import { SlimResult } from '@/components/results/SlimResult';
+import type { Answer } from '@/logic/forms/schemas';
+import type { Content } from '@/logic/records/calculation';
+import { discardDraft, useDrafts } from '@/state/drafts';
+import { ask } from '@/state/questions';
+import { SIZE, SPACE } from '@/theme/measures';
+import { themedStyles } from '@/theme/scheme';
+import { CALCULATOR, RESET_QUESTION } from '@/wording/calculator';
+import type { Help, Report, Section } from '@/wording/report';
+
+import { TabHeader } from '../shell/TabHeader';
+import { ProblemsContext, ScopeContext } from './formScope';
+import { ResultCard } from './ResultCard';
+import { saveToHistory } from './save';
+import { ShareCard, type Shared } from './ShareCard';
+import type { Session } from './useCalculator';
+import { useLatest } from './useLatest';
+
+/** How far the page scrolls before the large figure starts to leave. */
+const FIGURE_TOP = 64;
+
+interface Props<Inputs, Result> {
+  title: string;
+  help: readonly Help[];
+  session: Session<Inputs, Result>;
+  report: Report;
+  breakdown: (answer: Answer<Inputs, Result>) => Section[];
+  /** Null while there is nothing to save or share. */
+  content: (answer: Answer<Inputs, Result>) => Content | null;
+  share?: (answer: Answer<Inputs, Result>) => Shared;
+  aboveFigure?: ReactNode;
+  belowFigure?: ReactNode;
+  children: ReactNode;
+}
+
+/** What every calculator has: the result above its inputs, Save, Share, Reset and help. */
+export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
+  const { title, help, session, report, breakdown, share, aboveFigure, belowFigure, children } = props;
+  const { id, scope, answer, problems } = session;
+  const styles = useStyles();
+  const draftKept = useDrafts((state) => state.kept);
+  const [scrolled, setScrolled] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const [sharing, setSharing] = useState<(Shared & { report: Report }) | null>(null);
+  const latest = useLatest(props);
+
+  function whenComplete(act: (content: Content, answer: Answer<Inputs, Result>) => unknown) {
+    const { session: now, content } = latest();
+    return now.submit(
+      (valid) => {
+        const complete = content(valid);
+        return complete ? act(complete, valid) : toast({ text: CALCULATOR.fillFirst, failed: true });
+      },
+      () => {
+        toast({ text: CALCULATOR.fixFirst, failed: true });
+        now.scope.inputs.get(Object.keys(now.problems)[0] ?? '')?.focus();
+      },
+    );
+  }
+
+  async function save() {
+    const { values } = latest().session;
+    setSaving(true);
+    await whenComplete((content) => saveToHistory(id, values, content));
+    setSaving(false);
+  }
+
+  const startSharing = () =>
+    whenComplete((_, valid) => setSharing({ ...latest().share!(valid), report: latest().report }));
+
+  async function reset() {
+    if ((await ask(RESET_QUESTION)) === 'confirm') discardDraft(id);
+  }
+
+  return (
+    <ScopeContext value={scope}>
+      <ProblemsContext value={problems}>
+        <TabHeader title={title} help={help} />
+        <View style={styles.screen}>
+          {sharing && <ShareCard {...sharing} name={id} onFinished={() => setSharing(null)} />}
+          <Page
+            style={styles.page}
+            contentContainerStyle={styles.content}
+            scrollEventThrottle={16}
+            onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > FIGURE_TOP)}>
+            <ResultCard
+              report={report}
+              breakdown={() => (answer ? breakdown(answer) : [])}
+              above={aboveFigure}
+              below={belowFigure}
+              onReset={reset}
+              onShare={share && startSharing}
+            />
+            {!draftKept && <Notice tone="orange" text={CALCULATOR.draftNotKept} />}
+            {children}
+          </Page>
+          {scrolled && (
+            <SlideIn>
+              <SlimResult figure={report.headline} />
+            </SlideIn>
+          )}
+          <View style={styles.floating}>
+            <Button
+              name="save"
+              look="filled"
+              icon="bookmark-outline"
+              label={CALCULATOR.save}
+              onPress={saving ? () => {} : save}
+            />
+          </View>
+        </View>
+      </ProblemsContext>
+    </ScopeContext>
+  );
+}
+
+const useStyles = themedStyles(({ page }) => ({
+  screen: { flex: 1, overflow: 'hidden' },
+  page: { backgroundColor: page },
+  content: { paddingBottom: SIZE.floatingRoom },
+  floating: {
+    position: 'absolute',
+    bottom: SPACE.l,
+    alignSelf: 'center',
+    alignItems: 'flex-start',
+    width: '100%',
+    maxWidth: SIZE.column,
+    paddingHorizontal: SPACE.l,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,54 @@
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Input } from '@/components/controls/Input';
+import { ruleOf, tidyField, type FieldPath } from '@/logic/forms/fields';
+import { editFormatted } from '@/logic/numbers/parse';
+import { format } from '@/state/format';
+
+import { inFieldOrder, useField, useScope } from './formScope';
+
+export interface NumberInputProps {
+  path: FieldPath;
+  /** The name in test ids, where it is not the path. */
+  name?: string;
+  label: string;
+  placeholder?: string;
+  autoFocus?: boolean;
+}
+
+export function NumberInput({ path, name = path, ...rest }: NumberInputProps) {
+  const scope = useScope();
+  const { value = '', set, problem } = useField<string>(path);
+  const rule = ruleOf(path);
+  // Any other text in the field was written by the app.
+  const typed = useRef<string | null>(null);
+
+  const change = (text: string) => {
+    const written = value !== typed.current && !problem;
+    typed.current = written ? editFormatted(value, text, format.separators) : text;
+    set(typed.current);
+  };
+  const tidy = () => {
+    typed.current = null;
+    const text = tidyField(value, rule, format.separators, format);
+    if (text !== value) set(text);
+  };
+
+  return (
+    <Input
+      {...inFieldOrder(scope, path)}
+      {...rest}
+      name={name}
+      value={value}
+      invalid={problem !== undefined}
+      inputMode={rule.whole ? 'numeric' : 'decimal'}
+      autoCorrect={false}
+      onChangeText={change}
+      onBlur={tidy}
+      style={styles.number}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ number: { flex: 1, textAlign: 'right' } });

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Fold } from '@/components/controls/Fold';
+import { Touchable } from '@/components/controls/Touchable';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { Inline } from '@/components/layout/Inline';
+import { useCardWidth } from '@/components/layout/useCardWidth';
+import { Breakdown } from '@/components/results/Breakdown';
+import { Headline } from '@/components/results/Headline';
+import { ReportDetails } from '@/components/results/ReportDetails';
+import { useAnnouncement } from '@/device/announce';
+import { SPACE } from '@/theme/measures';
+import { CALCULATOR, EMPTY_BREAKDOWN } from '@/wording/calculator';
+import type { Report, Section } from '@/wording/report';
+
+interface Props {
+  report: Report;
+  /** Called only while the breakdown is open. */
+  breakdown: () => Section[];
+  above?: ReactNode;
+  below?: ReactNode;
+  onReset: () => void;
+  onShare?: () => void;
+}
+
+export function ResultCard({ report, breakdown, above, below, onReset, onShare }: Props) {
+  const width = useCardWidth();
+  const [open, setOpen] = useState(false);
+  const toggle = () => setOpen((was) => !was);
+  const sections = open ? breakdown() : null;
+  useAnnouncement(`${report.headline.label} ${report.headline.value}`);
+
+  return (
+    <Card style={styles.card}>
+      {above}
+      <Touchable aria-expanded={open} onPress={toggle}>
+        <Headline figure={report.headline} width={width} />
+      </Touchable>
+      {below}
+      <ReportDetails report={report} width={width} />
+      {sections && <Breakdown sections={sections.length > 0 ? sections : EMPTY_BREAKDOWN} />}
+      <View>
+        <Divider />
+        <Inline spread>
+          <Fold name="breakdown" label={CALCULATOR.breakdown} open={open} onToggle={toggle} />
+          <Inline style={styles.actions}>
+            {onShare && <Button name="share" label={CALCULATOR.share} onPress={onShare} />}
+            <Button name="reset" label={CALCULATOR.reset} onPress={onReset} />
+          </Inline>
+        </Inline>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingBottom: 0 }, actions: { columnGap: SPACE.l } });

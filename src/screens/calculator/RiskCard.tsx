@@ -1,0 +1,22 @@
+import { RiskChart } from '@/components/charts/RiskChart';
+import { Text } from '@/components/controls/Text';
+import { Card } from '@/components/layout/Card';
+import { useCardWidth } from '@/components/layout/useCardWidth';
+import type { Risk } from '@/logic/payoff/curve';
+import { format } from '@/state/format';
+import { RISK_CHART } from '@/wording/charts';
+
+export function RiskCard({ risk }: { risk: Risk | null }) {
+  const width = useCardWidth();
+  return (
+    <Card heading={RISK_CHART.heading}>
+      {risk ? (
+        <RiskChart risk={risk} format={format} width={width} />
+      ) : (
+        <Text variant="detail" tone="secondary" align="center">
+          {RISK_CHART.empty}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { SplitBar } from '@/components/charts/SplitBar';
+import { Card } from '@/components/layout/Card';
+import { useCardWidth } from '@/components/layout/useCardWidth';
+import { LineItem } from '@/components/results/LineItem';
+import { Table } from '@/components/results/Table';
+import { sizingContent } from '@/logic/records/content';
+import { sizingCalculator } from '@/logic/sizing/calculator';
+import { format } from '@/state/format';
+import { CALCULATOR, FIELDS } from '@/wording/calculator';
+import {
+  assignmentFigures,
+  capitalSplit,
+  SIZING,
+  SIZING_FIELDS,
+  SIZING_HELP,
+  sizingBreakdown,
+  sizingReport,
+  stressRows,
+} from '@/wording/sizing';
+
+import { CalculatorPage } from '../calculator/CalculatorPage';
+import { NumberRow } from '../calculator/NumberRow';
+import { useCalculator } from '../calculator/useCalculator';
+
+export function SizingScreen() {
+  const session = useCalculator('sizing', sizingCalculator);
+  const result = session.answer?.result;
+  const width = useCardWidth();
+
+  return (
+    <CalculatorPage
+      title={SIZING.title}
+      help={SIZING_HELP}
+      session={session}
+      report={sizingReport(session.answer, format)}
+      breakdown={(valid) => sizingBreakdown(valid, format)}
+      content={sizingContent}
+      belowFigure={<SplitBar {...capitalSplit(result, format)} width={width} />}>
+      <Card rows>
+        <NumberRow path="capital" {...SIZING_FIELDS.capital} />
+        <NumberRow path="riskPct" {...SIZING_FIELDS.riskPct} />
+        <NumberRow path="marginPerContract" {...SIZING_FIELDS.marginPerContract} />
+        <NumberRow path="strike" {...FIELDS.strike} placeholder={CALCULATOR.optional} />
+        <NumberRow path="multiplier" {...SIZING_FIELDS.multiplier} />
+      </Card>
+      <Card heading={SIZING.assignment}>
+        {assignmentFigures(result, format).map((figure) => (
+          <LineItem key={figure.id} {...figure} />
+        ))}
+      </Card>
+      <Card rows heading={SIZING.stress} note={SIZING.stressNote}>
+        <Table columns={SIZING.stressColumns} rows={stressRows(result, format)} />
+      </Card>
+    </CalculatorPage>
+  );
+}

@@ -1,0 +1,78 @@
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/controls/Text';
+import { Inline } from '@/components/layout/Inline';
+import type { Entry } from '@/logic/wheel/inputs';
+import { SPACE } from '@/theme/measures';
+import { STEPS } from '@/wording/wheel/entries';
+
+import type { OpenOption, TimelineActions } from './useTimeline';
+
+export interface Offers {
+  open: (OpenOption & { text: string })[];
+  likely: Entry['type'][];
+  others: Entry['type'][];
+}
+
+const STEP_NAMES = {
+  put: 'sellPut',
+  call: 'sellCall',
+  dividend: 'dividend',
+  sale: 'sellShares',
+  purchase: 'buyShares',
+};
+
+export const NextStepButtons = memo(function NextStepButtons({
+  offers,
+  actions,
+}: {
+  offers: Offers;
+  actions: TimelineActions;
+}) {
+  const entryButton = (look: 'tinted' | 'plain') => (type: Entry['type']) => (
+    <Button
+      key={type}
+      name={STEP_NAMES[type]}
+      look={look}
+      label={STEPS[type]}
+      onPress={() => actions.addEntry(type)}
+      style={look === 'tinted' && styles.step}
+    />
+  );
+  return (
+    <View style={styles.steps}>
+      {offers.open.map((option) => (
+        <Fragment key={`${option.index}.${option.outcome}`}>
+          <Text variant="heading" tone="secondary">
+            {option.text}
+          </Text>
+          <Inline>
+            {(['expired', 'boughtBack', 'roll', 'assigned'] as const).map((step) => (
+              <Button
+                key={step}
+                name={`cycles.${option.index}.${step}`}
+                look="tinted"
+                label={STEPS[step]}
+                onPress={() => (step === 'roll' ? actions.roll(option) : actions.close(option, step))}
+                style={styles.half}
+              />
+            ))}
+          </Inline>
+        </Fragment>
+      ))}
+      {offers.likely.length > 0 && <Inline>{offers.likely.map(entryButton('tinted'))}</Inline>}
+      <Inline spread>
+        <Button name="addCycle" icon="add-circle" label={STEPS.addCycle} onPress={actions.addCycle} />
+        {offers.others.map(entryButton('plain'))}
+      </Inline>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  steps: { gap: SPACE.s, paddingTop: SPACE.m },
+  step: { flexGrow: 1, paddingHorizontal: SPACE.m },
+  half: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,85 @@
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Choice } from '@/components/controls/Choice';
+import { Text } from '@/components/controls/Text';
+import { Card } from '@/components/layout/Card';
+import type { TypedEntry } from '@/logic/wheel/edits';
+import { format } from '@/state/format';
+import { SPACE } from '@/theme/measures';
+import { CALCULATOR, FIELDS } from '@/wording/calculator';
+import { allText, ENTRY_FIELDS, LOT, OVERLAP } from '@/wording/wheel/entries';
+
+import { ChoiceField } from '../calculator/ChoiceField';
+import { ProblemsContext, useScope } from '../calculator/formScope';
+import { NumberRow } from '../calculator/NumberRow';
+import { nameOf } from './fieldNames';
+
+interface Props {
+  entries: readonly TypedEntry[];
+  index: number;
+  at: number;
+  /** The contracts that this outcome covers. */
+  count: number;
+  hasBasis: boolean;
+  heading?: string;
+  /** The choice of outcome, where the step that opened the sheet has not made it. */
+  kindChoice?: ReactNode;
+  dateRow: ReactNode;
+}
+
+function Question({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View style={styles.question}>
+      <Text variant="label">{label}</Text>
+      {children}
+    </View>
+  );
+}
+
+/** How some of a cycle's contracts ended. */
+export function OutcomeFields({ entries, index, at, count, hasBasis, heading, kindChoice, dateRow }: Props) {
+  const { setValue } = useScope();
+  const problems = useContext(ProblemsContext);
+  const entry = entries[index]!;
+  const { kind, after, date } = entry.outcomes[at]!;
+  const path = `cycles.${index}.outcomes.${at}` as const;
+  const field = <Name extends string>(name: Name) => ({
+    path: `${path}.${name}` as const,
+    name: nameOf(`${path}.${name}`),
+  });
+  // A field that this kind does not use stays in sight while it is invalid, since it blocks the results.
+  const shows = (name: string, inUse: boolean) => inUse || `${path}.${name}` in problems;
+  const next = entries[index + 1];
+
+  return (
+    <Card rows heading={heading}>
+      {kindChoice}
+      {shows('buyback', kind === 'boughtBack') && (
+        <NumberRow {...field('buyback')} {...ENTRY_FIELDS.buyback} />
+      )}
+      {kind === 'assigned' && entry.type === 'put' && hasBasis && (
+        <Question label={LOT.label}>
+          <ChoiceField {...field('lot')} look="chips" {...LOT} />
+        </Question>
+      )}
+      <NumberRow {...field('contracts')} {...FIELDS.contracts} placeholder={allText(count, format)} />
+      {shows('fees', kind === 'boughtBack' || kind === 'assigned') && (
+        <NumberRow {...field('fees')} {...FIELDS.fees} placeholder={CALCULATOR.none} />
+      )}
+      {dateRow}
+      {kindChoice && kind !== 'open' && next && !(date && next.date) && (
+        <Question label={OVERLAP.label}>
+          <Choice
+            name={field('after').name}
+            {...OVERLAP}
+            value={after !== null && next.key <= after ? 'after' : 'before'}
+            onChange={(order) => setValue(field('after').path, order === 'after' ? next.key : null)}
+          />
+        </Question>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ question: { gap: SPACE.s, paddingVertical: SPACE.m } });

@@ -1,0 +1,102 @@
+import { RiskChart } from '@/components/charts/RiskChart';
+import { StepChart } from '@/components/charts/StepChart';
+import { Card } from '@/components/layout/Card';
+import { useCardWidth } from '@/components/layout/useCardWidth';
+import { LineItem } from '@/components/results/LineItem';
+import { wheelContent } from '@/logic/records/content';
+import { wheelCalculator } from '@/logic/wheel/calculator';
+import { format } from '@/state/format';
+import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
+import { wheelBreakdown } from '@/wording/wheel/breakdown';
+import { positionLines, wheelReport, wheelTrade, type WheelAnswer } from '@/wording/wheel/report';
+import { BASIS_KINDS, BROKER_BASIS_NOTE, WHEEL, WHEEL_FIELDS, WHEEL_HELP } from '@/wording/wheel/screen';
+import { breakevenSteps } from '@/wording/wheel/steps';
+
+import { CalculatorPage } from '../calculator/CalculatorPage';
+import { ChoiceField } from '../calculator/ChoiceField';
+import { FieldNote } from '../calculator/FieldNote';
+import { NumberRow } from '../calculator/NumberRow';
+import { RiskCard } from '../calculator/RiskCard';
+import { SHARED_CHART_WIDTH, type Shared } from '../calculator/ShareCard';
+import { TickerRow } from '../calculator/TickerRow';
+import { useCalculator } from '../calculator/useCalculator';
+import { EntrySheet } from './EntrySheet';
+import { PlanCard } from './PlanCard';
+import { Timeline } from './Timeline';
+import { useTimeline } from './useTimeline';
+
+function shared(answer: WheelAnswer): Shared {
+  const steps = breakevenSteps(answer, format);
+  const risk = answer.result.figures?.risk;
+  return {
+    title: withTicker(WHEEL.title, answer.inputs.ticker),
+    trade: wheelTrade(answer, format),
+    chart: (
+      <>
+        {steps && <StepChart steps={steps} format={format} width={SHARED_CHART_WIDTH} />}
+        {risk && <RiskChart risk={risk} format={format} width={SHARED_CHART_WIDTH} />}
+      </>
+    ),
+  };
+}
+
+export function WheelScreen() {
+  const session = useCalculator('wheel', wheelCalculator);
+  const timeline = useTimeline(session);
+  const width = useCardWidth();
+  const { values, answer } = session;
+  const figures = answer?.result.figures;
+  const report = wheelReport(answer, format);
+  const steps = answer && breakevenSteps(answer, format);
+  const planning = answer ? Boolean(figures?.plan) : values.nextStrike !== '' || values.nextPremium !== '';
+
+  return (
+    <CalculatorPage
+      title={WHEEL.title}
+      help={WHEEL_HELP}
+      session={session}
+      report={report}
+      breakdown={(valid) => wheelBreakdown(valid, format)}
+      content={wheelContent}
+      share={shared}>
+      <Card rows>
+        <NumberRow path="costBasis" {...WHEEL_FIELDS.costBasis} placeholder={WHEEL.basisPlaceholder}>
+          {values.costBasis !== '' && <ChoiceField path="basisKind" underRow {...BASIS_KINDS} />}
+          {values.costBasis !== '' && values.basisKind === 'broker' && <FieldNote text={BROKER_BASIS_NOTE} />}
+        </NumberRow>
+        <NumberRow path="contracts" {...WHEEL_FIELDS.contracts} />
+      </Card>
+      <Timeline session={session} {...timeline} />
+      <Card rows heading={WHEEL.campaign}>
+        <TickerRow />
+        <NumberRow path="underlyingPrice" {...FIELDS.underlyingPrice} placeholder={CALCULATOR.optional} />
+        <NumberRow
+          path="dte"
+          {...WHEEL_FIELDS.dte}
+          placeholder={figures?.datedDays ? format.number(figures.datedDays) : CALCULATOR.optional}
+        />
+        <NumberRow path="fees" {...WHEEL_FIELDS.fees} placeholder={CALCULATOR.none} />
+      </Card>
+      <Card heading={WHEEL.position}>
+        {positionLines(answer, format).map((line) => (
+          <LineItem key={line.id} {...line} />
+        ))}
+      </Card>
+      {planning && <PlanCard plan={figures?.plan} />}
+      {steps && (
+        <Card heading={WHEEL.stepChart}>
+          <StepChart steps={steps} format={format} width={width} />
+        </Card>
+      )}
+      {figures?.stage !== 'closed' && <RiskCard risk={figures?.risk ?? null} />}
+      {timeline.editing && (
+        <EntrySheet
+          values={values}
+          editing={timeline.editing}
+          headline={report.headline}
+          actions={timeline.actions}
+        />
+      )}
+    </CalculatorPage>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Format } from '@/logic/numbers/format';
+import type { Risk } from '@/logic/payoff/curve';
+
+import { present } from './report';
+
+export const RISK_CHART = {
+  heading: 'Profit and loss at expiry',
+  across: 'Underlying price at expiry',
+  breakeven: 'Breakeven',
+  now: 'Now',
+  empty: 'The chart appears once the strikes, premiums and contracts are in.',
+};
+
+const MAGNITUDES = [
+  [1e18, 'E'],
+  [1e15, 'P'],
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'k'],
+] as const;
+
+/** From `least` upwards, a value as so many thousands, millions and so on. */
+function shortened(value: number, least: number): [number, string] {
+  const [size, suffix] = MAGNITUDES.find(([each]) => Math.abs(value) >= Math.max(each, least)) ?? [1, ''];
+  return [Number((value / size).toPrecision(6)), suffix];
+}
+
+export const axisMoney = (value: number, format: Format): string => format.short(...shortened(value, 1e3));
+
+export function axisNumber(value: number, format: Format): string {
+  const [count, suffix] = shortened(value, 1e5);
+  return format.number(count) + suffix;
+}
+
+export const markPrice = (price: number, format: Format): string =>
+  price < 1e5 ? format.money(price) : axisMoney(Number(price.toPrecision(4)), format);
+
+export function riskDescription(
+  risk: Risk,
+  curve: { prices: number[]; profits: number[] },
+  format: Format,
+): string {
+  const { prices, profits } = curve;
+  const point = (at: number) => `${format.money(profits[at])} at a price of ${format.money(prices[at])}`;
+  return present(
+    `${RISK_CHART.heading}: from ${point(0)} to ${point(prices.length - 1)}, and at best ${format.money(Math.max(...profits))}.`,
+    risk.breakevens.length > 0 &&
+      `Breakeven at ${risk.breakevens.map((price) => format.money(price)).join(' and ')}.`,
+    risk.currentPrice && `The price is now ${format.money(risk.currentPrice)}.`,
+  ).join(' ');
+}
