@@ -18,3 +18,11 @@ export const FIRST_PREFERENCES: Preferences = {
   defaultContracts: 1,
   stayOffline: false,
 };
+
+/** The preferences that a backup would change. It never turns "Stay offline" off. */
+export function preferenceChanges(mine: Preferences, restored: Preferences): Partial<Preferences> {
+  const next = { ...restored, stayOffline: mine.stayOffline || restored.stayOffline };
+  return Object.fromEntries(
+    Object.entries(next).filter(([name, value]) => value !== mine[name as keyof Preferences]),
+  );
+}

@@ -21,7 +21,7 @@ export const useSentRequests = create<{ sent: SentRequest[] }>(() => ({ sent: []
 const noteRequest = (url: string) =>
   useSentRequests.setState(({ sent }) => ({ sent: [{ url, at: new Date().toISOString() }, ...sent] }));
 
-export const backendAddress = marketAddress();
+const backendAddress = marketAddress();
 
 const mayConnect = () => backendAddress !== null && !useSettings.getState().stayOffline && isConnected();
 

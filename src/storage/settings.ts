@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { jsonOrNull } from '@/logic/json';
+import { jsonOrNull } from '@/logic/text';
 import { FIRST_PREFERENCES, preferencesSchema, type Preferences } from '@/logic/preferences';
 
 import { KEYS } from './keys';

@@ -1,1 +1,3 @@
 export { TabStack as default } from '@/screens/shell/TabStack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { jsonOrNull } from '../json';
+import { jsonOrNull } from '../text';
 import { findStrategy } from '../strategies/catalog';
 import { LEG_ROLES } from '../strategies/strategy';
 import { calculationSchema, type Calculation } from './calculation';

@@ -11,7 +11,7 @@ import { TABS } from '@/wording/navigation';
 import { AdArea } from './AdArea';
 
 // Off by default on the web, where a hidden tab would then stay within reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const ICONS = {
   strategies: 'calculator',

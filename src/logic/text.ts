@@ -5,3 +5,5 @@ export function jsonOrNull(text: string): unknown {
     return null;
   }
 }
+
+export const byteLength = (text: string): number => new TextEncoder().encode(text).length;

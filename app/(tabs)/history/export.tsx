@@ -1,0 +1,1 @@
+export { CsvScreen as default } from '@/screens/history/CsvScreen';

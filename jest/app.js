@@ -1,0 +1,23 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+/** Lets promises finish, and `ms` pass on the fake clock that the router's test library installs. */
+export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Launches the whole app at a route. It has no backend, so it makes no request. */
+export async function launchApp(route = '/') {
+  const app = renderRouter('./app', { initialUrl: route });
+  await settle();
+  await settle();
+  return app;
+}
+
+/** Presses the first element with this test id, or a later one. */
+export async function press(testId, at = 0) {
+  fireEvent.press(screen.getAllByTestId(testId)[at]);
+  await settle();
+}
+
+export async function type(field, text) {
+  fireEvent.changeText(screen.getByTestId(`input-${field}`), text);
+  await settle();
+}

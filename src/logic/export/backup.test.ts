@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { FIRST_PREFERENCES, preferenceChanges } from '../preferences';
+import { planMerge } from '../records/merge';
+import { fromStored, readable, toStored } from '../records/stored';
+import { everyKind, recordOf, roll } from '../records/testing/samples';
+import { backupText, readBackup } from './backup';
+import { csvText } from './csv';
+
+const records = Object.values(everyKind()).map((content, number) => recordOf(content, number));
+const backupOf = (stored, preferences = FIRST_PREFERENCES) =>
+  backupText({ createdAt: '2026-06-02T12:00:00.000Z', preferences, records: stored });
+const text = backupOf(records.map(toStored));
+const edited = (edit) => {
+  const json = JSON.parse(text);
+  edit(json);
+  return JSON.stringify(json);
+};
+
+test.each([
+  ['as written', text],
+  ['with a BOM', `\ufeff${text}`],
+  ['indented, with CR LF', `${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`],
+])('every kind of record comes back from a file %s', (_, file) => {
+  expect(readable(readBackup(file).records)).toEqual(records);
+});
+
+test('holds the preferences and not the purchase', () => {
+  const file = backupOf([], { ...FIRST_PREFERENCES, theme: 'dark', adsRemoved: true });
+  expect(file).not.toContain('adsRemoved');
+  expect(readBackup(file).preferences.theme).toBe('dark');
+});
+
+test('carries records that this version cannot open, letter for letter', () => {
+  const odd = [fromStored('a', '{"format":1,"rec'), fromStored('b', '{"format":7,"record":{}}')];
+  const merge = planMerge([], readBackup(backupOf(odd)).records);
+  expect(merge).toMatchObject({ writes: odd, added: 0, unreadable: 2 });
+  expect(planMerge([toStored({ ...records[0], id: 'a' })], odd).writes).toEqual([odd[1]]);
+});
+
+test.each([
+  ['nothing', ' \n', { fault: 'empty' }],
+  ['a CSV', csvText(records, { decimal: '.', group: ',' }), { fault: 'csv' }],
+  ['a German CSV', csvText(records, { decimal: ',', group: '.' }), { fault: 'csv' }],
+  ['a PDF', '%PDF-1.7', { fault: 'notABackup' }],
+  ['other JSON', '{"records":[]}', { fault: 'notABackup' }],
+  [
+    'a newer file',
+    edited((json) => Object.assign(json, { format: 2, records: 'moved' })),
+    { fault: 'newer' },
+  ],
+  ['a newer record', edited((json) => (json.records[3].format = 2)), { fault: 'newer' }],
+  [
+    'a bad record',
+    edited((json) => delete json.records[3].record.inputs),
+    { fault: 'damagedRecord', position: 4 },
+  ],
+  [
+    'a bad preference',
+    edited((json) => (json.preferences.theme = 1)),
+    { fault: 'damagedPart', part: 'preferences.theme' },
+  ],
+])('names the cause for %s', (_, file, fault) => {
+  expect(readBackup(file)).toEqual(fault);
+});
+
+test('a file cut off anywhere says so', () => {
+  const faults = Array.from({ length: text.length - 1 }, (_, at) => readBackup(text.slice(0, at + 1)).fault);
+  expect(new Set(faults)).toEqual(new Set(['cutOff']));
+});
+
+const content = roll();
+const version = ([number, day]) =>
+  toStored(recordOf(content, number, { updatedAt: `2026-07-0${day}T00:00:00.000Z` }));
+
+test('counts new, updated and unchanged', () => {
+  const mine = [
+    [1, 5],
+    [2, 5],
+    [3, 5],
+    [9, 5],
+  ].map(version);
+  const theirs = [
+    [1, 6],
+    [2, 5],
+    [3, 4],
+    [4, 1],
+  ].map(version);
+  expect(planMerge(mine, theirs)).toEqual({
+    added: 1,
+    updated: 1,
+    unchanged: 2,
+    unreadable: 0,
+    writes: [theirs[0], theirs[3]],
+  });
+});
+
+test('a merge keeps the latest of each record, and twice is the same as once', () => {
+  const pair = fc.tuple(fc.nat(5), fc.integer({ min: 1, max: 9 }));
+  fc.assert(
+    fc.property(fc.uniqueArray(pair, { selector: ([number]) => number }), fc.array(pair), (mine, theirs) => {
+      const byId = (all) => new Map(all.map((stored) => [stored.id, stored]));
+      const merged = byId([
+        ...mine.map(version),
+        ...planMerge(mine.map(version), theirs.map(version)).writes,
+      ]);
+      expect(merged).toEqual(byId([...mine, ...theirs].sort((a, b) => a[1] - b[1]).map(version)));
+      expect(planMerge([...merged.values()], theirs.map(version)).writes).toEqual([]);
+    }),
+    { seed: 5 },
+  );
+});
+
+test('a backup can turn "Stay offline" on, but never off', () => {
+  const offline = { ...FIRST_PREFERENCES, stayOffline: true };
+  expect(preferenceChanges(FIRST_PREFERENCES, offline)).toEqual({ stayOffline: true });
+  expect(preferenceChanges(offline, { ...FIRST_PREFERENCES, theme: 'dark' })).toEqual({ theme: 'dark' });
+});

@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { Choice } from '@/components/controls/Choice';
+import { Icon } from '@/components/controls/Icon';
+import { Notice } from '@/components/feedback/Notice';
+import { Card } from '@/components/layout/Card';
+import { Grid } from '@/components/layout/Grid';
+import { ListRow } from '@/components/layout/ListRow';
+import { csvSample } from '@/logic/export/csv';
+import { ofKind, type KindFilter } from '@/logic/records/filter';
+import { csvName, shareCsv } from '@/state/csvExport';
+import { format } from '@/state/format';
+import { loadSavedList, useSavedList } from '@/state/savedList';
+import { CSV_EXPORT, csvSummary, sampleNote } from '@/wording/csvExport';
+import { FILTER_OPTIONS, HISTORY } from '@/wording/history';
+
+import { goBack, InnerPage } from '../shell/InnerPage';
+import { Outcome } from '../shell/Outcome';
+import { useTask } from '../shell/useTask';
+import { NothingListed } from './NothingListed';
+
+const SAMPLE_ROWS = 5;
+
+export function CsvScreen() {
+  const { status, records } = useSavedList();
+  const [kind, setKind] = useState<KindFilter>('all');
+  const [failed, setFailed] = useState(false);
+  const [busy, run] = useTask();
+  useEffect(() => void loadSavedList(), []);
+
+  const rows = status === 'ready' ? ofKind(records, kind) : [];
+  const sample = rows.slice(0, SAMPLE_ROWS);
+  const share = () =>
+    run(() =>
+      shareCsv(rows).then(
+        () => goBack('/history'),
+        () => setFailed(true),
+      ),
+    );
+
+  return (
+    <InnerPage title={CSV_EXPORT.title} parent="/history">
+      <Choice name="export" label={HISTORY.filter} options={FILTER_OPTIONS} value={kind} onChange={setKind} />
+      {rows.length === 0 ? (
+        <NothingListed onShowAll={() => setKind('all')} />
+      ) : (
+        <>
+          <Card rows>
+            <ListRow
+              title={csvName()}
+              detail={csvSummary(rows.length, format)}
+              leading={<Icon name="document-text-outline" size={22} />}
+            />
+          </Card>
+          <Card rows heading={CSV_EXPORT.preview} note={sampleNote(sample.length, rows.length)}>
+            <Grid label={CSV_EXPORT.preview} columns={csvSample(sample, format.separators)} />
+          </Card>
+          {failed && <Outcome tone="red" text={CSV_EXPORT.failed} />}
+          <Button
+            name="confirm"
+            look="filled"
+            icon="share-outline"
+            label={CSV_EXPORT.confirm}
+            disabled={busy}
+            onPress={share}
+          />
+          <Notice tone="secondary" text={CSV_EXPORT.notABackup} />
+        </>
+      )}
+    </InnerPage>
+  );
+}

@@ -1,0 +1,118 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { Button } from '@/components/controls/Button';
+import { Icon } from '@/components/controls/Icon';
+import { SwipeRow } from '@/components/controls/SwipeRow';
+import { Text } from '@/components/controls/Text';
+import { Touchable } from '@/components/controls/Touchable';
+import { Divider } from '@/components/layout/Divider';
+import { Inline } from '@/components/layout/Inline';
+import type { Calculation } from '@/logic/records/calculation';
+import { format } from '@/state/format';
+import { RADIUS, SPACE } from '@/theme/measures';
+import { themedStyles } from '@/theme/scheme';
+import { ACTIONS } from '@/wording/actions';
+import { HISTORY, rowActionsLabel, rowDetail } from '@/wording/history';
+import { keyFigure } from '@/wording/keyFigure';
+
+import { deleteWithUndo, reopen } from './actions';
+
+interface Props {
+  record: Calculation;
+  first: boolean;
+  last: boolean;
+  onRename: (record: Calculation) => void;
+}
+
+export function SavedRow({ record, first, last, onRename }: Props) {
+  const styles = useStyles();
+  const [unfolded, setUnfolded] = useRecyclingState(false, [record.id, record.title]);
+  const figure = keyFigure(record, format);
+  const remove = () => deleteWithUndo(record);
+
+  return (
+    <View style={[styles.frame, first && styles.first, last && styles.last]}>
+      {!first && (
+        <View style={styles.inset}>
+          <Divider />
+        </View>
+      )}
+      {/* The key closes a swiped row when the list recycles it for another record. */}
+      <SwipeRow key={record.id} onDelete={remove}>
+        <View style={styles.row}>
+          <Touchable testID="history-row" onPress={() => reopen(record)} style={styles.summary}>
+            <View style={styles.naming}>
+              <Text variant="rowTitle" numberOfLines={3}>
+                {record.title}
+              </Text>
+              <Text variant="note" tone="secondary">
+                {rowDetail(record)}
+              </Text>
+            </View>
+            <View style={styles.figure}>
+              <Text variant="amount" tone={figure.tone} align="right">
+                {figure.value}
+              </Text>
+              <Text variant="note" tone="secondary" align="right">
+                {figure.label}
+              </Text>
+            </View>
+          </Touchable>
+          <Touchable
+            testID="action-rowActions"
+            aria-label={rowActionsLabel(record)}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+            style={styles.more}>
+            <Icon name="ellipsis-vertical" tone={unfolded ? 'blue' : 'secondary'} />
+          </Touchable>
+        </View>
+      </SwipeRow>
+      {unfolded && (
+        <Inline style={styles.actions}>
+          <Button
+            name="rename"
+            look="tinted"
+            icon="pencil-outline"
+            label={HISTORY.rename}
+            onPress={() => onRename(record)}
+            style={styles.action}
+          />
+          <Button
+            name="delete"
+            look="tinted"
+            icon="trash-outline"
+            destructive
+            label={ACTIONS.delete}
+            onPress={remove}
+            style={styles.action}
+          />
+        </Inline>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ card }) => ({
+  frame: { marginHorizontal: SPACE.l, backgroundColor: card, overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  inset: { marginLeft: SPACE.l },
+  row: { flexDirection: 'row', backgroundColor: card },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.m,
+    paddingLeft: SPACE.l,
+    paddingVertical: SPACE.m,
+  },
+  naming: { flexGrow: 1, flexBasis: '45%', gap: SPACE.hair },
+  figure: { maxWidth: '100%', gap: SPACE.hair },
+  more: { alignItems: 'center' },
+  actions: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
+  action: { flexGrow: 1 },
+}));

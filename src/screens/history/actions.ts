@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+
+import { toast, UNDO_MS } from '@/components/feedback/toast';
+import { calculatorIdOf, type Calculation } from '@/logic/records/calculation';
+import { hasUnsavedWork, openInCalculator } from '@/state/drafts';
+import { format } from '@/state/format';
+import { ask } from '@/state/questions';
+import { clearHistory, deleteCalculation, undoDeletions } from '@/state/savedList';
+import { useSettings } from '@/state/settings';
+import { CLEAR_HISTORY, deletedText, HISTORY, replaceUnsaved } from '@/wording/history';
+
+import { calculatorRoute } from '../shell/routes';
+
+export async function reopen(record: Calculation) {
+  const id = calculatorIdOf(record);
+  const reply = hasUnsavedWork(id, useSettings.getState()) ? await ask(replaceUnsaved(record)) : 'confirm';
+  if (reply === 'cancel') return;
+  if (reply === 'confirm') openInCalculator(record);
+  router.navigate(calculatorRoute(id), { withAnchor: true });
+}
+
+function undo() {
+  undoDeletions().catch(() => toast({ text: HISTORY.notUndone, failed: true, onUndo: undo }));
+}
+
+export function deleteWithUndo({ id }: Calculation) {
+  deleteCalculation(id, UNDO_MS).then(
+    (count) => toast({ text: deletedText(count, format), onUndo: undo }),
+    () => toast({ text: HISTORY.notDeleted, failed: true }),
+  );
+}
+
+export async function askToClearHistory() {
+  if ((await ask(CLEAR_HISTORY)) !== 'confirm') return;
+  await clearHistory().then(
+    () => toast({ text: HISTORY.cleared }),
+    () => toast({ text: HISTORY.notCleared, failed: true }),
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Text } from '@/components/controls/Text';
+import { Dialog } from '@/components/feedback/Dialog';
+import { Card } from '@/components/layout/Card';
+import { MenuRow } from '@/components/layout/MenuRow';
+import { LineItem } from '@/components/results/LineItem';
+import { applyRestore, planRestore, shareBackup, type RestorePlan } from '@/state/backup';
+import { format } from '@/state/format';
+import { useSettings } from '@/state/settings';
+import {
+  BACKUP,
+  backupFaultText,
+  lastBackupText,
+  mergeLines,
+  restoredText,
+  restoreNote,
+  restoreQuestion,
+} from '@/wording/backup';
+import type { OutcomeText } from '@/wording/outcome';
+
+import { Outcome } from '../shell/Outcome';
+import { useTask } from '../shell/useTask';
+
+const failure = (text: string): OutcomeText => ({ tone: 'red', text });
+
+/** `onStored` is called whenever what is stored may have changed. */
+export function BackupCard({ onStored }: { onStored: () => void }) {
+  const lastBackupAt = useSettings((settings) => settings.lastBackupAt);
+  const [plan, setPlan] = useState<RestorePlan | null>(null);
+  const [outcome, setOutcome] = useState<OutcomeText | null>(null);
+  const [busy, run] = useTask();
+
+  const attempt = (task: () => Promise<OutcomeText | null>, ifFailed: string) =>
+    run(async () => {
+      setOutcome(null);
+      setOutcome(await task().catch(() => failure(ifFailed)));
+      onStored();
+    });
+
+  async function make() {
+    return (await shareBackup()).restorable ? null : failure(BACKUP.oversized);
+  }
+
+  async function pick() {
+    const picked = await planRestore();
+    if (picked && 'fault' in picked) return failure(backupFaultText(picked));
+    setPlan(picked);
+    return null;
+  }
+
+  async function restore(confirmed: RestorePlan): Promise<OutcomeText> {
+    return { tone: 'green', text: restoredText(await applyRestore(confirmed), format) };
+  }
+
+  return (
+    <>
+      <Card rows heading={BACKUP.heading} note={BACKUP.note}>
+        <MenuRow
+          name="backup"
+          icon="share-outline"
+          title={BACKUP.make}
+          detail={lastBackupText(lastBackupAt)}
+          onPress={() => attempt(make, BACKUP.notMade)}
+        />
+        <MenuRow
+          name="restore"
+          icon="download-outline"
+          title={BACKUP.restore}
+          detail={BACKUP.restoreHint}
+          onPress={() => attempt(pick, BACKUP.notPlanned)}
+        />
+      </Card>
+      {busy && <ActivityIndicator aria-label={BACKUP.working} />}
+      {outcome && <Outcome {...outcome} />}
+      {plan && (
+        <Dialog
+          question={restoreQuestion(plan.fileName, plan.backup.createdAt)}
+          onReply={(reply) => {
+            setPlan(null);
+            if (reply === 'confirm') attempt(() => restore(plan), BACKUP.interrupted);
+          }}>
+          {mergeLines(plan.merge, format).map((line) => (
+            <LineItem key={line.id} {...line} />
+          ))}
+          <Text variant="note" tone="secondary">
+            {restoreNote(plan.preferences)}
+          </Text>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Input } from '@/components/controls/Input';
+import { InputRow } from '@/components/controls/InputRow';
+import { FieldError } from '@/components/feedback/FieldError';
+import type { Defaults } from '@/logic/forms/calculator';
+import { readField, ruleOf, writeField } from '@/logic/forms/fields';
+import { editFormatted } from '@/logic/numbers/parse';
+import { FIRST_PREFERENCES } from '@/logic/preferences';
+import { format } from '@/state/format';
+import { useSettings } from '@/state/settings';
+import { problemText } from '@/wording/problems';
+import { DEFAULT_FIELDS } from '@/wording/settings';
+
+import { keepSetting } from './keepSetting';
+
+/** Keeps each valid value as it is typed. Text that is refused stays on screen and changes nothing. */
+export function DefaultField({ name }: { name: keyof Defaults }) {
+  const rule = ruleOf(name);
+  const kept = useSettings((settings) => settings[name]);
+  const [typed, setTyped] = useState<string | null>(null);
+  const [before, setBefore] = useState(kept);
+  const read = (text: string) => readField(text, rule, format.separators);
+
+  const text = typed ?? writeField(kept, rule, format);
+  const value = read(text);
+  const problem = typeof value === 'object' ? value : null;
+  const { label, hint } = DEFAULT_FIELDS[name];
+
+  function edit(edited: string) {
+    const next = typed === null ? editFormatted(text, edited, format.separators) : edited;
+    const nextValue = read(next) ?? FIRST_PREFERENCES[name];
+    if (typed === null) setBefore(kept);
+    setTyped(next);
+    // On the way to "2.5" contracts lies a valid "2", which must not be what stays.
+    keepSetting({ [name]: typeof nextValue === 'number' ? nextValue : typed === null ? kept : before });
+  }
+
+  return (
+    <InputRow
+      label={label}
+      hint={hint}
+      below={problem && <FieldError name={name} message={problemText(problem, format)} />}>
+      <Input
+        name={name}
+        label={label}
+        value={text}
+        invalid={problem !== null}
+        inputMode={rule.whole ? 'numeric' : 'decimal'}
+        selectTextOnFocus
+        onChangeText={edit}
+        onBlur={() => !problem && setTyped(null)}
+        style={styles.input}
+      />
+    </InputRow>
+  );
+}
+
+const styles = StyleSheet.create({ input: { flex: 1, textAlign: 'right' } });

@@ -1,0 +1,63 @@
+import { pickFile, shareText } from '@/device/files';
+import {
+  backupText,
+  MAX_BACKUP_BYTES,
+  readBackup,
+  type Backup,
+  type BackupFault,
+} from '@/logic/export/backup';
+import { datedName } from '@/logic/export/fileName';
+import { preferenceChanges, type Preferences } from '@/logic/preferences';
+import { planMerge, type Merge } from '@/logic/records/merge';
+import { byteLength } from '@/logic/text';
+
+import { historyStorage } from './history';
+import { changeSettings, useSettings } from './settings';
+
+/** Hands the file over, and says whether it is small enough to be restored. Rejects when that fails. */
+export async function shareBackup(): Promise<{ restorable: boolean }> {
+  const now = new Date();
+  const createdAt = now.toISOString();
+  const text = backupText({
+    createdAt,
+    preferences: useSettings.getState(),
+    records: await historyStorage.list(),
+  });
+  await shareText(text, datedName('backup', 'json', now), 'application/json');
+  // A full device is just when a backup matters, so failing to note its date is no failure.
+  await changeSettings({ lastBackupAt: createdAt }).catch(() => {});
+  return { restorable: byteLength(text) <= MAX_BACKUP_BYTES };
+}
+
+export interface RestorePlan {
+  fileName: string;
+  backup: Backup;
+  merge: Merge;
+  preferences: Partial<Preferences>;
+}
+
+/** Null when the user backs out of the picker. Writes nothing. */
+export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
+  const file = await pickFile();
+  if (!file) return null;
+  try {
+    if (file.size > MAX_BACKUP_BYTES) return { fault: 'tooLarge' };
+    const backup = await file.text().then(readBackup, (): BackupFault => ({ fault: 'notOpened' }));
+    if ('fault' in backup) return backup;
+    return {
+      fileName: file.name,
+      backup,
+      merge: planMerge(await historyStorage.list(), backup.records),
+      preferences: preferenceChanges(useSettings.getState(), backup.preferences),
+    };
+  } finally {
+    file.release();
+  }
+}
+
+/** Merges against what is stored now, not what the preview saw. After a failure it can be run again. */
+export async function applyRestore({ backup, preferences }: RestorePlan): Promise<Merge> {
+  const merge = await historyStorage.merge(backup.records);
+  await changeSettings(preferences);
+  return merge;
+}

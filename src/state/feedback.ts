@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+import { BLANK_FEEDBACK, createFeedbackStorage, type Feedback } from '@/storage/feedback';
+
+import { deviceStore } from './deviceStore';
+
+const storage = createFeedbackStorage(deviceStore);
+
+/** The message being written, kept like a calculator's draft. */
+export const useFeedback = create<Feedback>(() => BLANK_FEEDBACK);
+
+export async function loadFeedback(): Promise<void> {
+  const kept = await storage.read().catch(() => null);
+  if (kept && useFeedback.getState().message === '') useFeedback.setState(kept);
+}
+
+/** If storage fails, the message still lasts until the app closes. */
+export function editFeedback(changes: Partial<Feedback>): void {
+  useFeedback.setState(changes);
+  storage.write(useFeedback.getState()).catch(() => {});
+}

@@ -1,0 +1,76 @@
+import { calendarDate } from '@/logic/dates/calendarDate';
+import type { Format } from '@/logic/numbers/format';
+import type { Calculation } from '@/logic/records/calculation';
+import type { KindFilter } from '@/logic/records/filter';
+
+import { counted } from './counts';
+import { dateText } from './dates';
+import type { Question } from './question';
+import { calculatorName } from './records';
+
+export const HISTORY = {
+  filter: 'Type of calculation',
+  empty: 'No saved calculations yet',
+  emptyHint: 'Tap Save on any calculator and it will be kept here, on this device only.',
+  toCalculators: 'Open a calculator',
+  toRestore: 'Restore from a backup',
+  noMatch: 'None of this type',
+  noMatchHint: 'Your other calculations are under All.',
+  showAll: 'Show all',
+  loading: 'Reading history',
+  failed: 'History could not be read',
+  failedHint: 'Nothing was changed. Try again, or restart the app.',
+  retry: 'Try again',
+  exportCsv: 'Export CSV',
+  rename: 'Rename',
+  title: 'Title',
+  blankTitle: 'Enter a title.',
+  notRenamed: 'Not saved. The device’s storage may be full.',
+  notDeleted: 'Not deleted. Try again.',
+  notUndone: 'Not brought back. Try Undo again.',
+  clear: 'Clear all history',
+  cleared: 'History cleared',
+  notCleared: 'History was not fully cleared. Try again.',
+};
+
+export const FILTER_OPTIONS: { value: KindFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'strategy', label: 'Strategy' },
+  { value: 'roll', label: 'Roll' },
+  { value: 'box', label: 'Box' },
+  { value: 'sizing', label: 'Sizing' },
+];
+
+export const RENAME: Question = { title: 'Rename', confirm: 'Save' };
+
+export const CLEAR_HISTORY: Question = {
+  title: 'Clear all history?',
+  message:
+    'Every saved calculation is deleted from this device. There is no other copy unless you made a backup, and no undo.',
+  confirm: 'Clear all',
+  destructive: true,
+};
+
+export const calculationsText = (count: number, format: Format) => counted(count, 'calculation', format);
+
+export function rowDetail(record: Calculation): string {
+  const day = (moment: string) => calendarDate(new Date(moment));
+  const changed = day(record.updatedAt) !== day(record.createdAt);
+  return `${calculatorName(record)} · ${changed ? 'updated ' : ''}${dateText(record.updatedAt)}`;
+}
+
+export const rowActionsLabel = ({ title }: Calculation) => `Rename or delete ${title}`;
+
+export const deletedText = (count: number, format: Format) =>
+  count > 1 ? `${calculationsText(count, format)} deleted` : 'Calculation deleted';
+
+export const unreadableText = (count: number, format: Format) =>
+  `${counted(count, 'record', format)} cannot be opened: damaged, or saved by a newer version of the app. ${count === 1 ? 'It is' : 'They are'} kept untouched and included in backups.`;
+
+export const replaceUnsaved = (record: Calculation): Question => ({
+  title: 'Replace unsaved work?',
+  message: `The ${calculatorName(record).toLowerCase()} calculator holds inputs that are not saved. Opening “${record.title}” replaces them.`,
+  confirm: 'Replace and open',
+  destructive: true,
+  alternative: 'Go to the unsaved work',
+});
