@@ -14,15 +14,12 @@ export const failureAnswer = (error: Failure, freshUntil = 0): Answer => ({
   freshUntil,
 });
 
-/** Plain headers and no middleware keep this on the Node adapter's fast path. */
-export function toResponse({ status, json, freshUntil }: Answer, now: number): Response {
+export function headersOf({ json, freshUntil }: Answer, now: number): Record<string, string> {
   const seconds = Math.ceil((freshUntil - now) / 1000);
-  return new Response(json, {
-    status,
-    headers: {
-      'Content-Type': 'application/json',
-      'Cache-Control': seconds > 0 ? `public, max-age=${seconds}` : 'no-store',
-      'Access-Control-Allow-Origin': '*',
-    },
-  });
+  return {
+    'Content-Type': 'application/json',
+    'Content-Length': String(Buffer.byteLength(json)),
+    'Cache-Control': seconds > 0 ? `public, max-age=${seconds}` : 'no-store',
+    'Access-Control-Allow-Origin': '*',
+  };
 }

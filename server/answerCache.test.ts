@@ -5,9 +5,9 @@ import { createAnswerCache } from './answerCache';
 async function loadsOfSpyAround(outcomeOfOthers, others) {
   const load = vi.fn(async (key) => (key === 'SPY' ? { value: 1 } : outcomeOfOthers));
   const cache = createAnswerCache(load, 60_000, () => 0);
-  await cache('SPY');
-  for (let n = 0; n < others; n++) await cache(`S${n}`);
-  await cache('SPY');
+  await cache.get('SPY');
+  for (let n = 0; n < others; n++) await cache.get(`S${n}`);
+  await cache.get('SPY');
   return load.mock.calls.filter(([key]) => key === 'SPY').length;
 }
 

@@ -9,8 +9,12 @@ const UNKNOWN_MS = 10 * 60_000;
 /** How long an answer given during an outage stands before the providers are tried again. */
 const OUTAGE_MS = 30_000;
 
-/** A fresh answer comes back at once, without a promise. */
-export type AnswerCache = (key: string) => Answer | Promise<Answer>;
+export interface AnswerCache {
+  /** Only what can be sent without asking a source. */
+  fresh(key: string): Answer | undefined;
+  /** Never rejects. */
+  get(key: string): Promise<Answer>;
+}
 
 export function createAnswerCache(
   load: (key: string) => Promise<Outcome<unknown>>,
@@ -44,16 +48,18 @@ export function createAnswerCache(
     return failureAnswer(failure);
   }
 
-  return (key) => {
+  function fresh(key: string): Answer | undefined {
     const kept = values.get(key) ?? unknowns.get(key);
-    if (kept && now() < kept.freshUntil) return kept;
+    return kept && now() < kept.freshUntil ? kept : undefined;
+  }
 
-    const answer =
-      underWay.get(key) ??
-      load(key)
-        .then((outcome) => settle(key, outcome))
-        .finally(() => underWay.delete(key));
+  function refresh(key: string): Promise<Answer> {
+    const answer = load(key)
+      .then((outcome) => settle(key, outcome))
+      .finally(() => underWay.delete(key));
     underWay.set(key, answer);
     return answer;
-  };
+  }
+
+  return { fresh, get: async (key) => fresh(key) ?? underWay.get(key) ?? refresh(key) };
 }

@@ -48,3 +48,18 @@ test("caps each source's calls in a minute, and keeps serving what is cached", a
   passSeconds(60);
   expect((await get('/quote?symbol=AAPL')).status).toBe(200);
 });
+
+test.each(['/quote?symbol=SPY', '/quote?symbol=ZZZZ', '/rate?name=ESTR'])(
+  'a cached %s equals the first reply',
+  async (path) => {
+    const { get, url } = await scenario();
+    const ask = async () => {
+      const { headers, ...reply } = await get(path);
+      return { ...reply, headers: { ...Object.fromEntries(headers), date: null } };
+    };
+    await get('/rate?name=SOFR');
+    const first = await ask();
+    expect(await ask()).toEqual(first);
+    expect((await fetch(url + path, { method: 'DELETE' })).status).toBe(404);
+  },
+);

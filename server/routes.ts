@@ -4,26 +4,25 @@ import { cors } from 'hono/cors';
 import { rateName } from '@contract/replies';
 import { normalizeSymbol } from '@contract/symbol';
 
-import { type Answer, failureAnswer, toResponse } from './answer';
+import { type Answer, failureAnswer, headersOf } from './answer';
 import type { Feeds } from './feeds';
 import { createWebApp } from './webApp';
 
 export function createRoutes({ quotes, rates }: Feeds, webRoot: string | undefined, now: () => number): Hono {
-  const send = (answer: Answer) => toResponse(answer, now());
-  const sendWhenReady = (answer: Answer | Promise<Answer>) =>
-    answer instanceof Promise ? answer.then(send) : send(answer);
+  const send = (answer: Answer) =>
+    new Response(answer.json, { status: answer.status, headers: headersOf(answer, now()) });
   const notFound = () => send(failureAnswer('not_found'));
   const webApp = webRoot ? createWebApp(webRoot).notFound(notFound) : null;
 
   return (
     new Hono()
-      .get('/quote', (c) => {
+      .get('/quote', async (c) => {
         const symbol = normalizeSymbol(c.req.query('symbol') ?? '');
-        return sendWhenReady(symbol ? quotes(symbol) : failureAnswer('malformed_symbol'));
+        return send(symbol ? await quotes.get(symbol) : failureAnswer('malformed_symbol'));
       })
-      .get('/rate', (c) => {
+      .get('/rate', async (c) => {
         const name = rateName.safeParse(c.req.query('name')).data;
-        return sendWhenReady(name ? rates[name](name) : failureAnswer('malformed_name'));
+        return send(name ? await rates[name].get(name) : failureAnswer('malformed_name'));
       })
       .options('*', cors({ allowMethods: ['GET'] }))
       // Not a wildcard route, which would put the web app's middleware in the way of the two calls.
