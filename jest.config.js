@@ -4,14 +4,20 @@ const ES_MODULES = ['@shopify/flash-list', 'd3-', 'internmap'];
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...others] = preset.transformIgnorePatterns;
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
-  const babel = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+  const babel = (caller) => [
+    'babel-jest',
+    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform, ...caller } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/app', '<rootDir>/jest'],
     testMatch: ['**/*.test.tsx'],
-    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    // As in a real build, the React Compiler sees the app's own code only.
+    transform: {
+      '/node_modules/.*\\.m?[jt]sx?$': babel({ isNodeModule: true }),
+      '\\.[jt]sx?$': babel({ supportsReactCompiler: true }),
+    },
     transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...others],
     setupFiles: ['<rootDir>/jest/nativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/jest/freshPhone.js'],

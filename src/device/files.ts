@@ -11,21 +11,24 @@ const ANDROID_GRACE_MS = 15 * 60_000;
 /** Holds one folder for each share, named after its time. */
 const outbox = () => new Directory(Paths.cache, 'shared');
 
-function discard(item: File | Directory) {
+/** What cannot be deleted now is already gone, or is left for the next sweep. */
+function tidily(cleanUp: () => void) {
   try {
-    item.delete();
-  } catch {
-    // Already gone, or left for the next sweep.
-  }
+    cleanUp();
+  } catch {}
 }
+
+const discard = (item: File | Directory) => tidily(() => item.delete());
 
 /** Deletes the files of earlier shares that no other app can still need, or all of them. */
 export function sweepSharedFiles(which: 'finished' | 'all' = 'finished'): void {
-  const folder = outbox();
-  for (const share of folder.exists ? folder.list() : []) {
-    const inUse = Math.abs(Date.now() - Number(share.name)) < ANDROID_GRACE_MS;
-    if (which === 'all' || !inUse) discard(share);
-  }
+  const finished = ({ name }: File | Directory) => Math.abs(Date.now() - Number(name)) >= ANDROID_GRACE_MS;
+  tidily(() =>
+    outbox()
+      .list()
+      .filter((folder) => which === 'all' || finished(folder))
+      .forEach(discard),
+  );
 }
 
 async function share(name: string, mimeType: string, fill: (file: File) => void | Promise<void>) {

@@ -1,7 +1,7 @@
 import { newRecordId } from '@/device/recordId';
 import type { Calculation, Content } from '@/logic/records/calculation';
 import { createHistoryStorage } from '@/storage/history';
-import { defaultTitle } from '@/wording/records';
+import { defaultTitle, hasOwnTitle } from '@/wording/records';
 
 import { deviceStore } from './deviceStore';
 import { format } from './format';
@@ -19,8 +19,8 @@ export async function saveCalculation(content: Content): Promise<Calculation> {
 /** Keeps a title that the user gave, and refreshes a default one. */
 export const updateCalculation = (id: string, content: Content): Promise<Calculation> =>
   historyStorage.change(id, new Date(), (record) => {
-    const named = record.title !== defaultTitle(record, format);
-    return { ...record, ...content, title: named ? record.title : defaultTitle(content, format) };
+    const title = hasOwnTitle(record, format) ? record.title : defaultTitle(content, format);
+    return { ...record, ...content, title };
   });
 
 export const findCalculation = (id: string): Promise<Calculation | null> => historyStorage.find(id);

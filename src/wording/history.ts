@@ -1,4 +1,3 @@
-import { calendarDate } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
 import type { Calculation } from '@/logic/records/calculation';
 import type { KindFilter } from '@/logic/records/filter';
@@ -6,7 +5,7 @@ import type { KindFilter } from '@/logic/records/filter';
 import { counted } from './counts';
 import { dateText } from './dates';
 import type { Question } from './question';
-import { calculatorName } from './records';
+import { calculatorName, hasOwnTitle } from './records';
 
 export const HISTORY = {
   filter: 'Type of calculation',
@@ -53,10 +52,11 @@ export const CLEAR_HISTORY: Question = {
 
 export const calculationsText = (count: number, format: Format) => counted(count, 'calculation', format);
 
-export function rowDetail(record: Calculation): string {
-  const day = (moment: string) => calendarDate(new Date(moment));
-  const changed = day(record.updatedAt) !== day(record.createdAt);
-  return `${calculatorName(record)} · ${changed ? 'updated ' : ''}${dateText(record.updatedAt)}`;
+/** The date, and the calculator where a title of the user's own may not name it. */
+export function rowDetail(record: Calculation, format: Format): string {
+  const date = dateText(record.updatedAt);
+  const when = date === dateText(record.createdAt) ? date : `Updated ${date}`;
+  return hasOwnTitle(record, format) ? `${calculatorName(record)} · ${when}` : when;
 }
 
 export const rowActionsLabel = ({ title }: Calculation) => `Rename or delete ${title}`;

@@ -19,7 +19,7 @@ export function keyFigure(record: Calculation, format: Format): Figure {
       return { label: 'Max contracts', value: format.number(record.outputs.maxContracts ?? null) };
     case 'roll': {
       const { netCredit, verdict } = record.outputs;
-      return gain(verdict ? `Net credit · ${VERDICTS[verdict]}` : 'Net credit', netCredit);
+      return gain(verdict ? `${VERDICTS[verdict]} · Net credit` : 'Net credit', netCredit);
     }
     case 'box': {
       const { inputs, outputs } = record;

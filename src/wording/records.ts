@@ -1,6 +1,6 @@
 import { sideOf } from '@/logic/box/inputs';
 import { createFormat, type Format } from '@/logic/numbers/format';
-import type { Content } from '@/logic/records/calculation';
+import type { Calculation, Content } from '@/logic/records/calculation';
 import { findStrategy } from '@/logic/strategies/catalog';
 
 import { counted } from './counts';
@@ -53,3 +53,6 @@ export function defaultTitle(content: Content, format: Format): string {
   const [words, detail] = titleParts(content, format);
   return present(words.join(' '), detail).join(', ');
 }
+
+export const hasOwnTitle = (record: Calculation, format: Format): boolean =>
+  record.title !== defaultTitle(record, format);

@@ -2,6 +2,7 @@ import { format as formatDate } from 'date-fns/format';
 
 import type { Format } from '@/logic/numbers/format';
 
+import { counted } from './counts';
 import type { Question } from './question';
 
 export const YOUR_DATA = {
@@ -50,7 +51,7 @@ export function holdingText(
   if (count === 0) return 'None';
   const size =
     bytes < 1e6 ? `${format.number(Math.ceil(bytes / 1e3))} KB` : `${format.number(bytes / 1e6, 1, 1)} MB`;
-  return group === 'settings' ? size : `${format.number(count)} · ${size}`;
+  return group === 'settings' ? size : `${counted(count, 'item', format)} · ${size}`;
 }
 
 export const requestLine = ({ url, at }: { url: string; at: string }) => ({

@@ -31,6 +31,6 @@ export function Placard({ icon, title, hint, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  placard: { alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xl * 2 },
+  placard: { alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xl * 2 },
   hint: { marginBottom: SPACE.s },
 });

@@ -15,7 +15,8 @@ import { loadSavedList, useSavedList } from '@/state/savedList';
 import { CSV_EXPORT, csvSummary, sampleNote } from '@/wording/csvExport';
 import { FILTER_OPTIONS, HISTORY } from '@/wording/history';
 
-import { goBack, InnerPage } from '../shell/InnerPage';
+import { goBack } from '../shell/BackButton';
+import { InnerPage } from '../shell/InnerPage';
 import { Outcome } from '../shell/Outcome';
 import { useTask } from '../shell/useTask';
 import { NothingListed } from './NothingListed';

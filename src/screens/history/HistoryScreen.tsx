@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Choice } from '@/components/controls/Choice';
@@ -34,6 +34,8 @@ export function HistoryScreen() {
   const [renaming, setRenaming] = useState<Calculation | null>(null);
   useFocusEffect(refresh);
 
+  // In a hidden browser tab every row measures nothing, and the list would draw them all to fill itself.
+  const drawn = useIsFocused() || Platform.OS !== 'web';
   const any = status !== 'failed' && records.length > 0;
   const shown = any ? ofKind(records, kind) : [];
 
@@ -62,35 +64,37 @@ export function HistoryScreen() {
           </Inline>
         </View>
       )}
-      <FlashList
-        key={kind}
-        data={shown}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <SavedRow
-            record={item}
-            first={index === 0}
-            last={index === shown.length - 1}
-            onRename={setRenaming}
-          />
-        )}
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        ListHeaderComponent={
-          unreadable > 0 ? (
-            <View style={[styles.notice, !any && styles.tools]}>
-              <Notice tone="orange" testID="history-unreadable" text={unreadableText(unreadable, format)} />
+      {drawn && (
+        <FlashList
+          key={kind}
+          data={shown}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <SavedRow
+              record={item}
+              first={index === 0}
+              last={index === shown.length - 1}
+              onRename={setRenaming}
+            />
+          )}
+          maintainVisibleContentPosition={FROM_THE_TOP}
+          ListHeaderComponent={
+            unreadable > 0 ? (
+              <View style={[styles.notice, !any && styles.tools]}>
+                <Notice tone="orange" testID="history-unreadable" text={unreadableText(unreadable, format)} />
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={<NothingListed onShowAll={() => setKind('all')} />}
+          ListFooterComponent={
+            <View style={styles.footer}>
+              {any && kind === 'all' && (
+                <Button name="clearHistory" destructive label={HISTORY.clear} onPress={askToClearHistory} />
+              )}
             </View>
-          ) : null
-        }
-        ListEmptyComponent={<NothingListed onShowAll={() => setKind('all')} />}
-        ListFooterComponent={
-          <View style={styles.footer}>
-            {any && kind === 'all' && (
-              <Button name="clearHistory" destructive label={HISTORY.clear} onPress={askToClearHistory} />
-            )}
-          </View>
-        }
-      />
+          }
+        />
+      )}
       {renaming && <RenameDialog record={renaming} onClose={() => setRenaming(null)} />}
     </SwipeArea>
   );

@@ -42,21 +42,21 @@ export function SavedRow({ record, first, last, onRename }: Props) {
       <SwipeRow key={record.id} onDelete={remove}>
         <View style={styles.row}>
           <Touchable testID="history-row" onPress={() => reopen(record)} style={styles.summary}>
-            <View style={styles.naming}>
-              <Text variant="rowTitle" numberOfLines={3}>
-                {record.title}
+            <Text variant="rowTitle" numberOfLines={3}>
+              {record.title}
+            </Text>
+            <View style={styles.line}>
+              <Text variant="note" tone="secondary" style={styles.detail}>
+                {rowDetail(record, format)}
               </Text>
-              <Text variant="note" tone="secondary">
-                {rowDetail(record)}
-              </Text>
-            </View>
-            <View style={styles.figure}>
-              <Text variant="amount" tone={figure.tone} align="right">
-                {figure.value}
-              </Text>
-              <Text variant="note" tone="secondary" align="right">
-                {figure.label}
-              </Text>
+              <View style={styles.line}>
+                <Text variant="note" tone="secondary">
+                  {figure.label}
+                </Text>
+                <Text variant="amount" tone={figure.tone}>
+                  {figure.value}
+                </Text>
+              </View>
             </View>
           </Touchable>
           <Touchable
@@ -100,18 +100,16 @@ const useStyles = themedStyles(({ card }) => ({
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   inset: { marginLeft: SPACE.l },
   row: { flexDirection: 'row', backgroundColor: card },
-  summary: {
-    flex: 1,
+  summary: { flex: 1, gap: SPACE.xs, paddingLeft: SPACE.l, paddingVertical: SPACE.m },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'flex-end',
-    columnGap: SPACE.m,
-    paddingLeft: SPACE.l,
-    paddingVertical: SPACE.m,
+    columnGap: SPACE.s,
+    maxWidth: '100%',
   },
-  naming: { flexGrow: 1, flexBasis: '45%', gap: SPACE.hair },
-  figure: { maxWidth: '100%', gap: SPACE.hair },
+  detail: { flexGrow: 1, maxWidth: '100%' },
   more: { alignItems: 'center' },
   actions: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
   action: { flexGrow: 1 },
