@@ -1,13 +1,20 @@
 import { expect, test } from 'vitest';
 
-import { box, everyKind, manyRecords, recordOf, roll, sizing } from '../src/logic/records/testing/samples';
+import {
+  box,
+  everyKind,
+  manyRecords,
+  recordOf,
+  roll,
+  ROLL_INPUTS,
+  sizing,
+} from '../src/logic/records/testing/samples';
 import { download, entriesOf, everythingStored, fillStorage, store } from './support/stored';
 import { appForSuite, expectResults } from './support/suite';
 
 const app = appForSuite({ sofr: 3.5 });
 
 const THREE = [roll(), box(), sizing()].map((content, number) => recordOf(content, number + 1));
-const ROLL = { origPremium: 2, origDaysTotal: 30, buyback: 1, newPremium: 3, newDte: 30, margin: 1000 };
 
 async function historyOf(records, device = {}, others = {}) {
   const screen = await app.open('/strategies', device);
@@ -37,7 +44,7 @@ test('save two, delete one, export: a header and one row', async () => {
   const screen = await app.open('/history');
   await screen.page.getByText('No saved calculations yet').waitFor();
   await screen.tab('roll');
-  await screen.fill(ROLL);
+  await screen.fill(ROLL_INPUTS);
   await screen.press('save');
   await screen.tab('sizing');
   await screen.fill({ capital: 100000, riskPct: 20, marginPerContract: 3000 });
@@ -208,7 +215,7 @@ test('unreadable records are counted and left alone', async () => {
 
 test('a full device says "Not saved" and keeps the inputs', async () => {
   const screen = await app.open('/roll');
-  await screen.fill(ROLL);
+  await screen.fill(ROLL_INPUTS);
   await fillStorage(screen);
   await screen.press('save');
   expect(await screen.text('toast')).toContain('Not saved');
@@ -219,7 +226,7 @@ test('a long history scrolls to its end, and holds few rows at a time, hidden or
   const screen = await historyOf(manyRecords(1000, 3));
   await expect.poll(() => screen.text('history-count')).toBe('1,000 calculations');
   await screen.tab('roll');
-  await screen.fill(ROLL);
+  await screen.fill(ROLL_INPUTS);
   await screen.press('save');
   expect(await screen.page.getByTestId('history-row').count()).toBeLessThan(60);
 

@@ -5,6 +5,7 @@ import type { Format } from '@/logic/numbers/format';
 import type { CalculatorId } from '@/logic/records/calculation';
 import { CALCULATOR_IDS, CALCULATORS } from '@/logic/records/calculators';
 
+import { KEYS } from './keys';
 import type { KeyValueStore } from './keyValueStore';
 
 /** What is typed in one calculator. */
@@ -18,7 +19,7 @@ export interface Draft {
 
 export type Drafts = Partial<Record<CalculatorId, Draft>>;
 
-const keyOf = (id: CalculatorId) => `draft:${id}`;
+const keyOf = (id: CalculatorId) => KEYS.draft + id;
 
 const storedDraft = z.object({
   format: z.literal(1),

@@ -3,10 +3,10 @@ import * as z from 'zod/mini';
 import type { MarketCache } from '@/market/lookups';
 import { quoteReply, rateReply } from '@contract/replies';
 
+import { KEYS } from './keys';
 import type { KeyValueStore } from './keyValueStore';
 
-const QUOTE = 'quote:';
-const RATE = 'rate:';
+const { quote: QUOTE, rate: RATE } = KEYS;
 
 /** A damaged entry reads as missing, and the next successful lookup replaces it. */
 export function createMarketCache(store: KeyValueStore): MarketCache {

@@ -33,7 +33,7 @@ export function keyFigure(record: Calculation, format: Format): Figure {
       if (adjusted === undefined)
         return gain(record.strategy === 'covered-call' ? 'If assigned' : 'Net profit', netProfit);
       return adjusted > 0
-        ? { label: 'Breakeven', value: format.money(adjusted) }
+        ? { label: 'Adjusted breakeven', value: format.money(adjusted) }
         : { label: 'Cost', value: 'Recovered', tone: 'green' };
     }
   }

@@ -46,18 +46,17 @@ export function detailedWheel(): Content {
   return wheelContent(answer(CALCULATORS.wheel, { ticker: 'KO', contracts: 2, cycles }));
 }
 
+export const ROLL_INPUTS = {
+  origPremium: 2,
+  origDaysTotal: 30,
+  buyback: 1,
+  newPremium: 3,
+  newDte: 30,
+  margin: 1000,
+};
+
 export const roll = (changes = {}): Content =>
-  rollContent(
-    answer(CALCULATORS.roll, {
-      origPremium: 2,
-      origDaysTotal: 30,
-      buyback: 1,
-      newPremium: 3,
-      newDte: 30,
-      margin: 1000,
-      ...changes,
-    }),
-  );
+  rollContent(answer(CALCULATORS.roll, { ...ROLL_INPUTS, ...changes }));
 
 const RATES = {
   SOFR: { name: 'SOFR', ratePct: 4.31, effectiveDate: '2025-03-13' },
