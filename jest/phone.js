@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';

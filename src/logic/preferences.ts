@@ -1,10 +1,8 @@
 import * as z from 'zod/mini';
 
-export const THEMES = ['system', 'light', 'dark'] as const;
-
 /** The settings that move to a new phone with a backup. */
 export const preferencesSchema = z.object({
-  theme: z.enum(THEMES),
+  theme: z.enum(['system', 'light', 'dark']),
   defaultFees: z.number().check(z.minimum(0)),
   defaultContracts: z.int().check(z.minimum(1)),
   stayOffline: z.boolean(),

@@ -10,7 +10,7 @@ import { createMarketCache } from '@/storage/marketCache';
 import { deviceStore } from './deviceStore';
 import { useSettings } from './settings';
 
-export interface SentRequest {
+interface SentRequest {
   url: string;
   at: string;
 }

@@ -10,7 +10,7 @@ const purchases: Purchases = createLocalPurchases(createPurchaseFlag(deviceStore
 
 export const purchasesCharge = purchases.charges;
 
-export type PurchaseOutcome = 'owned' | 'notOwned' | 'failed';
+type PurchaseOutcome = 'owned' | 'notOwned' | 'failed';
 
 export async function askPurchases(call: 'isAdsRemoved' | 'buy' | 'restore'): Promise<PurchaseOutcome> {
   try {

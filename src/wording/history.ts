@@ -1,6 +1,6 @@
 import type { Format } from '@/logic/numbers/format';
 import type { Calculation } from '@/logic/records/calculation';
-import type { KindFilter } from '@/logic/records/filter';
+import type { ShownKind } from '@/logic/records/filter';
 
 import { counted } from './counts';
 import { dateText } from './dates';
@@ -32,7 +32,7 @@ export const HISTORY = {
   notCleared: 'History was not fully cleared. Try again.',
 };
 
-export const FILTER_OPTIONS: { value: KindFilter; label: string }[] = [
+export const FILTER_OPTIONS: { value: ShownKind; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'strategy', label: 'Strategy' },
   { value: 'roll', label: 'Roll' },

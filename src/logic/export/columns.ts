@@ -31,7 +31,7 @@ const OUTPUTS = [
 /** The same for every kind of record. People's spreadsheets count on the order, so add at the end. */
 export const COLUMNS = [...IDENTITY, ...INPUTS, ...OUTPUTS];
 
-export type Column = (typeof COLUMNS)[number];
+type Column = (typeof COLUMNS)[number];
 export type Cell = string | Amount | null | undefined;
 type Cells = Partial<Record<Column, Cell>>;
 

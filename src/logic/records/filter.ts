@@ -1,6 +1,6 @@
 import type { Calculation } from './calculation';
 
-export type KindFilter = Calculation['kind'] | 'all';
+export type ShownKind = Calculation['kind'] | 'all';
 
-export const ofKind = (records: readonly Calculation[], kind: KindFilter): readonly Calculation[] =>
+export const ofKind = (records: readonly Calculation[], kind: ShownKind): readonly Calculation[] =>
   kind === 'all' ? records : records.filter((record) => record.kind === kind);

@@ -8,7 +8,7 @@ import { Card } from '@/components/layout/Card';
 import { Grid } from '@/components/layout/Grid';
 import { ListRow } from '@/components/layout/ListRow';
 import { csvSample } from '@/logic/export/csv';
-import { ofKind, type KindFilter } from '@/logic/records/filter';
+import { ofKind, type ShownKind } from '@/logic/records/filter';
 import { csvName, shareCsv } from '@/state/csvExport';
 import { format } from '@/state/format';
 import { loadSavedList, useSavedList } from '@/state/savedList';
@@ -25,7 +25,7 @@ const SAMPLE_ROWS = 5;
 
 export function CsvScreen() {
   const { status, records } = useSavedList();
-  const [kind, setKind] = useState<KindFilter>('all');
+  const [kind, setKind] = useState<ShownKind>('all');
   const [failed, setFailed] = useState(false);
   const [busy, run] = useTask();
   useEffect(() => void loadSavedList(), []);

@@ -10,7 +10,7 @@ import { Text } from '@/components/controls/Text';
 import { Notice } from '@/components/feedback/Notice';
 import { Inline } from '@/components/layout/Inline';
 import type { Calculation } from '@/logic/records/calculation';
-import { ofKind, type KindFilter } from '@/logic/records/filter';
+import { ofKind, type ShownKind } from '@/logic/records/filter';
 import { format } from '@/state/format';
 import { loadSavedList, useSavedList } from '@/state/savedList';
 import { SIZE, SPACE } from '@/theme/measures';
@@ -30,7 +30,7 @@ const FROM_THE_TOP = { disabled: true };
 
 export function HistoryScreen() {
   const { status, records, unreadable } = useSavedList();
-  const [kind, setKind] = useState<KindFilter>('all');
+  const [kind, setKind] = useState<ShownKind>('all');
   const [renaming, setRenaming] = useState<Calculation | null>(null);
   useFocusEffect(refresh);
 
