@@ -8,7 +8,10 @@ const resolve = { alias: { '@contract': folder('./contract'), '@': folder('./src
 export default defineConfig({
   test: {
     projects: [
-      { resolve, test: { name: 'unit', include: ['{src,server,contract}/**/*.test.ts'], testTimeout: 60_000 } },
+      {
+        resolve,
+        test: { name: 'unit', include: ['{src,server,contract}/**/*.test.ts'], testTimeout: 60_000 },
+      },
       { resolve, test: { name: 'data', include: ['checks/**/*.test.ts'] } },
       {
         resolve,

@@ -1,4 +1,4 @@
-import BigNumber from 'bignumber.js';
+import { BigNumber } from 'bignumber.js';
 
 export type Decimal = BigNumber;
 export type Amount = Decimal | number;

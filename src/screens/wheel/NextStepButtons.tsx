@@ -31,7 +31,7 @@ export const NextStepButtons = memo(function NextStepButtons({
   offers: Offers;
   actions: TimelineActions;
 }) {
-  const entryButton = (look: 'tinted' | 'plain') => (type: Entry['type']) => (
+  const entryButton = (look: 'tinted' | 'plain', type: Entry['type']) => (
     <Button
       key={type}
       name={STEP_NAMES[type]}
@@ -62,10 +62,12 @@ export const NextStepButtons = memo(function NextStepButtons({
           </Inline>
         </Fragment>
       ))}
-      {offers.likely.length > 0 && <Inline>{offers.likely.map(entryButton('tinted'))}</Inline>}
+      {offers.likely.length > 0 && (
+        <Inline>{offers.likely.map((type) => entryButton('tinted', type))}</Inline>
+      )}
       <Inline spread>
         <Button name="addCycle" icon="add-circle" label={STEPS.addCycle} onPress={actions.addCycle} />
-        {offers.others.map(entryButton('plain'))}
+        {offers.others.map((type) => entryButton('plain', type))}
       </Inline>
     </View>
   );
