@@ -1,5 +1,9 @@
 import { toPng } from 'html-to-image';
 import type { View } from 'react-native';
 
-export const captureImage = (view: View): Promise<string> =>
-  toPng(view as unknown as HTMLElement, { pixelRatio: 3 });
+export function captureImage(view: View): Promise<string> {
+  const element = view as unknown as HTMLElement;
+  // The copy keeps each box's size, so its text must wrap exactly as it does at the screen's scale.
+  element.style.textRendering = 'geometricPrecision';
+  return toPng(element, { pixelRatio: 3 });
+}

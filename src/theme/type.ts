@@ -1,5 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
+import { BROWSER_SCALE } from './browserScale';
+
 export const FONT_NAMES = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
@@ -11,13 +13,15 @@ export const FONT_NAMES = {
 export const fontFamily = (weight: keyof typeof FONT_NAMES): string =>
   Platform.OS === 'web' ? `${FONT_NAMES[weight]}, system-ui, sans-serif` : FONT_NAMES[weight];
 
-const text = (
+/** The bars have a fixed height, so their text keeps its size, as in the systems' own apps. */
+const barText = (
   fontSize: number,
   weight: keyof typeof FONT_NAMES = 'regular',
 ): TextStyle & { fontSize: number } => ({
   fontSize,
   fontFamily: fontFamily(weight),
 });
+const text: typeof barText = (fontSize, weight) => barText(fontSize * BROWSER_SCALE, weight);
 const figure: typeof text = (...args) => ({ ...text(...args), fontVariant: ['tabular-nums'] });
 
 export const TYPE = {
@@ -35,5 +39,6 @@ export const TYPE = {
   detail: text(14),
   heading: text(13, 'semibold'),
   note: text(12),
-  tab: text(10, 'semibold'),
+  header: barText(17, 'semibold'),
+  tab: barText(10, 'semibold'),
 };

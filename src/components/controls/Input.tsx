@@ -13,6 +13,10 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+const BORDER = 2;
+/** From a field's edge to its text. */
+export const INPUT_INSET = BORDER + SPACE.s;
+
 export function Input({ name, label, invalid, style, onFocus, onBlur, ...rest }: InputProps) {
   const styles = useStyles();
   const { text } = usePalette();
@@ -47,7 +51,7 @@ const useStyles = themedStyles(({ text, well, fill, tint }) => ({
     paddingHorizontal: SPACE.s,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
-    borderWidth: 2,
+    borderWidth: BORDER,
     borderColor: 'transparent',
     backgroundColor: well,
     // The border shows the focus, in place of the browser's ring.

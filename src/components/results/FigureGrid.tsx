@@ -6,7 +6,7 @@ import { TYPE } from '@/theme/type';
 import type { Figure } from '@/wording/report';
 
 import { Text } from '../controls/Text';
-import { figureWidth } from './fit';
+import { widestWord } from './fit';
 
 /** A label needs about this much room, however short its figure is. */
 const SHORTEST = '$1,000.00';
@@ -27,8 +27,7 @@ const Cell = memo(function Cell({ id, label, value, tone, columns }: Figure & { 
 /** Three columns, or fewer when a figure would not fit in one. */
 export function FigureGrid({ figures, width }: { figures: readonly Figure[]; width: number }) {
   const fontSize = TYPE.value.fontSize * useWindowDimensions().fontScale;
-  const words = [SHORTEST, ...figures.flatMap(({ value }) => value.split(' '))];
-  const fitting = width / Math.max(...words.map((word) => figureWidth(word, fontSize)));
+  const fitting = width / widestWord([SHORTEST, ...figures.map(({ value }) => value)].join(' '), fontSize);
   const columns = fitting >= 3 && figures.length !== 4 ? 3 : fitting >= 2 ? 2 : 1;
   return (
     <View style={styles.grid}>

@@ -1,10 +1,11 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { TYPE } from '@/theme/type';
+import { NO_FIGURE } from '@/logic/numbers/format';
+import { fontFamily, TYPE } from '@/theme/type';
 import type { Figure } from '@/wording/report';
 
 import { Text } from '../controls/Text';
-import { figureWidth } from './fit';
+import { fittedSize } from './fit';
 
 interface Props {
   figure: Figure;
@@ -16,15 +17,17 @@ interface Props {
 export function FittedFigure({ figure: { id, value, tone }, variant, width }: Props) {
   const { fontScale } = useWindowDimensions();
   const full = TYPE[variant].fontSize;
-  const fontSize = Math.min(full, Math.floor(width / figureWidth(value, fontScale)));
+  const fontSize = Math.min(full, fittedSize(value, width, fontScale));
   return (
     <Text
       variant={variant}
-      tone={tone}
+      tone={value === NO_FIGURE ? 'secondary' : tone}
       align="center"
       testID={id && `result-${id}`}
-      style={fontSize < full && { fontSize }}>
+      style={[fontSize < full && { fontSize }, value === NO_FIGURE && styles.blank]}>
       {value}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ blank: { fontFamily: fontFamily('regular') } });

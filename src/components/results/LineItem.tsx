@@ -1,12 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/theme/measures';
+import { TYPE } from '@/theme/type';
 import type { Line } from '@/wording/report';
 
 import { Text } from '../controls/Text';
 
+/** With less room than this beside its value, a label takes a line of its own. */
+const SHORTEST_LABEL = TYPE.detail.fontSize * 7;
+
 /** A label and its value, with the arithmetic underneath. */
-export function LineItem({ label, value, working, tone, total, id }: Line) {
+export const LineItem = memo(function LineItem({ label, value, working, tone, total, id }: Line) {
   return (
     <View style={styles.item}>
       <View style={styles.line}>
@@ -24,11 +29,11 @@ export function LineItem({ label, value, working, tone, total, id }: Line) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: { gap: SPACE.hair },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
-  label: { flexGrow: 1, flexBasis: '40%' },
-  value: { flexGrow: 1, maxWidth: '100%' },
+  label: { flexGrow: 1, flexBasis: SHORTEST_LABEL },
+  value: { marginLeft: 'auto', maxWidth: '100%' },
 });

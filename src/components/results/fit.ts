@@ -5,3 +5,11 @@ const NARROW = /[.,\s’'ilt]/g;
 /** A generous guess at a figure's width, since only the phones can shrink text to fit by themselves. */
 export const figureWidth = (text: string, fontSize: number): number =>
   (text.length - 0.55 * (text.match(NARROW)?.length ?? 0)) * DIGIT_EMS * fontSize;
+
+/** The width of the longest stretch that cannot wrap. */
+export const widestWord = (text: string, fontSize: number): number =>
+  Math.max(...text.split(' ').map((word) => figureWidth(word, fontSize)));
+
+/** The largest font size at which a figure fits `width`, before the system's `fontScale` enlarges it. */
+export const fittedSize = (text: string, width: number, fontScale: number): number =>
+  Math.floor(width / figureWidth(text, fontScale));

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Input } from '@/components/controls/Input';
+import { AmountInput } from '@/components/controls/AmountInput';
 import { ruleOf, tidyField, type FieldPath } from '@/logic/forms/fields';
 import { editFormatted } from '@/logic/numbers/parse';
 import { format } from '@/state/format';
@@ -36,19 +35,15 @@ export function NumberInput({ path, name = path, ...rest }: NumberInputProps) {
   };
 
   return (
-    <Input
+    <AmountInput
       {...inFieldOrder(scope, path)}
       {...rest}
       name={name}
       value={value}
       invalid={problem !== undefined}
-      inputMode={rule.whole ? 'numeric' : 'decimal'}
-      autoCorrect={false}
+      whole={rule.whole}
       onChangeText={change}
       onBlur={tidy}
-      style={styles.number}
     />
   );
 }
-
-const styles = StyleSheet.create({ number: { flex: 1, textAlign: 'right' } });

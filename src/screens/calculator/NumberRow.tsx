@@ -20,6 +20,7 @@ interface Props extends NumberInputProps {
 export const NumberRow = memo(function NumberRow({ label, hint, note, children, ...input }: Props) {
   const { getValues, setValue } = useScope();
   const { path, name = path } = input;
+  const signed = allowsNegative(ruleOf(path));
   const below = (
     <>
       <FieldMessage path={path} name={name} />
@@ -28,8 +29,8 @@ export const NumberRow = memo(function NumberRow({ label, hint, note, children, 
     </>
   );
   return (
-    <InputRow label={label} hint={hint} below={below}>
-      {allowsNegative(ruleOf(path)) && (
+    <InputRow label={label} hint={hint} wide={signed} below={below}>
+      {signed && (
         // A decimal keypad has no minus key.
         <Button
           name={`${name}.sign`}

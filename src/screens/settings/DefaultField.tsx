@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Input } from '@/components/controls/Input';
+import { AmountInput } from '@/components/controls/AmountInput';
 import { InputRow } from '@/components/controls/InputRow';
 import { FieldError } from '@/components/feedback/FieldError';
 import type { Defaults } from '@/logic/forms/calculator';
@@ -42,19 +41,16 @@ export function DefaultField({ name }: { name: keyof Defaults }) {
       label={label}
       hint={hint}
       below={problem && <FieldError name={name} message={problemText(problem, format)} />}>
-      <Input
+      <AmountInput
         name={name}
         label={label}
         value={text}
         invalid={problem !== null}
-        inputMode={rule.whole ? 'numeric' : 'decimal'}
+        whole={rule.whole}
         selectTextOnFocus
         onChangeText={edit}
         onBlur={() => !problem && setTyped(null)}
-        style={styles.input}
       />
     </InputRow>
   );
 }
-
-const styles = StyleSheet.create({ input: { flex: 1, textAlign: 'right' } });

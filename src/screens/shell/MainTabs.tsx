@@ -40,6 +40,7 @@ export function MainTabs() {
         tabBarActiveTintColor: text.blue,
         tabBarInactiveTintColor: text.secondary,
         tabBarLabelStyle: TYPE.tab,
+        tabBarAllowFontScaling: false,
         // The default height cuts off the labels' descenders in a browser.
         tabBarStyle: Platform.OS === 'web' && { height: SIZE.listRow + SPACE.s },
       }}>

@@ -6,5 +6,5 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerTitleAlign: 'center',
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
-  headerTitleStyle: { fontFamily: TYPE.title.fontFamily, fontSize: TYPE.title.fontSize },
+  headerTitleStyle: { fontFamily: TYPE.header.fontFamily, fontSize: TYPE.header.fontSize },
 };

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
+import { useLargeText } from '@/components/layout/useLargeText';
 import type { LegRole, Strategy } from '@/logic/strategies/strategy';
 import { SIZE, SPACE } from '@/theme/measures';
 import { LEG_COLUMNS, LEG_NAMES, legFieldName } from '@/wording/strategies';
@@ -12,6 +13,7 @@ import { NumberInput } from '../calculator/NumberInput';
 const COLUMNS = ['strike', 'premium'] as const;
 
 function LegRow({ role, index }: { role: LegRole; index: number }) {
+  const stacked = useLargeText();
   const fields = COLUMNS.map((field) => ({
     field,
     path: `legs.${index}.${field}` as const,
@@ -20,7 +22,7 @@ function LegRow({ role, index }: { role: LegRole; index: number }) {
   return (
     <View>
       <View style={[styles.row, styles.inputs]}>
-        <Text variant="label" style={styles.column}>
+        <Text variant="label" style={stacked ? styles.ownLine : styles.column}>
           {LEG_NAMES[role]}
         </Text>
         {fields.map(({ field, path, name }) => (
@@ -38,6 +40,7 @@ function LegRow({ role, index }: { role: LegRole; index: number }) {
 
 /** A spread's legs in rising strike order, as on an option chain. */
 export function LegRows({ legs }: Pick<Strategy, 'legs'>) {
+  const stacked = useLargeText();
   return (
     <Card rows>
       <View aria-hidden style={styles.row}>
@@ -47,7 +50,7 @@ export function LegRows({ legs }: Pick<Strategy, 'legs'>) {
             variant={index ? 'heading' : 'note'}
             tone="secondary"
             align={index ? 'right' : undefined}
-            style={styles.column}>
+            style={stacked && index === 0 ? styles.ownLine : styles.column}>
             {heading}
           </Text>
         ))}
@@ -60,7 +63,14 @@ export function LegRows({ legs }: Pick<Strategy, 'legs'>) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.s },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingVertical: SPACE.s,
+  },
   inputs: { minHeight: SIZE.inputRow },
+  ownLine: { width: '100%' },
   column: { flex: 1, flexDirection: 'row' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
 import { Divider } from '@/components/layout/Divider';
+import { useLargeText } from '@/components/layout/useLargeText';
 import type { TypedEntry } from '@/logic/wheel/edits';
 import { isCycle } from '@/logic/wheel/inputs';
 import { SIZE, SPACE } from '@/theme/measures';
@@ -24,6 +25,7 @@ interface Props {
 /** The part of an entry that is typed in the list: its type and its one amount. */
 export const EntryControls = memo(function EntryControls({ index, type, inSheet, autoFocus, onOpen }: Props) {
   const cycle = isCycle({ type });
+  const stacked = useLargeText();
   const labels = entryLabels(index, type);
   return (
     <>
@@ -34,10 +36,10 @@ export const EntryControls = memo(function EntryControls({ index, type, inSheet,
             path={`cycles.${index}.type`}
             label={labels.type}
             options={CYCLE_TYPES}
-            style={styles.type}
+            style={stacked ? styles.ownLine : styles.type}
           />
         ) : (
-          <Text variant="label" style={styles.type}>
+          <Text variant="label" style={stacked ? styles.ownLine : styles.type}>
             {ENTRY_NAMES[type]}
           </Text>
         )}
@@ -67,12 +69,14 @@ export const EntryControls = memo(function EntryControls({ index, type, inSheet,
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.s,
     minHeight: SIZE.touch,
     marginTop: SPACE.m,
   },
   type: { flex: 1 },
+  ownLine: { width: '100%' },
   amount: { flex: 1, flexDirection: 'row' },
   details: { marginLeft: -SPACE.s, marginRight: -SPACE.m },
 });

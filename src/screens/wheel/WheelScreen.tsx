@@ -20,7 +20,7 @@ import { RiskCard } from '../calculator/RiskCard';
 import { SHARED_CHART_WIDTH, type Shared } from '../calculator/ShareCard';
 import { TickerRow } from '../calculator/TickerRow';
 import { useCalculator } from '../calculator/useCalculator';
-import { EntrySheet } from './EntrySheet';
+import { EntrySheet } from './sheet/EntrySheet';
 import { PlanCard } from './PlanCard';
 import { Timeline } from './Timeline';
 import { useTimeline } from './useTimeline';

@@ -15,7 +15,7 @@ export const WHEEL_FIELDS = {
   costBasis: { label: 'Cost basis', hint: '$ per share' },
   contracts: { label: 'Contracts', hint: '100 shares each' },
   dte: { label: 'Days in all', hint: 'Or from the dates' },
-  fees: { label: 'Other fees', hint: '$ total, beyond the entries’' },
+  fees: { label: 'Other fees', hint: '$ total' },
 };
 
 export const BASIS_KINDS = {

@@ -4,28 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { Choice } from '@/components/controls/Choice';
 import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
-import type { TypedEntry } from '@/logic/wheel/edits';
+import { typedShares } from '@/logic/wheel/typedOutcomes';
 import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
 import { allText, ENTRY_FIELDS, LOT, OVERLAP } from '@/wording/wheel/entries';
 
-import { ChoiceField } from '../calculator/ChoiceField';
-import { ProblemsContext, useScope } from '../calculator/formScope';
-import { NumberRow } from '../calculator/NumberRow';
-import { nameOf } from './fieldNames';
+import { ChoiceField } from '../../calculator/ChoiceField';
+import { ProblemsContext, useScope } from '../../calculator/formScope';
+import { NumberRow } from '../../calculator/NumberRow';
+import { nameOf } from '../fieldNames';
+import { OutcomeDate } from './OutcomeDate';
+import { outcomePath, type OutcomePlace } from './place';
 
-interface Props {
-  entries: readonly TypedEntry[];
-  index: number;
-  at: number;
-  /** The contracts that this outcome covers. */
-  count: number;
-  hasBasis: boolean;
+interface Props extends OutcomePlace {
   heading?: string;
   /** The choice of outcome, where the step that opened the sheet has not made it. */
   kindChoice?: ReactNode;
-  dateRow: ReactNode;
+  /** In place of the outcome's usual date. */
+  dateRow?: ReactNode;
 }
 
 function Question({ label, children }: { label: string; children: ReactNode }) {
@@ -38,19 +35,21 @@ function Question({ label, children }: { label: string; children: ReactNode }) {
 }
 
 /** How some of a cycle's contracts ended. */
-export function OutcomeFields({ entries, index, at, count, hasBasis, heading, kindChoice, dateRow }: Props) {
+export function OutcomeFields({ heading, kindChoice, dateRow, ...place }: Props) {
   const { setValue } = useScope();
   const problems = useContext(ProblemsContext);
-  const entry = entries[index]!;
+  const { values, index, at } = place;
+  const entry = values.cycles[index]!;
+  const count = typedShares(entry, values.contracts, format.separators).counts[at] ?? 0;
   const { kind, after, date } = entry.outcomes[at]!;
-  const path = `cycles.${index}.outcomes.${at}` as const;
+  const path = outcomePath(place);
   const field = <Name extends string>(name: Name) => ({
     path: `${path}.${name}` as const,
     name: nameOf(`${path}.${name}`),
   });
   // A field that this kind does not use stays in sight while it is invalid, since it blocks the results.
   const shows = (name: string, inUse: boolean) => inUse || `${path}.${name}` in problems;
-  const next = entries[index + 1];
+  const next = values.cycles[index + 1];
 
   return (
     <Card rows heading={heading}>
@@ -58,7 +57,7 @@ export function OutcomeFields({ entries, index, at, count, hasBasis, heading, ki
       {shows('buyback', kind === 'boughtBack') && (
         <NumberRow {...field('buyback')} {...ENTRY_FIELDS.buyback} />
       )}
-      {kind === 'assigned' && entry.type === 'put' && hasBasis && (
+      {kind === 'assigned' && entry.type === 'put' && values.costBasis !== '' && (
         <Question label={LOT.label}>
           <ChoiceField {...field('lot')} look="chips" {...LOT} />
         </Question>
@@ -67,7 +66,7 @@ export function OutcomeFields({ entries, index, at, count, hasBasis, heading, ki
       {shows('fees', kind === 'boughtBack' || kind === 'assigned') && (
         <NumberRow {...field('fees')} {...FIELDS.fees} placeholder={CALCULATOR.none} />
       )}
-      {dateRow}
+      {dateRow ?? <OutcomeDate {...place} />}
       {kindChoice && kind !== 'open' && next && !(date && next.date) && (
         <Question label={OVERLAP.label}>
           <Choice

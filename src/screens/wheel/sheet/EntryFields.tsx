@@ -1,30 +1,29 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/layout/Card';
-import type { TypedEntry } from '@/logic/wheel/edits';
+
 import { isCycle } from '@/logic/wheel/inputs';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
 import { ENTRY_FIELDS } from '@/wording/wheel/entries';
 
-import { NumberRow } from '../calculator/NumberRow';
+import { NumberRow } from '../../calculator/NumberRow';
+import type { EntryPlace } from './place';
 
-interface Props {
-  index: number;
-  entry: TypedEntry;
-  wheelContracts: string;
+interface Props extends EntryPlace {
   heading?: string;
   dateRow: ReactNode;
 }
 
 /** An entry's own fields: the sale of an option, a dividend or a share trade. */
-export function EntryFields({ index, entry, wheelContracts, heading, dateRow }: Props) {
+export function EntryFields({ values, index, heading, dateRow }: Props) {
+  const entry = values.cycles[index]!;
   const path = `cycles.${index}` as const;
   const cycle = isCycle(entry);
   return (
     <Card rows heading={heading}>
       {cycle && <NumberRow path={`${path}.strike`} {...FIELDS.strike} />}
       {cycle && <NumberRow path={`${path}.premium`} {...FIELDS.premium} />}
-      {cycle && <NumberRow path={`${path}.contracts`} {...FIELDS.contracts} placeholder={wheelContracts} />}
+      {cycle && <NumberRow path={`${path}.contracts`} {...FIELDS.contracts} placeholder={values.contracts} />}
       {!cycle && (
         <NumberRow
           path={`${path}.price`}

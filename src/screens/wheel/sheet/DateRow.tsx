@@ -10,9 +10,9 @@ import { shortDateText } from '@/wording/dates';
 import { present } from '@/wording/report';
 import { DATES } from '@/wording/wheel/entries';
 
-import { FieldMessage } from '../calculator/FieldMessage';
-import { useField } from '../calculator/formScope';
-import { nameOf } from './fieldNames';
+import { FieldMessage } from '../../calculator/FieldMessage';
+import { useField } from '../../calculator/formScope';
+import { nameOf } from '../fieldNames';
 
 const NONE = 'none';
 const EXPIRY_WEEKS = [0, 1, 2, 3, 4, 5];

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { TYPE } from '@/theme/type';
+
+import { fittedSize } from '../results/fit';
+import { Input, INPUT_INSET, type InputProps } from './Input';
+
+const SMALLEST = 9;
+
+/** A field for a number, whose digits shrink so that none scrolls out of sight. */
+export function AmountInput({ whole, ...input }: InputProps & { value: string; whole?: boolean }) {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const fitted = fittedSize(input.value, width - 2 * INPUT_INSET, fontScale);
+  return (
+    <Input
+      {...input}
+      inputMode={whole ? 'numeric' : 'decimal'}
+      autoCorrect={false}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || Infinity)}
+      style={[styles.amount, fitted < TYPE.input.fontSize && { fontSize: Math.max(SMALLEST, fitted) }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ amount: { flex: 1, textAlign: 'right' } });
