@@ -24,6 +24,7 @@ function drive(page: Page, url: string) {
     press: (action: string) => byId(`action-${action}`).click(),
     choose: (name: string, value: string) => byId(`choice-${name}-${value}`).click(),
     tab: (name: string) => byId(`tab-${name}`).click(),
+    value: (field: string) => byId(`input-${field}`).inputValue(),
     /** An element's text, with ordinary spaces. */
     text: async (id: string) => (await byId(id).innerText()).replace(/\s/g, ' '),
   };
@@ -33,9 +34,9 @@ export type Screen = ReturnType<typeof drive>;
 export type App = Awaited<ReturnType<typeof startApp>>;
 
 /** The web build, served by the real backend with loopback stand-ins as its sources, and a browser. */
-export async function startApp(options: Parameters<typeof startBackend>[0] = {}) {
+export async function startApp(options: Parameters<typeof startBackend>[0] = {}, browserFlags?: string[]) {
   const backend = await startBackend({ webRoot: WEB_ROOT, ...options });
-  const browser = await launchChromium();
+  const browser = await launchChromium(browserFlags);
   return {
     backend,
     browser,
