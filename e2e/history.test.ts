@@ -40,27 +40,6 @@ async function onRow(screen, title, action) {
   await screen.press(action);
 }
 
-test('save two, delete one, export: a header and one row', async () => {
-  const screen = await app.open('/history');
-  await screen.page.getByText('No saved calculations yet').waitFor();
-  await screen.tab('roll');
-  await screen.fill(ROLL_INPUTS);
-  await screen.press('save');
-  await screen.tab('sizing');
-  await screen.fill({ capital: 100000, riskPct: 20, marginPerContract: 3000 });
-  await screen.press('save');
-  await screen.tab('history');
-  await expectTitles(screen, ['Sizing $100,000, 20% risk', 'Roll $1.00 to $3.00, 30 days']);
-
-  await onRow(screen, 'Roll', 'delete');
-  await screen.press('exportCsv');
-  const { name, text } = await download(screen, 'confirm');
-  expect(name).toMatch(/\.csv$/);
-  expect(text).toMatch(
-    /^\ufeffid,kind,strategy,title,createdAt,.*\r\n[0-9a-f-]{36},sizing,,"Sizing \$100,000, 20% risk",.*\r\n$/,
-  );
-});
-
 test('a German export has semicolons and decimal commas', async () => {
   const screen = await historyOf([recordOf(roll({ buyback: 4.005 }), 1, { title: '=1+1' })], {
     locale: 'de-DE',

@@ -2,22 +2,21 @@ import { expect, test } from 'vitest';
 
 import { expo } from '../app.json';
 import { recordOf, roll } from '../src/logic/records/testing/samples';
+import { DARK_PAGE, LIGHT_PAGE } from './support/colours';
 import { entriesOf, everythingStored, fillStorage, store } from './support/stored';
 import { appForSuite } from './support/suite';
 
 const app = appForSuite();
 
-const [DARK, LIGHT] = ['rgb(0, 0, 0)', 'rgb(242, 242, 247)'];
 const ground = ({ page }) => page.evaluate(() => getComputedStyle(document.body).backgroundColor);
-const valueOf = (screen, field) => screen.byId(`input-${field}`).inputValue();
 
 test('the theme follows the system until one is chosen', async () => {
   const screen = await app.open('/settings', { colorScheme: 'dark' });
-  expect(await ground(screen)).toBe(DARK);
+  expect(await ground(screen)).toBe(DARK_PAGE);
   await screen.page.emulateMedia({ colorScheme: 'light' });
-  await expect.poll(() => ground(screen)).toBe(LIGHT);
+  await expect.poll(() => ground(screen)).toBe(LIGHT_PAGE);
   await screen.choose('theme', 'dark');
-  await expect.poll(() => ground(screen)).toBe(DARK);
+  await expect.poll(() => ground(screen)).toBe(DARK_PAGE);
 });
 
 test('no frame of a restart shows the other theme', async () => {
@@ -36,7 +35,7 @@ test('no frame of a restart shows the other theme', async () => {
   });
   await screen.go('/roll');
   await screen.fill({ buyback: 1 });
-  expect(await screen.page.evaluate(() => [...window.grounds])).toEqual([DARK]);
+  expect(await screen.page.evaluate(() => [...window.grounds])).toEqual([DARK_PAGE]);
 });
 
 test('defaults apply to new calculations only', async () => {
@@ -45,9 +44,9 @@ test('defaults apply to new calculations only', async () => {
   await screen.press('settings');
   await screen.fill({ defaultContracts: 4, defaultFees: '1,30' });
   await screen.press('back');
-  expect(await valueOf(screen, 'contracts')).toBe('1');
+  expect(await screen.value('contracts')).toBe('1');
   await screen.go('/strategies/covered-call');
-  expect([await valueOf(screen, 'contracts'), await valueOf(screen, 'fees')]).toEqual(['4', '1.30']);
+  expect([await screen.value('contracts'), await screen.value('fees')]).toEqual(['4', '1.30']);
 });
 
 test('a default that is refused says why and changes nothing', async () => {
@@ -57,7 +56,7 @@ test('a default that is refused says why and changes nothing', async () => {
   await screen.page.keyboard.type('2.5');
   expect(await screen.text('error-defaultContracts')).toBe('Must be a whole number.');
   await screen.go('/settings');
-  expect(await valueOf(screen, 'defaultContracts')).toBe('1');
+  expect(await screen.value('defaultContracts')).toBe('1');
 });
 
 test('shows the version and that the figures are not advice, and leads back when opened directly', async () => {
@@ -109,10 +108,10 @@ test('Erase everything empties storage and the open calculators', async () => {
   await screen.press('erase');
   await screen.press('confirm');
   await expect.poll(() => screen.text('stored-records')).toBe('None');
-  expect([await everythingStored(screen), await ground(screen)]).toEqual([{}, LIGHT]);
+  expect([await everythingStored(screen), await ground(screen)]).toEqual([{}, LIGHT_PAGE]);
   await screen.press('back');
   await screen.press('back');
-  expect(await valueOf(screen, 'lowK')).toBe('');
+  expect(await screen.value('lowK')).toBe('');
 });
 
 test('a hidden tab is out of the keyboard’s reach', async () => {

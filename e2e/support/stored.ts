@@ -31,7 +31,8 @@ export const fillStorage = ({ page }: Screen) =>
 /** Presses an action and answers with the file that it downloads. */
 export async function download(screen: Screen, action: string) {
   const [file] = await Promise.all([screen.page.waitForEvent('download'), screen.press(action)]);
-  return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
+  const bytes = await readFile(await file.path());
+  return { name: file.suggestedFilename(), bytes, text: bytes.toString() };
 }
 
 export async function offerBackup(screen: Screen, text: string, name = 'backup.json') {

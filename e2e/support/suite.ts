@@ -33,3 +33,17 @@ export async function expectResults(screen: Screen, results: Record<string, stri
     await expect.poll(() => screen.text(`result-${name}`), { message: name }).toBe(value);
   }
 }
+
+/** Waits until an element's text has the phrase in it. */
+export const expectPhrase = (screen: Screen, id: string, phrase: string | RegExp) =>
+  expect.poll(() => screen.text(id), { message: id }).toMatch(phrase);
+
+export const expectAbsent = (screen: Screen, id: string) =>
+  expect.poll(() => screen.byId(id).count(), { message: id }).toBe(0);
+
+/** Waits until each `input-<name>` holds the given text. */
+export async function expectValues(screen: Screen, values: Record<string, string>) {
+  for (const [name, value] of Object.entries(values)) {
+    await expect.poll(() => screen.value(name), { message: name }).toBe(value);
+  }
+}
