@@ -11,6 +11,8 @@ export interface OpeningLot {
   premiumAddedBack: Decimal | null;
   /** Shares that the basis stood for and that an assignment buys at its strike instead. */
   sharesFromPuts: number;
+  /** The put, not marked as assigned, that a broker's basis is taken to come from. */
+  unmarkedPut: Row | null;
   /** Assignments whose shares may or may not be the typed ones. */
   questions: Closing[];
 }
@@ -20,6 +22,7 @@ export const NO_LOT: OpeningLot = {
   cost: ZERO,
   premiumAddedBack: ZERO,
   sharesFromPuts: 0,
+  unmarkedPut: null,
   questions: [],
 };
 
@@ -41,7 +44,8 @@ export function openingLot(
 ): OpeningLot {
   const assignments = rows
     .filter(({ entry }) => entry.type === 'put')
-    .flatMap((row) => row.parts.filter((part) => part.kind === 'assigned').map((part) => ({ row, part })));
+    .flatMap((row) => row.parts.filter((part) => part.kind === 'assigned').map((part) => ({ row, part })))
+    .filter(({ part }) => part.lot !== 'more');
 
   let unexplained = shares;
   let premiumInBasis: Decimal | null = ZERO;
@@ -64,7 +68,8 @@ export function openingLot(
   const own = unexplained;
   // Shares held now come from the latest assignments.
   const unpriced = assignments.filter((closing) => !priced.includes(closing)).reverse();
-  (assignments.length > 0 ? unpriced : unmarkedAssignment(rows)).forEach(explain);
+  const unmarked = kind === 'broker' && assignments.length === 0 ? unmarkedAssignment(rows) : [];
+  [...unpriced, ...unmarked].forEach(explain);
 
   if (own === 0) return { ...NO_LOT, sharesFromPuts: shares };
   return {
@@ -72,6 +77,7 @@ export function openingLot(
     cost: given([premiumInBasis], (premium) => decimal(basis).times(shares).plus(premium).minus(paidByPuts)),
     premiumAddedBack: premiumInBasis,
     sharesFromPuts: shares - own,
+    unmarkedPut: unmarked[0]?.row ?? null,
     questions: priced.filter(({ part }) => part.lot === null),
   };
 }

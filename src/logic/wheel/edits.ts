@@ -1,5 +1,6 @@
 import type { Typed } from '../forms/calculator';
 import { isCycle, type Entry, type Outcome } from './inputs';
+import type { Part } from './parts';
 
 /** Changes to the list of entries as it is typed. None of them alters its argument. */
 export type TypedEntry = Typed<Entry>;
@@ -70,17 +71,37 @@ export const withEntryRestored = (
 export const usualFee = (entries: readonly TypedEntry[]): string =>
   entries.filter((entry) => isCycle(entry) && entry.fees !== '').pop()?.fees ?? '';
 
+/** Writes out the count of every outcome but `at`, which then takes the contracts that they leave. */
+function countedExcept(
+  outcomes: readonly TypedOutcome[],
+  at: number,
+  parts: readonly Part[],
+): TypedOutcome[] {
+  const countOf = (index: number | null) =>
+    String(parts.find(({ outcomeIndex }) => outcomeIndex === index)?.contracts ?? '');
+  const rest = parts.find(({ outcomeIndex }) => outcomeIndex === null);
+  return [
+    ...outcomes.map((outcome, index) => ({ ...outcome, contracts: index === at ? '' : countOf(index) })),
+    ...(rest
+      ? [{ ...newOutcome('expired'), date: rest.date, after: rest.after, contracts: countOf(null) }]
+      : []),
+  ];
+}
+
 /**
  * Closes an open option after everything entered so far. The open outcome stays behind the new one,
- * so that closing only some contracts leaves the rest open.
+ * so that closing only some contracts leaves the rest open. Where the open outcome has a typed count,
+ * that takes the entry's `parts`, by which the other outcomes keep the contracts that they have now.
  */
 export function withClosing(
   entries: readonly TypedEntry[],
   index: number,
   at: number,
   kind: Exclude<Outcome['kind'], 'open'>,
+  parts?: readonly Part[],
 ): TypedEntry[] {
-  const outcomes = entries[index]?.outcomes ?? [];
+  const typed = entries[index]?.outcomes ?? [];
+  const outcomes = parts && typed[at]?.contracts ? countedExcept(typed, at, parts) : typed;
   const open = outcomes[at];
   if (!open) return [...entries];
   const closing: TypedOutcome = {

@@ -1,8 +1,8 @@
 import { daysBetween } from '../dates/calendarDate';
-import { given, ratio, type Decimal } from '../numbers/decimal';
+import { given, ratio } from '../numbers/decimal';
 import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
-import { payoffLimits, payoffOutline } from '../payoff/outline';
+import { payoffLimits, payoffOutline, zeroCrossings } from '../payoff/outline';
 import type { HeldOption } from '../payoff/position';
 import { add, subtract, allInCost, netProfit, perShare, stageOf, type Books } from './books';
 import { isCycle, type WheelInputs } from './inputs';
@@ -33,26 +33,25 @@ function openOptions(rows: readonly Row[]): HeldOption[] | null {
   return options;
 }
 
-function exposure(
-  books: Books,
-  rows: readonly Row[],
-  breakeven: Decimal | null,
-  currentPrice: number | null,
-) {
+function exposure(books: Books, rows: readonly Row[], currentPrice: number | null) {
   const options = openOptions(rows);
   const cash = allInCost(books)?.negated();
   if (!options || !cash || stageOf(books) === 'closed') return { maxProfit: null, maxLoss: null, risk: null };
 
   const position = { options, shares: books.shares, cash };
-  const breakevens = breakeven?.gt(0) ? [breakeven.toNumber()] : [];
+  const outline = payoffOutline(position);
+  // Open options can move the shares' breakeven or put it out of reach, so the chart marks its own.
+  const breakevens = zeroCrossings(outline).map((price) => price.toNumber());
   const averageCost = ratio(books.shareCost, books.shares)?.toNumber();
   const centre = currentPrice ?? options[0]?.strike ?? averageCost;
   const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens } : null;
-  return { ...payoffLimits(payoffOutline(position)), risk };
+  return { ...payoffLimits(outline), risk };
 }
 
 export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly Row[]) {
-  const { books, peakCapital: capital } = ledger;
+  const { books, peakCapital } = ledger;
+  // Puts without a strike tie up cash too, but an unknown amount.
+  const capital = peakCapital?.isZero() ? null : peakCapital;
   const price = inputs.underlyingPrice;
   const breakeven = perShare(books.netCost, books);
   const profit = netProfit(books);
@@ -84,7 +83,7 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
     totalProfit: given([profit, unrealized], (kept, open) => kept.plus(open)),
     distance,
     distanceShare: ratio(distance, price),
-    ...exposure(books, rows, breakeven, price),
+    ...exposure(books, rows, price),
     plan: planNextCall(inputs, books, rows),
     /** Where the campaign stood after each entry. */
     history: ledger.booksAfter.map((after) => {

@@ -33,7 +33,11 @@ export class Ledger {
   /** The average price of the shares held, or of the last ones that were. */
   pricePaid: Total = null;
 
-  constructor(lot: OpeningLot, rows: readonly Row[], fees: Decimal) {
+  constructor(
+    private readonly lot: OpeningLot,
+    rows: readonly Row[],
+    fees: Decimal,
+  ) {
     this.books = emptyBooks(fees);
     for (const { row } of lot.questions) this.need(row, 'lot');
     if (lot.shares > 0)
@@ -75,7 +79,8 @@ export class Ledger {
     this.tradeOption('premium', row, shares, premium);
     this.changeOpen(row, shares);
     if (type === 'call' && this.books.callShares > this.books.shares) this.need(row, 'cover');
-    this.notePeak();
+    // The cash that secured this put became the shares, which are counted already.
+    if (row !== this.lot.unmarkedPut) this.notePeak();
   }
 
   private close(closing: Closing) {

@@ -84,14 +84,14 @@ export function wheelBreakdown(answer: WheelAnswer, format: Format): Section[] {
     {
       heading: 'Return',
       lines: [
-        { label: 'Premiums less buybacks', value: format.change(books.premiumsKept) },
-        { label: 'Dividends', value: format.change(books.dividends) },
+        { label: 'Premiums less buybacks', value: format.change(books.premiumsKept, ALL_DECIMALS) },
+        { label: 'Dividends', value: format.change(books.dividends, ALL_DECIMALS) },
         {
           label: 'Gains on shares sold',
           value: format.change(figures.shareGains),
           working: 'At average cost',
         },
-        { label: 'Fees', value: format.change(books.fees.negated()) },
+        { label: 'Fees', value: format.change(books.fees.negated(), ALL_DECIMALS) },
         {
           label: 'Net profit',
           value: money(figures.netProfit),

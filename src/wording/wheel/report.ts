@@ -30,6 +30,8 @@ function footnote({ figures, needs, rows }: WheelResult): Remark | undefined {
       `Entry ${asking.index + 1} needs ${needs.get(asking.index) === 'lot' ? 'an answer' : 'its strike'}.`,
       'orange',
     );
+  if (figures?.breakeven && figures.books.fees.gt(0))
+    return note('The breakeven is before fees; all-in counts them.', 'secondary');
   if (figures?.stage !== 'closed') return undefined;
   return note(
     figures.everHeldShares
