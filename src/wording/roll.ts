@@ -51,6 +51,16 @@ export const ROLL_HELP: Help[] = [
 
 const daily = (value: RollResult['origDaily'] | undefined, format: Format) => format.percent(value, 3, 4);
 
+/** The two daily yields, with more decimals where a Hold would otherwise compare a figure with itself. */
+function comparedYields(result: RollResult, format: Format, extra = 0): [string, string] {
+  const [rolled, original] = result.newDaily
+    ? [format.percent(result.newDaily, 3, 4 + extra), format.percent(result.origDaily, 3, 4 + extra)]
+    : [format.money(result.newPerDay, 2 + extra), format.money(result.origPerDay, 2 + extra)];
+  if (result.verdict === 'hold' && rolled === original && extra < 4)
+    return comparedYields(result, format, extra + 1);
+  return [`${rolled} ${result.newDaily ? 'of margin' : 'a contract'}`, original];
+}
+
 function verdictOf(result: RollResult | undefined, format: Format): Verdict {
   if (!result?.verdict) {
     const text = 'The verdict needs both premiums, the buyback cost and both terms.';
@@ -64,9 +74,7 @@ function verdictOf(result: RollResult | undefined, format: Format): Verdict {
   if (result.creditPerShare?.lt(0)) return hold('Roll costs money', 'red');
   if (result.creditPerShare?.isZero()) return hold('The roll brings in no credit.', 'primary');
 
-  const [rolled, original] = result.newDaily
-    ? [`${daily(result.newDaily, format)} of margin`, daily(result.origDaily, format)]
-    : [`${format.money(result.newPerDay)} a contract`, format.money(result.origPerDay)];
+  const [rolled, original] = comparedYields(result, format);
   return result.verdict === 'hold'
     ? hold(`The roll earns ${rolled} a day, less than the original’s ${original}.`, 'primary')
     : {

@@ -73,6 +73,7 @@ export function strategyReport(strategy: Strategy, answer: StrategyAnswer | null
     result?.credit &&
       result.incomePerShare?.lt(result.credit) &&
       'In the money: the yield counts only time value.',
+    result?.safeSide && `No ${result.safeSide} risk: the credit covers that wing.`,
   );
 
   return {

@@ -1,7 +1,7 @@
 import type { Calculator, Solved } from '../forms/calculator';
-import type { Problems } from '../forms/problem';
-import { decimal, given, type Decimal } from '../numbers/decimal';
-import { cashTodayFor, priceDeal, type Deal, type Terms } from './deal';
+import type { Problem, Problems } from '../forms/problem';
+import { decimal, given, ratio, type Decimal } from '../numbers/decimal';
+import { cashFlows, priceDeal, type Deal, type Terms } from './deal';
 import { INDICES } from './indices';
 import { blankBox, boxShape, sideOf, type BoxInputs } from './inputs';
 import { planOrder, type Order } from './order';
@@ -16,10 +16,16 @@ export interface BoxResult {
   width: Decimal | null;
   /** Inverse mode's rate to solve for. */
   target: number | null;
+  /** One box's price in currency and in points, and the interest on all: known before the days are. */
+  premium: Decimal | null;
+  points: Decimal | null;
+  interest: Decimal | null;
   deal: Deal | null;
   order: Order | null;
   unusual: boolean;
 }
+
+const NO_DEAL = { width: null, interest: null, deal: null, order: null, unusual: false };
 
 function targetOf({ mode, targetKind, targetRate, targetBps }: BoxInputs, reference: Reference | null) {
   if (mode !== 'inverse') return null;
@@ -27,66 +33,64 @@ function targetOf({ mode, targetKind, targetRate, targetBps }: BoxInputs, refere
   return reference && targetBps !== null ? reference.effective + targetBps / 10_000 : null;
 }
 
-/** The typed premium of one box in currency, or what is wrong with it. */
-function readPremium(inputs: BoxInputs, typed: number, width: Decimal, days: number | null): Solved<Decimal> {
-  if (typed === 0) return { problems: { premium: { code: 'zero' } } };
-  const asCurrency = decimal(typed);
-  const asPoints = asCurrency.times(INDICES[inputs.index].multiplier);
-  const inPoints = inputs.premiumUnit === 'points';
-  const [premium, otherReading] = inPoints ? [asPoints, asCurrency] : [asCurrency, asPoints];
+/** What is wrong with a typed premium, if anything. `premium` is in currency. */
+function checkPremium(inputs: BoxInputs, premium: Decimal, width: Decimal): Problem | null {
+  const { index, premiumUnit, mode, dte: days } = inputs;
+  const { multiplier } = INDICES[index];
+  const inPoints = premiumUnit === 'points';
+  const otherReading = inPoints ? premium.div(multiplier) : premium.times(multiplier);
 
   const ordinary = (price: Decimal) =>
     days !== null && Math.abs(effectiveRate(price, width, days)) <= ORDINARY_RATE;
   if (!ordinary(premium) && ordinary(otherReading)) {
-    return { problems: { premium: { code: inPoints ? 'looksLikeCurrency' : 'looksLikePoints' } } };
+    return { code: inPoints ? 'looksLikeCurrency' : 'looksLikePoints' };
   }
-  if (inputs.mode === 'credit' && premium.gte(width)) {
-    return { problems: { premium: { code: 'premiumAboveWidth', width } } };
-  }
-  return { result: premium };
+  return mode === 'credit' && premium.gte(width) ? { code: 'premiumAboveWidth', width } : null;
 }
 
 function solveBox(inputs: BoxInputs, latest: LatestRates): Solved<BoxResult> {
-  const { lowK, highK, dte: days } = inputs;
+  const { lowK, highK, dte: days, mode } = inputs;
+  const { multiplier } = INDICES[inputs.index];
   const reference = referenceFor(inputs, latest);
   const target = targetOf(inputs, reference);
-  const partial: BoxResult = { reference, target, width: null, deal: null, order: null, unusual: false };
-  if (lowK === null || highK === null) return { result: partial };
+  const unit = inputs.premiumUnit === 'points' ? multiplier : 1;
+  const typed = mode === 'inverse' ? null : given([inputs.premium], (price) => price.times(unit));
+  if (typed?.isZero()) return { problems: { premium: { code: 'zero' } } };
+
+  const answer = (known: Partial<BoxResult>, premium = typed): Solved<BoxResult> => ({
+    result: { ...NO_DEAL, reference, target, premium, points: ratio(premium, multiplier), ...known },
+  });
+  if (lowK === null || highK === null) return answer({});
   if (highK <= lowK) return { problems: { highK: { code: 'strikeOrder', below: 'lowK', strike: lowK } } };
 
-  const width = decimal(highK).minus(lowK).times(INDICES[inputs.index].multiplier);
-  const priceField =
-    inputs.mode !== 'inverse' ? 'premium' : inputs.targetKind === 'rate' ? 'targetRate' : 'targetBps';
-  const noRate: Problems = { [priceField]: { code: 'rateTooLarge' } };
-  let premium: Decimal | null = null;
-  if (inputs.mode !== 'inverse' && inputs.premium !== null) {
-    const read = readPremium(inputs, inputs.premium, width, days);
-    if ('problems' in read) return read;
-    premium = read.result;
-  } else if (target !== null && days !== null) {
-    if (target <= -1) return { problems: noRate };
-    premium = presentValue(width, target, days);
-  }
-  if (premium === null || days === null) return { result: { ...partial, width } };
+  const width = decimal(highK).minus(lowK).times(multiplier);
+  const misread = typed && checkPremium(inputs, typed, width);
+  if (misread) return { problems: { premium: misread } };
 
-  const { contracts, fees } = inputs;
-  const terms: Terms = {
+  const priceField =
+    mode !== 'inverse' ? 'premium' : inputs.targetKind === 'rate' ? 'targetRate' : 'targetBps';
+  const noRate: Problems = { [priceField]: { code: 'rateTooLarge' } };
+  if (target !== null && target <= -1) return { problems: noRate };
+  const premium = target !== null && days !== null ? presentValue(width, target, days) : typed;
+  if (premium === null) return answer({ width });
+
+  const size = {
     side: sideOf(inputs),
     width,
-    days,
-    contracts: contracts ?? 1,
-    fees: fees ?? 0,
+    contracts: inputs.contracts ?? 1,
+    fees: inputs.fees ?? 0,
     reference,
   };
-  if (fees && cashTodayFor(premium, terms).lte(0))
-    return { problems: { fees: { code: 'feesAbovePremium' } } };
+  const { cashToday, interest } = cashFlows(premium, size);
+  if (size.fees > 0 && cashToday.lte(0)) return { problems: { fees: { code: 'feesAbovePremium' } } };
+  if (days === null) return answer({ width, interest });
+
+  const terms: Terms = { ...size, days };
   const deal = priceDeal(premium, terms);
   if (!deal) return { problems: noRate };
-
   const order = planOrder(inputs, [lowK, highK], deal, terms);
-  return {
-    result: { ...partial, width, deal, order, unusual: Math.abs(target ?? deal.rate) > ORDINARY_RATE },
-  };
+  const unusual = Math.abs(target ?? deal.rate) > ORDINARY_RATE;
+  return answer({ width, interest, deal, order, unusual }, premium);
 }
 
 export const boxCalculator = (latest: LatestRates): Calculator<BoxInputs, BoxResult> => ({

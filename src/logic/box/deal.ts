@@ -20,21 +20,23 @@ export type Deal = NonNullable<ReturnType<typeof priceDeal>>;
 /** Rates are fractions. Beyond this one, a figure says nothing. */
 const LARGEST_RATE = 10_000;
 
-export const cashTodayFor = (premium: Decimal, { side, contracts, fees }: Terms): Decimal =>
-  premium.times(contracts).plus(side === 'borrow' ? -fees : fees);
+/** The money that changes hands, which does not depend on the term. */
+export function cashFlows(premium: Decimal, { side, width, contracts, fees }: Omit<Terms, 'days'>) {
+  const cashToday = premium.times(contracts).plus(side === 'borrow' ? -fees : fees);
+  const cashAtExpiry = width.times(contracts);
+  return { cashToday, cashAtExpiry, interest: cashAtExpiry.minus(cashToday) };
+}
 
 /** The loan that one price makes, or null when it has no rate that can be shown. */
 export function priceDeal(premium: Decimal, terms: Terms) {
-  const { side, width, days, contracts, reference } = terms;
-  const cashToday = cashTodayFor(premium, terms);
+  const { side, width, days, reference } = terms;
+  const { cashToday, cashAtExpiry, interest } = cashFlows(premium, terms);
   if (premium.lte(0) || cashToday.lte(0)) return null;
 
-  const cashAtExpiry = width.times(contracts);
   const rate = effectiveRate(premium, width, days);
   const rateAfterFees = effectiveRate(cashToday, cashAtExpiry, days);
   if (!(Math.max(rate, rateAfterFees) < LARGEST_RATE)) return null;
 
-  const interest = cashAtExpiry.minus(cashToday);
   const interestAtReference =
     reference && cashToday.times(compound(reference.effective, days / DAYS_PER_YEAR));
   return {

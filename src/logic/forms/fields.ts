@@ -79,10 +79,11 @@ export function readField(text: string, rule: FieldRule, separators: Separators)
 export const writeField = (value: number | null, rule: FieldRule, format: Format): string =>
   value === null ? '' : format.number(value, rule.places);
 
-/** The text as the app writes its value. Text that is not a number stays as typed. */
+/** The text as the app writes its value. Text that cannot be read exactly stays as typed. */
 export function tidyField(text: string, rule: FieldRule, typedIn: Separators, format: Format): string {
   const value = parseNumber(text, typedIn, rule.kind);
-  return typeof value === 'string' ? text : writeField(value, rule, format);
+  if (typeof value === 'string' || Math.abs(value ?? 0) > Number.MAX_SAFE_INTEGER) return text;
+  return writeField(value, rule, format);
 }
 
 export const withSignFlipped = (text: string): string =>

@@ -52,7 +52,7 @@ export function parseNumber(
   const sign = SIGNS[kind];
   const ascii = toAscii(text, separators).trim();
   const bare = sign ? ascii.replace(sign, '$1') : ascii;
-  if (/^[-+]?[.,]?$/.test(bare)) return null;
+  if (/^[-+]?\s*[.,]?$/.test(bare)) return null;
 
   const digits = bare.replace(/^[-+]\s*/, '');
   if (!/^[\d.,' ]+$/.test(digits)) return 'notANumber';

@@ -43,6 +43,11 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
       ? lossPerShare
       : given([lossPerShare, units], (loss, all) => loss.times(all).plus(fees));
 
+  // A condor's credit can cover its narrower wing, fees included.
+  const wings = legs.length > 2 && allStrikes && outline ? outline : [];
+  const isSafe = (end: number) => afterFees(wings[end]?.profit ?? null)?.gte(0);
+  const safeSide = isSafe(0) ? 'downside' : isSafe(wings.length - 1) ? 'upside' : null;
+
   const capital = {
     shares: () => given([price, units], (p, all) => p.times(all)),
     strike: () => given([strike, units], (k, all) => k.times(all)),
@@ -76,6 +81,7 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
     marginPerContract: ratio(margin, contracts),
     breakevens,
     maxLoss,
+    safeSide,
     risk,
   };
 }

@@ -48,9 +48,10 @@ export function boxReport(
   answer: BoxAnswer | null,
   format: Format,
 ): Report {
-  const { deal, order, reference, unusual } = answer?.result ?? {};
+  const result = answer?.result;
+  const { deal, reference, unusual } = result ?? {};
   const rate: Figure = { id: 'rate', label: 'Rate', value: rateText(deal?.rate, format) };
-  const premium: Figure = { id: 'premium', label: 'Premium', value: format.money(deal?.premium) };
+  const premium: Figure = { id: 'premium', label: 'Premium', value: format.money(result?.premium) };
   const hue = comparisonHue(deal);
 
   const comparison: Figure[] = [
@@ -76,10 +77,10 @@ export function boxReport(
     figures: [
       ...(hasReference ? comparison : []),
       mode === 'inverse' ? rate : premium,
-      { id: 'points', label: 'In points', value: format.number(order?.points, 2, 4) },
+      { id: 'points', label: 'In points', value: format.number(result?.points, 2, 4) },
       answer?.inputs.fees
         ? { id: 'rateAfterFees', label: 'After fees', value: rateText(deal?.rateAfterFees, format) }
-        : { id: 'interest', label: 'Interest', value: format.money(deal?.interest) },
+        : { id: 'interest', label: 'Interest', value: format.money(result?.interest) },
     ],
     footnote: reference ? referenceFootnote(reference, stale) : undefined,
     remarks: present<Remark>(
