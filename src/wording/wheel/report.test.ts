@@ -1,0 +1,115 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { campaigns } from '@/logic/testing/arbitraries';
+import { call, CALLED_AWAY, entry, put, wheel, workedWheel } from '@/logic/testing/campaigns';
+import { SEEDED, US } from '@/logic/testing/solving';
+
+import { shown, worked } from '../testing/shown';
+import { wheelBreakdown } from './breakdown';
+import { standingText } from './entries';
+import { lockedLossText } from './plan';
+import { positionLines, wheelReport } from './report';
+
+const report = (answer) => wheelReport(answer, US);
+
+test('the all-in breakeven stands beside the adjusted one, which says that it is before fees', () => {
+  const words = report(workedWheel());
+  expect(shown(words)).toMatchObject({ breakevens: '$44.40', allInBreakeven: '$44.04', shares: '200' });
+  expect(words.footnote.text).toMatch(/before fees/);
+  expect(report(wheel([call(null, 3)], { costBasis: 50 }))).toMatchObject({
+    headline: { label: 'Adjusted breakeven', value: '$47.00' },
+    footnote: undefined,
+  });
+});
+
+test('a closed wheel leads with its result and has no breakeven', () => {
+  const words = report(workedWheel(CALLED_AWAY));
+  expect(words.headline).toMatchObject({ label: 'Final result', value: '$992.20' });
+  expect(shown(words)).toMatchObject({
+    breakevens: '—',
+    periodReturn: '9.92%',
+    days: '178 days',
+    annualized: '20.35%',
+  });
+});
+
+test('an open put’s breakeven is labelled as if assigned', () => {
+  const answer = wheel([put(50, 1.5, 'open')]);
+  expect(report(answer).headline).toMatchObject({ label: 'Breakeven if assigned', value: '$48.50' });
+  expect(standingText(answer.result.figures.history[0], US)).toBe('If assigned $48.50');
+});
+
+test.each([
+  [2, '$0.00'],
+  [2.5, 'None'],
+])('premiums of %d on a basis of 2 recover the cost, and the max loss is %s', (premium, maxLoss) => {
+  const answer = wheel([call(null, premium)], { costBasis: 2 });
+  expect(report(answer).headline.value).toBe('Cost fully recovered');
+  expect(positionLines(answer, US).find(({ id }) => id === 'maxLoss').value).toBe(maxLoss);
+});
+
+test('an open question is named, and every figure is a dash', () => {
+  const words = report(wheel([put(48, 1, 'assigned')], { costBasis: 50 }));
+  expect(words.footnote.text).toBe('Entry 1 needs an answer.');
+  expect(new Set(Object.values(shown(words)))).toEqual(new Set(['—']));
+});
+
+test('a planned call that locks in a loss says so', () => {
+  const notice = (nextStrike) =>
+    lockedLossText(workedWheel('expired', { nextStrike, nextPremium: 0.6 }).result.figures.plan, US);
+  expect(notice(42)).toMatch(/locks in a loss of \$287\.80/);
+  expect(notice(44)).toBeNull();
+});
+
+describe('the breakdown', () => {
+  const tenThousandths = ({ value }) =>
+    Math.round(1e4 * Number(value.replace('−', '-').replace(/[$,]/g, '')));
+
+  /** Every section starts with lines that lead to a total. */
+  function expectToAddUp(answer) {
+    const sections = wheelBreakdown(answer, US);
+    expect(sections.length).toBeGreaterThan(1);
+    for (const { lines } of sections) {
+      const end = lines.findIndex(({ total }) => total);
+      const added = lines.slice(0, end).reduce((total, line) => total + tenThousandths(line), 0);
+      expect(Math.abs(added - tenThousandths(lines[end]))).toBeLessThanOrEqual(lines[end].working ? 50 : 0);
+    }
+  }
+
+  test('walks from the first premium to the breakeven', () => {
+    const [walk] = wheelBreakdown(workedWheel(), US);
+    expect(walk.lines.map(({ label, value }) => `${label} ${value}`)).toEqual([
+      '1. Put sold −$300.00',
+      '1. Bought back +$480.00',
+      '2. Put sold −$540.00',
+      '2. Assigned +$9,600.00',
+      '3. Call sold −$180.00',
+      '3. Bought back +$40.00',
+      '5. Call sold −$220.00',
+      'Net cost $8,880.00',
+      'Adjusted breakeven $44.40',
+    ]);
+  });
+
+  test('shows the premium that a broker’s basis had taken off', () => {
+    const answer = wheel([put(null, 1.3, 'assigned')], { costBasis: 29.7, basisKind: 'broker' });
+    expect(worked(wheelBreakdown(answer, US))['Paid for shares']).toEqual([
+      '+$3,100.00',
+      expect.stringContaining('$29.70 × 100 shares + $130.00 of put premium'),
+    ]);
+  });
+
+  test('adds up where amounts have parts of a cent', () => {
+    const bought = entry('purchase', { shares: 150, price: 20.0033, fees: 100 });
+    expectToAddUp(wheel([bought, entry('dividend', { price: 0.2475 })]));
+  });
+
+  test('adds up in any campaign', () => {
+    const started = campaigns.filter(({ entries }) => entries.length > 0);
+    fc.assert(
+      fc.property(started, ({ entries }) => expectToAddUp(wheel(entries))),
+      SEEDED,
+    );
+  });
+});
