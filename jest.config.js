@@ -1,5 +1,6 @@
 /** Packages that ship only ES modules, besides those that the preset already transforms. */
 const ES_MODULES = ['@shopify/flash-list', 'd3-', 'internmap'];
+const GESTURE_HANDLER = '<rootDir>/node_modules/react-native-gesture-handler/src';
 
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -19,6 +20,11 @@ function phone(platform) {
       '\\.[jt]sx?$': babel({ supportsReactCompiler: true }),
     },
     transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...others],
+    // Metro takes the sources. In the CommonJS build, the worklets plugin does not recognize the gestures.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': `${GESTURE_HANDLER}/index.ts`,
+      '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER}/components/ReanimatedSwipeable`,
+    },
     setupFiles: ['<rootDir>/jest/nativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/jest/freshPhone.js'],
   };

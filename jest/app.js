@@ -21,3 +21,17 @@ export async function type(field, text) {
   fireEvent.changeText(screen.getByTestId(`input-${field}`), text);
   await settle();
 }
+
+export async function fill(fields) {
+  for (const [field, value] of Object.entries(fields)) await type(field, String(value));
+}
+
+/** Checks that each `result-<name>` reads as given. */
+export function expectResults(results) {
+  for (const [name, value] of Object.entries(results))
+    expect(screen.getByTestId(`result-${name}`)).toHaveTextContent(value);
+}
+
+/** The keypad that each field asks the phone for. */
+export const keypads = (...fields) =>
+  fields.map((field) => screen.getByTestId(`input-${field}`).props.inputMode);

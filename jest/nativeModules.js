@@ -35,6 +35,14 @@ jest.mock('expo-haptics', () => ({
   selectionAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => {
+    const { File, Paths } = require('expo-file-system');
+    const capture = new File(Paths.cache, 'capture.png');
+    capture.write('pixels');
+    return capture.uri;
+  }),
+}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
@@ -44,3 +52,14 @@ jest.mock('expo-mail-composer', () => ({
   isAvailableAsync: jest.fn(async () => true),
   composeAsync: jest.fn(async () => ({ status: 'sent' })),
 }));
+
+// Android's date dialogs. The library's own helpers say what the user does with one.
+const mockDialog = () => ({ dismiss: async () => true });
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => mockDialog());
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () =>
+  mockDialog(),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () =>
+  mockDialog(),
+);
