@@ -60,6 +60,9 @@ test('of five puts, two are assigned and three expire', async () => {
   await step(screen, 'cycles.0.assigned', 0, { outcomeContracts: 2 });
   await screen.page.getByText('is open: 3 × 50 put').waitFor();
   await screen.press('cycles.0.expired');
+  await screen.press('undo');
+  await screen.page.getByText('is open: 3 × 50 put').waitFor();
+  await screen.press('cycles.0.expired');
   await expectAbsent(screen, 'action-cycles.0.expired');
   await expectResults(screen, { shares: '200', breakevens: '$47.50' });
 });
@@ -132,6 +135,19 @@ test('a deleted entry comes back to its place with Undo', async () => {
   await expectResults(screen, { breakevens: '$47.80' });
   await expectValues(screen, { 'cycles.1.premium': '1.00' });
   await expectAbsent(screen, 'input-cycles.2.premium');
+});
+
+test('Undo still works once the wheel has been left', async () => {
+  const screen = await app.open('/strategies');
+  await screen.press('wheel');
+  await enterSimpleWheel(screen);
+  await screen.press('cycles.1.details');
+  await screen.press('deleteEntry');
+  await screen.press('back');
+  await screen.press('undo');
+  await screen.press('wheel');
+  await expectResults(screen, { breakevens: '$47.00' });
+  await expectValues(screen, { 'cycles.1.premium': '0.80' });
 });
 
 test('an entry moves with its figures, and Cancel puts it back', async () => {

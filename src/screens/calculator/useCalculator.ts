@@ -8,7 +8,7 @@ import type { Problems } from '@/logic/forms/problem';
 import { formSchema, problemsOf, type Answer } from '@/logic/forms/schemas';
 import { snapshot } from '@/logic/forms/snapshot';
 import type { CalculatorId } from '@/logic/records/calculation';
-import { blankValues, keepTyped, useDrafts } from '@/state/drafts';
+import { blankValues, draftOf, keepTyped, useDrafts } from '@/state/drafts';
 import { format } from '@/state/format';
 import { useSettings } from '@/state/settings';
 
@@ -79,9 +79,13 @@ export function useCalculator<Inputs, Result>(
   }, [reset, values]);
 
   const parsed = useMemo(() => schema.safeParse(values), [schema, values]);
+  // An edit goes to the draft, which outlives the form: an Undo can come after the screen has closed.
   const edit = useMemo<Session<Inputs, Result>['edit']>(
-    () => (change) => reset({ ...inForm.current, ...change(inForm.current) }),
-    [reset],
+    () => (change) => {
+      const now = (draftOf(id)?.values ?? inForm.current) as typeof inForm.current;
+      keepTyped(id, { ...now, ...change(now) });
+    },
+    [id],
   );
 
   return {
