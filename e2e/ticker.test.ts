@@ -81,6 +81,16 @@ test('an unknown symbol says so, and leaves the price alone', async () => {
   await expectValues(screen, { underlyingPrice: '12.50' });
 });
 
+test('one symbol’s quote does not stay on as the price of a symbol that has none', async () => {
+  const screen = await openCoveredCall();
+  await pick(screen, 'SPY');
+  await expectValues(screen, { underlyingPrice: '512.34' });
+  await screen.page.context().setOffline(true);
+  await pick(screen, 'AAPL');
+  await expectPhrase(screen, 'result-quoteStatus', 'needs a connection');
+  await expectValues(screen, { ticker: 'AAPL', underlyingPrice: '' });
+});
+
 test('when the backend refuses, an earlier price serves, and without one the price is typed', async () => {
   const screen = await openCoveredCall();
   await pick(screen, 'SPY');

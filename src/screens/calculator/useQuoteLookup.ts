@@ -38,6 +38,11 @@ export function useQuoteLookup() {
       });
     };
 
+    // Another symbol's quote would pass for this one's if the lookup failed.
+    if (status?.state === 'filled' && status.symbol !== symbol && status.price === price) {
+      price = '';
+      setValue('underlyingPrice', price);
+    }
     setValue('ticker', symbol);
     setStatus({ symbol, price, state: 'waiting' });
     const cached = await lookups.cachedQuote(symbol);
