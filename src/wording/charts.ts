@@ -7,6 +7,7 @@ export const RISK_CHART = {
   heading: 'Profit and loss at expiry',
   across: 'Underlying price at expiry',
   breakeven: 'Breakeven',
+  allIn: 'All-in',
   now: 'Now',
   empty: 'The chart appears once the strikes, premiums and contracts are in.',
 };

@@ -32,7 +32,11 @@ export function RiskChart({ risk, format, width }: { risk: Risk; format: Format;
   const { x, y, bottom } = area;
 
   const marks = present(
-    ...risk.breakevens.map((price) => ({ price, name: RISK_CHART.breakeven, now: false })),
+    ...risk.breakevens.map((price) => ({
+      price,
+      name: RISK_CHART[risk.allIn ? 'allIn' : 'breakeven'],
+      now: false,
+    })),
     risk.currentPrice !== null && { price: risk.currentPrice, name: RISK_CHART.now, now: true },
   )
     .sort((a, b) => a.price - b.price)

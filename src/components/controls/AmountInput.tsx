@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CONTAINMENT } from '@/theme/containment';
 import { TYPE } from '@/theme/type';
 
 import { fittedSize } from '../results/fit';
@@ -14,14 +15,20 @@ export function AmountInput({ whole, ...input }: InputProps & { value: string; w
   const [width, setWidth] = useState(Infinity);
   const fitted = fittedSize(input.value, width - 2 * INPUT_INSET, fontScale);
   return (
-    <Input
-      {...input}
-      inputMode={whole ? 'numeric' : 'decimal'}
-      autoCorrect={false}
+    <View
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || Infinity)}
-      style={[styles.amount, fitted < TYPE.input.fontSize && { fontSize: Math.max(SMALLEST, fitted) }]}
-    />
+      style={[styles.frame, CONTAINMENT.flow]}>
+      <Input
+        {...input}
+        inputMode={whole ? 'numeric' : 'decimal'}
+        autoCorrect={false}
+        style={[styles.amount, fitted < TYPE.input.fontSize && { fontSize: Math.max(SMALLEST, fitted) }]}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ amount: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  amount: { display: 'flex', width: '100%', textAlign: 'right' },
+});

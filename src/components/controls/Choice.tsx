@@ -1,4 +1,4 @@
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
@@ -23,6 +23,15 @@ export interface ChoiceProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A browser's radio button answers the space bar, which a Pressable leaves to buttons. */
+const onSpace = (choose: () => void): object => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    choose();
+  },
+});
+
 /** One of a few options. */
 export function Choice<Value extends string>(props: ChoiceProps<Value>) {
   const { name, label, options, value, onChange, look = 'segments', style } = props;
@@ -40,6 +49,7 @@ export function Choice<Value extends string>(props: ChoiceProps<Value>) {
             aria-checked={chosen}
             testID={`choice-${name}-${option.value}`}
             onPress={() => onChange(option.value)}
+            {...(Platform.OS === 'web' && onSpace(() => onChange(option.value)))}
             style={segments && styles.segment}>
             <View
               style={

@@ -6,6 +6,7 @@ import type { Tone } from '@/theme/palette';
 
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { useLargeText } from './useLargeText';
 
 interface Props {
   title: string;
@@ -13,13 +14,33 @@ interface Props {
   strong?: boolean;
   tone?: Tone;
   leading?: ReactNode;
+  /** A short text at the end of the row or, with large text, under the title. */
+  value?: string;
+  valueId?: string;
   trailing?: ReactNode;
   onPress?: () => void;
   /** Gives the test id `action-<name>`. */
   name?: string;
 }
 
-export function ListRow({ title, detail, strong, tone, leading, trailing, onPress, name }: Props) {
+export function ListRow({
+  title,
+  detail,
+  strong,
+  tone,
+  leading,
+  value,
+  valueId,
+  trailing,
+  onPress,
+  name,
+}: Props) {
+  const stacked = useLargeText();
+  const valueText = value && (
+    <Text tone="secondary" testID={valueId}>
+      {value}
+    </Text>
+  );
   const Frame = onPress ? Touchable : View;
   return (
     <Frame onPress={onPress} testID={name && `action-${name}`} style={styles.row}>
@@ -33,7 +54,9 @@ export function ListRow({ title, detail, strong, tone, leading, trailing, onPres
             {detail}
           </Text>
         )}
+        {stacked && valueText}
       </View>
+      {!stacked && valueText}
       {trailing}
     </Frame>
   );

@@ -1,13 +1,15 @@
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { KeyboardScrollView } from '@/device/keyboard';
+import { CONTAINMENT } from '@/theme/containment';
 import { SIZE, SPACE } from '@/theme/measures';
 
 /** A scrolling column of cards that keeps the focused field above the keyboard. */
-export function Page({ contentContainerStyle, ...rest }: ScrollViewProps) {
+export function Page({ style, contentContainerStyle, ...rest }: ScrollViewProps) {
   return (
     <KeyboardScrollView
       keyboardShouldPersistTaps="handled"
+      style={[CONTAINMENT.flow, style]}
       contentContainerStyle={[styles.column, contentContainerStyle]}
       {...rest}
     />
@@ -15,5 +17,5 @@ export function Page({ contentContainerStyle, ...rest }: ScrollViewProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center', padding: SPACE.l, gap: SPACE.l },
+  column: { width: '100%', maxWidth: SIZE.column, marginHorizontal: 'auto', padding: SPACE.l, gap: SPACE.l },
 });

@@ -13,6 +13,8 @@ export interface Risk {
   centre: number;
   currentPrice: number | null;
   breakevens: number[];
+  /** Whether the breakevens count fees and dividends that the headline's does not. */
+  allIn?: boolean;
 }
 
 /** Expiry P&L at each price, in floats: it is only drawn, and every figure comes from the outline. */

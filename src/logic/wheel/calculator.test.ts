@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { call, CALLED_AWAY, entry, outcome, put, wheel, workedWheel } from '../testing/campaigns';
 import { plain } from '../testing/solving';
+import { lastBreakeven, standingAfter } from './standing';
 
 const figuresOf = ({ result }) => plain(result.figures);
 const figures = (...given) => figuresOf(wheel(...given));
@@ -78,7 +79,9 @@ describe('the worked wheel', () => {
   });
 
   test('each row has where the campaign stood after it', () => {
-    const { history } = figuresOf(workedWheel(CALLED_AWAY));
+    const { steps } = workedWheel(CALLED_AWAY).result.figures;
+    const history = plain(steps.map(standingAfter));
+    expect(plain(steps.map(lastBreakeven))).toEqual([48.5, 46.2, 45.5, 45.5, 44.4]);
     expect(history.map(({ value }) => value)).toEqual([-182.6, 46.2, 45.5, 45.5, 992.2]);
     expect(history.map(({ hasBreakeven }) => hasBreakeven)).toEqual([false, true, true, true, false]);
   });

@@ -42,9 +42,10 @@ function exposure(books: Books, rows: readonly Row[], currentPrice: number | nul
   const outline = payoffOutline(position);
   // Open options can move the shares' breakeven or put it out of reach, so the chart marks its own.
   const breakevens = zeroCrossings(outline).map((price) => price.toNumber());
+  const allIn = !books.netCost?.eq(cash.negated());
   const averageCost = ratio(books.shareCost, books.shares)?.toNumber();
   const centre = currentPrice ?? options[0]?.strike ?? averageCost;
-  const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens } : null;
+  const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens, allIn } : null;
   return { ...payoffLimits(outline), risk };
 }
 
@@ -85,11 +86,6 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
     distanceShare: ratio(distance, price),
     ...exposure(books, rows, price),
     plan: planNextCall(inputs, books, rows),
-    /** Where the campaign stood after each entry. */
-    history: ledger.booksAfter.map((after) => {
-      const stage = stageOf(after);
-      const hasBreakeven = stage === 'holding' || stage === 'putOpen';
-      return { stage, value: hasBreakeven ? perShare(after.netCost, after) : netProfit(after), hasBreakeven };
-    }),
+    steps: ledger.steps,
   };
 }

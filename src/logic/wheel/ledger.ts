@@ -3,6 +3,7 @@ import { decimal, ratio, ZERO, type Decimal } from '../numbers/decimal';
 import { SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { OpeningLot } from './basis';
 import { add, emptyBooks, subtract, type Books, type Total } from './books';
+import type { Step } from './standing';
 import { closingsAfter, partPath, type Closing, type Row } from './timeline';
 
 /** A change in the net cost of the campaign. `row` is null for the typed basis. */
@@ -24,7 +25,7 @@ const times = (price: number | null, shares: number): Total =>
 export class Ledger {
   readonly books: Books;
   readonly lines: CostLine[] = [];
-  readonly booksAfter: Books[] = [];
+  readonly steps: Step[] = [];
   readonly needs = new Map<number, Need>();
   readonly problems: Problems = {};
   peakCapital: Total = ZERO;
@@ -46,8 +47,9 @@ export class Ledger {
     const closings = closingsAfter(rows);
     for (const row of rows) {
       this.enter(row);
+      const entered = { ...this.books };
       for (const closing of closings[row.index] ?? []) this.close(closing);
-      this.booksAfter.push({ ...this.books });
+      this.steps.push({ entered, after: { ...this.books } });
     }
   }
 

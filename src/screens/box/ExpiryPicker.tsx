@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
@@ -42,7 +41,7 @@ export function ExpiryPicker({ market }: Pick<IndexContract, 'market'>) {
                 key={date}
                 name={`expiry.${date}`}
                 title={dateText(date)}
-                trailing={<Text tone="secondary">{daysText(days, format)}</Text>}
+                value={daysText(days, format)}
                 onPress={() => pick(days)}
               />
             ))}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -11,6 +11,7 @@ import type { Answer } from '@/logic/forms/schemas';
 import type { Content } from '@/logic/records/calculation';
 import { discardDraft, useDrafts } from '@/state/drafts';
 import { ask } from '@/state/questions';
+import { CONTAINMENT } from '@/theme/containment';
 import { SIZE, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 import { CALCULATOR, RESET_QUESTION } from '@/wording/calculator';
@@ -87,7 +88,7 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
         <View style={styles.screen}>
           {sharing && <ShareCard {...sharing} name={id} onFinished={() => setSharing(null)} />}
           <Page
-            style={styles.page}
+            style={[styles.page, CONTAINMENT.sealed]}
             contentContainerStyle={styles.content}
             scrollEventThrottle={16}
             onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > FIGURE_TOP)}>
@@ -124,7 +125,7 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
 
 const useStyles = themedStyles(({ page }) => ({
   screen: { flex: 1, overflow: 'hidden' },
-  page: { backgroundColor: page },
+  page: { ...StyleSheet.absoluteFill, backgroundColor: page },
   content: { paddingBottom: SIZE.floatingRoom },
   floating: {
     position: 'absolute',

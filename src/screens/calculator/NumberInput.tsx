@@ -2,7 +2,7 @@ import { useRef } from 'react';
 
 import { AmountInput } from '@/components/controls/AmountInput';
 import { ruleOf, tidyField, type FieldPath } from '@/logic/forms/fields';
-import { editFormatted } from '@/logic/numbers/parse';
+import { editFormatted, parseNumber } from '@/logic/numbers/parse';
 import { format } from '@/state/format';
 
 import { inFieldOrder, useField, useScope } from './formScope';
@@ -20,17 +20,19 @@ export function NumberInput({ path, name = path, ...rest }: NumberInputProps) {
   const scope = useScope();
   const { value = '', set, problem } = useField<string>(path);
   const rule = ruleOf(path);
-  // Any other text in the field was written by the app.
   const typed = useRef<string | null>(null);
+  const tidied = () => tidyField(value, rule, format.separators, format);
 
   const change = (text: string) => {
-    const written = value !== typed.current && !problem;
-    typed.current = written ? editFormatted(value, text, format.separators) : text;
+    // A restored draft can hold text as it was typed, whose marks are the user's own.
+    const readable = typeof parseNumber(value, format.separators, rule.kind) === 'number';
+    const writtenByApp = value !== typed.current && readable && value === tidied();
+    typed.current = writtenByApp ? editFormatted(value, text, format.separators) : text;
     set(typed.current);
   };
   const tidy = () => {
     typed.current = null;
-    const text = tidyField(value, rule, format.separators, format);
+    const text = tidied();
     if (text !== value) set(text);
   };
 

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { RiskChart } from '@/components/charts/RiskChart';
 import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
@@ -8,10 +10,12 @@ import { RISK_CHART } from '@/wording/charts';
 
 export function RiskCard({ risk }: { risk: Risk | null }) {
   const width = useCardWidth();
+  // The figures are painted first; the chart follows, unless another key arrives.
+  const drawn = useDeferredValue(risk);
   return (
     <Card heading={RISK_CHART.heading}>
-      {risk ? (
-        <RiskChart risk={risk} format={format} width={width} />
+      {drawn ? (
+        <RiskChart risk={drawn} format={format} width={width} />
       ) : (
         <Text variant="detail" tone="secondary" align="center">
           {RISK_CHART.empty}

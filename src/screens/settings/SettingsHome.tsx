@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import { Choice } from '@/components/controls/Choice';
 import { Icon } from '@/components/controls/Icon';
-import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { MenuRow } from '@/components/layout/MenuRow';
@@ -67,7 +66,7 @@ export function SettingsHome() {
         <ListRow
           title={SETTINGS.version}
           leading={<Icon name="information-circle-outline" size={22} tone="secondary" />}
-          trailing={<Text tone="secondary">{appVersion()}</Text>}
+          value={appVersion()}
         />
       </Card>
     </InnerPage>

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { Text } from '@/components/controls/Text';
 import { Notice } from '@/components/feedback/Notice';
 import { toast } from '@/components/feedback/toast';
 import { Card } from '@/components/layout/Card';
@@ -40,11 +39,8 @@ export function YourDataScreen() {
           <ListRow
             key={holding.group}
             title={HOLDING_NAMES[holding.group]}
-            trailing={
-              <Text tone="secondary" testID={`stored-${holding.group}`}>
-                {holdingText(holding, format)}
-              </Text>
-            }
+            value={holdingText(holding, format)}
+            valueId={`stored-${holding.group}`}
           />
         ))}
       </Card>

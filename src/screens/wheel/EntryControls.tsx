@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -23,7 +22,7 @@ interface Props {
 }
 
 /** The part of an entry that is typed in the list: its type and its one amount. */
-export const EntryControls = memo(function EntryControls({ index, type, inSheet, autoFocus, onOpen }: Props) {
+export function EntryControls({ index, type, inSheet, autoFocus, onOpen }: Props) {
   const cycle = isCycle({ type });
   const stacked = useLargeText();
   const labels = entryLabels(index, type);
@@ -64,7 +63,7 @@ export const EntryControls = memo(function EntryControls({ index, type, inSheet,
       </View>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/controls/Text';
@@ -16,7 +15,7 @@ interface Props {
 }
 
 /** An entry's details in a line, and where the campaign stood after it. */
-export const EntryStanding = memo(function EntryStanding({ index, entry, wheelContracts, standing }: Props) {
+export function EntryStanding({ index, entry, wheelContracts, standing }: Props) {
   const { inUse } = typedShares(entry, wheelContracts, format.separators);
   const summary = entrySummary(
     index,
@@ -33,7 +32,7 @@ export const EntryStanding = memo(function EntryStanding({ index, entry, wheelCo
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: {

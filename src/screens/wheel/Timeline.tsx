@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/controls/Text';
@@ -13,9 +13,8 @@ import { openOptionText, standingText } from '@/wording/wheel/entries';
 import { WHEEL } from '@/wording/wheel/screen';
 
 import type { Session } from '../calculator/useCalculator';
-import { EntryControls } from './EntryControls';
 import { EntryMessages } from './EntryMessages';
-import { EntryStanding } from './EntryStanding';
+import { EntryRow } from './EntryRow';
 import { NextStepButtons, type Offers } from './NextStepButtons';
 import { useSteady } from './useSteady';
 import type { useTimeline } from './useTimeline';
@@ -33,6 +32,12 @@ function offersFor(result: WheelResult): Offers {
   return { open: options, likely, others };
 }
 
+/** By entry key, since the texts may be a moment behind the list. */
+const standingsOf = (result: WheelResult | undefined) =>
+  new Map(
+    result?.rows.map(({ entry, index }) => [entry.key, standingText(result.figures?.steps[index], format)]),
+  );
+
 interface Props extends ReturnType<typeof useTimeline> {
   session: Session<WheelInputs, WheelResult>;
 }
@@ -41,6 +46,7 @@ export function Timeline({ session: { values, answer, problems }, editing, added
   const { cycles, contracts } = values;
   const result = answer?.result;
   const offers = useSteady(result ? offersFor(result) : NO_OFFERS);
+  const standings = standingsOf(useDeferredValue(result));
   const faulty = Object.keys(problems);
 
   const rows = cycles.map((entry, index) => {
@@ -51,18 +57,15 @@ export function Timeline({ session: { values, answer, problems }, editing, added
     return (
       // The position is in the key because a row's fields are named after it.
       <Fragment key={`${entry.key}.${index}`}>
-        <EntryControls
-          index={index}
-          type={entry.type}
-          inSheet={inSheet}
-          autoFocus={entry.key === addedKey}
-          onOpen={actions.open}
-        />
-        <EntryStanding
+        <EntryRow
           index={index}
           entry={entry}
           wheelContracts={contracts}
-          standing={standingText(result?.figures?.history[index], format)}
+          standing={standings.get(entry.key) ?? ''}
+          inSheet={inSheet}
+          autoFocus={entry.key === addedKey}
+
+          onOpen={actions.open}
         />
         {!inSheet && (need || faults.length > 0) && (
           <EntryMessages

@@ -1,7 +1,6 @@
 import { RiskChart } from '@/components/charts/RiskChart';
 import { StepChart } from '@/components/charts/StepChart';
 import { Card } from '@/components/layout/Card';
-import { useCardWidth } from '@/components/layout/useCardWidth';
 import { LineItem } from '@/components/results/LineItem';
 import { wheelContent } from '@/logic/records/content';
 import { wheelCalculator } from '@/logic/wheel/calculator';
@@ -20,8 +19,9 @@ import { RiskCard } from '../calculator/RiskCard';
 import { SHARED_CHART_WIDTH, type Shared } from '../calculator/ShareCard';
 import { TickerRow } from '../calculator/TickerRow';
 import { useCalculator } from '../calculator/useCalculator';
-import { EntrySheet } from './sheet/EntrySheet';
 import { PlanCard } from './PlanCard';
+import { EntrySheet } from './sheet/EntrySheet';
+import { StepCard } from './StepCard';
 import { Timeline } from './Timeline';
 import { useTimeline } from './useTimeline';
 
@@ -43,11 +43,9 @@ function shared(answer: WheelAnswer): Shared {
 export function WheelScreen() {
   const session = useCalculator('wheel', wheelCalculator);
   const timeline = useTimeline(session);
-  const width = useCardWidth();
   const { values, answer } = session;
   const figures = answer?.result.figures;
   const report = wheelReport(answer, format);
-  const steps = answer && breakevenSteps(answer, format);
   const planning = answer ? Boolean(figures?.plan) : values.nextStrike !== '' || values.nextPremium !== '';
 
   return (
@@ -83,11 +81,7 @@ export function WheelScreen() {
         ))}
       </Card>
       {planning && <PlanCard plan={figures?.plan} />}
-      {steps && (
-        <Card heading={WHEEL.stepChart}>
-          <StepChart steps={steps} format={format} width={width} />
-        </Card>
-      )}
+      <StepCard answer={answer} />
       {figures?.stage !== 'closed' && <RiskCard risk={figures?.risk ?? null} />}
       {timeline.editing && (
         <EntrySheet

@@ -41,6 +41,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
     const entries = () => latest().values.cycles;
     const change = (edit: (cycles: TypedEntry[]) => TypedEntry[]) =>
       latest().edit(({ cycles }) => ({ cycles: edit(cycles) }));
+    const partsOf = (index: number) => latest().answer?.result.rows[index]?.parts;
     const wheelContracts = () => latest().answer?.inputs.contracts ?? null;
 
     return {
@@ -63,7 +64,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
 
       close({ index, outcome }: OpenOption, kind: 'expired' | 'boughtBack' | 'assigned') {
         const before = entries();
-        change((cycles) => withClosing(cycles, index, outcome, kind));
+        change((cycles) => withClosing(cycles, index, outcome, kind, partsOf(index)));
         if (kind !== 'expired') return setEditing({ mode: 'closing', index, outcome, before });
         const { key, outcomes } = before[index]!;
         const reopen = (cycles: TypedEntry[]) =>
@@ -82,9 +83,8 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
           fees: usualFee(before),
           outcomes: [newOutcome('open')],
         };
-        change((cycles) =>
-          withEntry(withClosing(cycles, index, outcome, 'boughtBack'), before[index]!.type, next),
-        );
+        const closed = withClosing(before, index, outcome, 'boughtBack', partsOf(index));
+        change(() => withEntry(closed, before[index]!.type, next));
         setEditing({ mode: 'roll', index, outcome, before });
       },
 

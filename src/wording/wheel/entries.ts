@@ -1,8 +1,8 @@
 import type { Format } from '@/logic/numbers/format';
 import type { TypedEntry, TypedOutcome } from '@/logic/wheel/edits';
-import type { WheelFigures } from '@/logic/wheel/figures';
 import { isCycle, type Entry } from '@/logic/wheel/inputs';
 import type { Need } from '@/logic/wheel/ledger';
+import { standingAfter, type Step } from '@/logic/wheel/standing';
 import type { Closing } from '@/logic/wheel/timeline';
 
 import { counted } from '../counts';
@@ -149,7 +149,8 @@ export const entrySummary = (index: number, entry: TypedEntry, outcomes: readonl
   ).join(' · ');
 
 /** Where the campaign stood after an entry. */
-export function standingText(standing: WheelFigures['history'][number] | undefined, format: Format): string {
+export function standingText(step: Step | undefined, format: Format): string {
+  const standing = step && standingAfter(step);
   if (!standing?.value) return '';
   const { stage, value, hasBreakeven } = standing;
   if (!hasBreakeven) return `Result ${format.change(value)}`;

@@ -37,7 +37,7 @@ test('a closed wheel leads with its result and has no breakeven', () => {
 test('an open put’s breakeven is labelled as if assigned', () => {
   const answer = wheel([put(50, 1.5, 'open')]);
   expect(report(answer).headline).toMatchObject({ label: 'Breakeven if assigned', value: '$48.50' });
-  expect(standingText(answer.result.figures.history[0], US)).toBe('If assigned $48.50');
+  expect(standingText(answer.result.figures.steps[0], US)).toBe('If assigned $48.50');
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import type { Decimal } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
+import { lastBreakeven } from '@/logic/wheel/standing';
 import type { Hue } from '@/theme/palette';
 
 import { present, type Figure } from '../report';
@@ -15,7 +16,7 @@ export interface Steps {
 
 /** The breakeven after each entry, or null while no entry has one. */
 export function breakevenSteps({ inputs, result: { figures } }: WheelAnswer, format: Format): Steps | null {
-  const breakevens = figures?.history.map(({ value, hasBreakeven }) => (hasBreakeven ? value : null)) ?? [];
+  const breakevens = figures?.steps.map(lastBreakeven) ?? [];
   const known = breakevens.filter((value) => value !== null);
   const [first, last] = [known[0], known[known.length - 1]];
   if (!first || !last) return null;

@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { TypedEntry } from '@/logic/wheel/edits';
+
+import { EntryControls } from './EntryControls';
+import { EntryStanding } from './EntryStanding';
+
+interface Props {
+  index: number;
+  entry: TypedEntry;
+  wheelContracts: string;
+  standing: string;
+  inSheet: boolean;
+  autoFocus: boolean;
+
+  onOpen: (index: number) => void;
+}
+
+export const EntryRow = memo(function EntryRow(props: Props) {
+  const { index, entry, wheelContracts, standing, inSheet, autoFocus, onOpen } = props;
+  return (
+    <View>
+      <EntryControls
+        index={index}
+        type={entry.type}
+        inSheet={inSheet}
+        autoFocus={autoFocus}
+        onOpen={onOpen}
+      />
+      <EntryStanding index={index} entry={entry} wheelContracts={wheelContracts} standing={standing} />
+    </View>
+  );
+});

@@ -1,0 +1,4 @@
+import type { ViewStyle } from 'react-native';
+
+/** Hints that spare a browser from laying out the whole page on each key. The phones need none. */
+export const CONTAINMENT: Record<'sealed' | 'flow', ViewStyle> = { sealed: {}, flow: {} };
