@@ -9,14 +9,7 @@ export const COVERED_CALL = {
   fees: 0,
 };
 
-export const ROLL = {
-  origPremium: 2,
-  origDaysTotal: 30,
-  buyback: 1,
-  newPremium: 3,
-  newDte: 30,
-  margin: 1000,
-};
+export { ROLL_INPUTS as ROLL } from '../../src/logic/records/testing/samples';
 
 export const BOX = { lowK: 4000, highK: 5000, dte: 365, premium: '95,000' };
 
