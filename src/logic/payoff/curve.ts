@@ -20,7 +20,9 @@ export interface Risk {
 /** Expiry P&L at each price, in floats: it is only drawn, and every figure comes from the outline. */
 export function payoffAt({ options, shares, cash }: Position, prices: readonly number[]): number[] {
   const base = cash.toNumber();
-  const profits = prices.map((price) => base + shares * price);
+  // Filled in place, since `map` would box each float on its way through the callback.
+  const profits = prices.slice();
+  for (let index = 0; index < prices.length; index += 1) profits[index] = base + shares * prices[index]!;
   for (const { type, strike, units } of options) {
     const direction = type === 'call' ? 1 : -1;
     for (let index = 0; index < prices.length; index += 1) {
