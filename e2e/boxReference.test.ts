@@ -130,3 +130,16 @@ test('a late SOFR does not replace a rate typed since', async () => {
   await replyTaken(screen, 'rate:SOFR');
   await expectResults(screen, { refRate: '5.00%', spreadBps: '+6.3 bp' });
 });
+
+test('a rate typed for dollars is not compared with a euro box', async () => {
+  const screen = await app.open('/box');
+  await screen.fill({ ...BOX, manualRefRate: 5 });
+  await screen.choose('index', 'NDX');
+  await expectResults(screen, { refRate: '5.00%' });
+
+  await screen.fill({ premium: '' });
+  await screen.choose('index', 'DAX');
+  await expectResults(screen, { refRate: '−0.549%' });
+  await screen.press('undo');
+  await expectResults(screen, { refRate: '5.00%' });
+});

@@ -182,3 +182,12 @@ test('each calculator has help of its own', async () => {
   }
   expect(texts.size).toBe(11);
 });
+
+test('deleting a digit of a formatted number keeps its size, also under a message', async () => {
+  const screen = await app.open('/box');
+  await screen.fill({ highK: 4000, lowK: 5000 });
+  await screen.byId('error-highK').waitFor();
+  await screen.byId('input-highK').press('End');
+  await screen.page.keyboard.press('Backspace');
+  expect(await screen.byId('input-highK').inputValue()).toBe('400');
+});

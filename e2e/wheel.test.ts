@@ -195,3 +195,13 @@ test('premiums that reach the basis read as a recovered cost', async () => {
   await screen.fill({ costBasis: 3 });
   await expectResults(screen, { breakevens: 'Cost fully recovered' });
 });
+
+test('a quick cycle under a broker’s basis is its put, and is not counted twice', async () => {
+  const screen = await app.open('/strategies/wheel');
+  await screen.fill({ costBasis: 29.7 });
+  await screen.choose('basisKind', 'broker');
+  await screen.press('addCycle');
+  await expectResults(screen, { 'cycles.0.breakeven': 'Needs its premium' });
+  await screen.page.keyboard.type('1.30');
+  await expectResults(screen, { 'cycles.0.breakeven': 'Breakeven $29.70', breakevens: '$29.70' });
+});

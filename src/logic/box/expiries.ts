@@ -33,10 +33,11 @@ export function comingExpiries(today: CalendarDate, market: IndexContract['marke
 
 /** The date that lies `days` ahead, if it is a monthly expiry. */
 export function expiryIn(
-  days: number,
+  days: number | null,
   today: CalendarDate,
   market: IndexContract['market'],
 ): CalendarDate | null {
+  if (days === null) return null;
   const date = daysAfter(today, days);
   const [year = 0, month = 1] = date.split('-').map(Number);
   return date === monthlyExpiry(year, month - 1, market) ? date : null;

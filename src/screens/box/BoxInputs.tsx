@@ -5,9 +5,10 @@ import { Button } from '@/components/controls/Button';
 import { Fold } from '@/components/controls/Fold';
 import { Card } from '@/components/layout/Card';
 import type { BoxResult } from '@/logic/box/calculator';
+import { expiryIn } from '@/logic/box/expiries';
 import { INDICES } from '@/logic/box/indices';
 import type { BoxInputs as Inputs } from '@/logic/box/inputs';
-import type { CalendarDate } from '@/logic/dates/calendarDate';
+import { today } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
 import { SPACE } from '@/theme/measures';
 import {
@@ -26,21 +27,23 @@ import { ChoiceField } from '../calculator/ChoiceField';
 import { NumberRow } from '../calculator/NumberRow';
 import type { Session } from '../calculator/useCalculator';
 import { ExpiryPicker } from './ExpiryPicker';
+import { IndexChoice } from './IndexChoice';
 
 interface Props {
   session: Session<Inputs, BoxResult>;
-  expiry: CalendarDate | null;
   format: Format;
 }
 
 const SIZE_PATHS = ['contracts', 'fees', 'amountWanted'];
 
-export function BoxInputs({ session: { values, problems, answer, scope }, expiry, format }: Props) {
+export function BoxInputs({ session: { values, problems, answer, scope }, format }: Props) {
   const { index, mode, premiumUnit, targetKind } = values;
   const [unfolded, setUnfolded] = useState(false);
   const sizeInvalid = SIZE_PATHS.some((path) => path in problems);
   if (sizeInvalid && !unfolded) setUnfolded(true);
 
+  const { market } = INDICES[index];
+  const expiry = expiryIn(answer?.inputs.dte ?? null, today(), market);
   const inverse = mode === 'inverse';
   // A field that another mode uses stays in sight while it is invalid, since it blocks the results.
   const shows = (path: string, inUse: boolean) => inUse || path in problems;
@@ -49,12 +52,12 @@ export function BoxInputs({ session: { values, problems, answer, scope }, expiry
 
   return (
     <>
-      <ChoiceField path="index" {...BOX_CHOICES.index} />
+      <IndexChoice index={index} />
       <Card rows heading={indexHeading(index, format)}>
         <NumberRow path="lowK" {...BOX_FIELDS.lowK} />
         <NumberRow path="highK" {...BOX_FIELDS.highK} />
         <NumberRow path="dte" {...FIELDS.dte} hint={expiry ? dateText(expiry) : undefined}>
-          <ExpiryPicker market={INDICES[index].market} />
+          <ExpiryPicker market={market} />
         </NumberRow>
         {shows('premium', !inverse) && (
           <NumberRow path="premium" {...premiumField({ mode, premiumUnit }, format)}>

@@ -1,11 +1,9 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { RateScale } from '@/components/charts/RateScale';
 import { boxCalculator } from '@/logic/box/calculator';
-import { expiryIn } from '@/logic/box/expiries';
 import { DEFAULT_INDEX, INDICES } from '@/logic/box/indices';
 import type { BoxInputs as Inputs } from '@/logic/box/inputs';
-import { today } from '@/logic/dates/calendarDate';
 import { boxContent } from '@/logic/records/content';
 import { isStale } from '@/market/staleness';
 import { useDrafts } from '@/state/drafts';
@@ -30,12 +28,13 @@ export function BoxScreen() {
   const index = useDrafts(
     ({ drafts }) => (drafts.box?.values as Pick<Inputs, 'index'> | undefined)?.index ?? DEFAULT_INDEX,
   );
-  const { currency, market, reference: rateName } = INDICES[index];
+  const { currency, reference: rateName } = INDICES[index];
   const format = FORMATS[currency];
   const rates = useLatestRates(rateName);
   const calculator = useMemo(() => boxCalculator(rates), [rates]);
   const session = useCalculator('box', calculator);
   const { values, answer } = session;
+  const drawn = useDeferredValue(answer);
 
   const latest = rates[rateName];
   const shown = {
@@ -45,8 +44,6 @@ export function BoxScreen() {
       : latest !== undefined || values.manualRefRate !== '',
     stale: latest !== undefined && isStale(latest.fetchedAt, latest.effectiveDate, new Date()),
   };
-  const days = answer?.inputs.dte;
-  const expiry = days ? expiryIn(days, today(), market) : null;
 
   return (
     <FormatContext value={format}>
@@ -69,11 +66,9 @@ export function BoxScreen() {
           };
         }}
         aboveFigure={<ChoiceField path="mode" {...BOX_CHOICES.mode} />}>
-        <BoxInputs session={session} expiry={expiry} format={format} />
-        <ReferenceCard session={session} format={format} />
-        {answer?.result.order && (
-          <OrderCards inputs={answer.inputs} order={answer.result.order} expiry={expiry} format={format} />
-        )}
+        <BoxInputs session={session} format={format} />
+        <ReferenceCard session={session} drawn={drawn?.result} format={format} />
+        {drawn?.result.order && <OrderCards inputs={drawn.inputs} order={drawn.result.order} />}
       </CalculatorPage>
     </FormatContext>
   );

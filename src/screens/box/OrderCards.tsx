@@ -7,17 +7,17 @@ import { Card } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { LineItem } from '@/components/results/LineItem';
 import { Table } from '@/components/results/Table';
+import { expiryIn } from '@/logic/box/expiries';
+import { INDICES } from '@/logic/box/indices';
 import type { BoxInputs } from '@/logic/box/inputs';
 import type { Order } from '@/logic/box/order';
-import type { CalendarDate } from '@/logic/dates/calendarDate';
-import type { Format } from '@/logic/numbers/format';
+import { today } from '@/logic/dates/calendarDate';
+import { FORMATS } from '@/state/format';
 import { amountLine, ladderNote, ladderRows, ORDER, orderWords } from '@/wording/box/order';
 
 interface Props {
   inputs: BoxInputs;
   order: Order;
-  expiry: CalendarDate | null;
-  format: Format;
 }
 
 async function copy(text: string) {
@@ -25,7 +25,10 @@ async function copy(text: string) {
   toast({ text: copied ? ORDER.copied : ORDER.notCopied, failed: !copied });
 }
 
-export function OrderCards({ inputs, order, expiry, format }: Props) {
+export function OrderCards({ inputs, order }: Props) {
+  const { currency, market } = INDICES[inputs.index];
+  const format = FORMATS[currency];
+  const expiry = expiryIn(inputs.dte, today(), market);
   const { summary, legs, limit, text } = orderWords(inputs, order, expiry, format);
   return (
     <>

@@ -25,22 +25,24 @@ import { ChoiceField } from '../calculator/ChoiceField';
 import { NumberRow } from '../calculator/NumberRow';
 import type { Session } from '../calculator/useCalculator';
 
-export function ReferenceCard({
-  session: { values, answer, scope },
-  format,
-}: {
+interface Props {
   session: Session<BoxInputs, BoxResult>;
+  /** The result that the scale shows, which may be a moment behind. */
+  drawn: BoxResult | undefined;
   format: Format;
-}) {
+}
+
+export function ReferenceCard({ session: { values, answer, scope }, drawn, format }: Props) {
   const width = useCardWidth();
   const name = INDICES[values.index].reference;
-  const { deal, reference } = answer?.result ?? {};
+  const reference = answer?.result.reference;
+  const scale = drawn?.deal && drawn.reference && rateScale(drawn.deal, drawn.reference, format);
 
   return (
     <Card rows heading={referenceHeading(name)} note={sourceNotice(reference)}>
-      {deal && reference && (
+      {scale && (
         <View style={styles.block}>
-          <RateScale {...rateScale(deal, reference, format)} width={width} />
+          <RateScale {...scale} width={width} />
         </View>
       )}
       {reference?.source === 'saved' && (

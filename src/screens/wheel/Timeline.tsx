@@ -35,7 +35,10 @@ function offersFor(result: WheelResult): Offers {
 /** By entry key, since the texts may be a moment behind the list. */
 const standingsOf = (result: WheelResult | undefined) =>
   new Map(
-    result?.rows.map(({ entry, index }) => [entry.key, standingText(result.figures?.steps[index], format)]),
+    result?.rows.map(({ entry, index }) => [
+      entry.key,
+      standingText(result.figures?.steps[index], format, result.needs.get(index)),
+    ]),
   );
 
 interface Props extends ReturnType<typeof useTimeline> {

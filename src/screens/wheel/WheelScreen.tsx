@@ -8,7 +8,14 @@ import { format } from '@/state/format';
 import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
 import { wheelBreakdown } from '@/wording/wheel/breakdown';
 import { positionLines, wheelReport, wheelTrade, type WheelAnswer } from '@/wording/wheel/report';
-import { BASIS_KINDS, BROKER_BASIS_NOTE, WHEEL, WHEEL_FIELDS, WHEEL_HELP } from '@/wording/wheel/screen';
+import {
+  BASIS_KINDS,
+  BROKER_BASIS_NOTE,
+  sameSharesNote,
+  WHEEL,
+  WHEEL_FIELDS,
+  WHEEL_HELP,
+} from '@/wording/wheel/screen';
 import { breakevenSteps } from '@/wording/wheel/steps';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
@@ -46,6 +53,7 @@ export function WheelScreen() {
   const { values, answer } = session;
   const figures = answer?.result.figures;
   const report = wheelReport(answer, format);
+  const fromPuts = answer?.result.lot.sharesFromPuts ?? 0;
   const planning = answer ? Boolean(figures?.plan) : values.nextStrike !== '' || values.nextPremium !== '';
 
   return (
@@ -61,6 +69,7 @@ export function WheelScreen() {
         <NumberRow path="costBasis" {...WHEEL_FIELDS.costBasis} placeholder={WHEEL.basisPlaceholder}>
           {values.costBasis !== '' && <ChoiceField path="basisKind" underRow {...BASIS_KINDS} />}
           {values.costBasis !== '' && values.basisKind === 'broker' && <FieldNote text={BROKER_BASIS_NOTE} />}
+          {fromPuts > 0 && <FieldNote text={sameSharesNote(fromPuts, format)} testID="result-sameShares" />}
         </NumberRow>
         <NumberRow path="contracts" {...WHEEL_FIELDS.contracts} />
       </Card>

@@ -47,7 +47,9 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
     return {
       addCycle() {
         const holding = (latest().answer?.result.books.shares ?? 0) > 0;
-        const next = withEntry(entries(), holding ? 'call' : 'put');
+        // A broker's basis already holds the first put's premium, which as a call's would count twice.
+        const basisPut = latest().values.basisKind === 'broker' && entries().length === 0;
+        const next = withEntry(entries(), holding && !basisPut ? 'call' : 'put');
         setAddedKey(next[next.length - 1]?.key ?? null);
         change(() => next);
       },

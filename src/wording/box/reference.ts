@@ -1,7 +1,7 @@
 import type { RateName } from '@contract/replies';
 
 import type { Reference } from '@/logic/box/reference';
-import type { Format } from '@/logic/numbers/format';
+import type { Currency, Format } from '@/logic/numbers/format';
 
 import { asOfText } from '../dates';
 import type { Remark } from '../report';
@@ -48,3 +48,6 @@ export const typedRateField = (kind: 'overnight' | 'annual') => ({
   label: 'Your own rate',
   hint: kind === 'overnight' ? '%, simple ACT/360' : '% a year, effective',
 });
+
+export const typedRateClearedText = (currency: Currency): string =>
+  `Your own rate was for ${currency === '$' ? 'dollars' : 'euros'}, so it is cleared`;

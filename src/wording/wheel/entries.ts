@@ -86,7 +86,7 @@ export const LOT = {
 } as const;
 
 export const NEEDS: Record<Need, string | null> = {
-  // An empty field in the row speaks for itself.
+  // These two stand in place of the row's breakeven, so that the list keeps still as they are typed.
   premium: null,
   price: null,
   strike: 'Add the strike, so that this counts.',
@@ -149,7 +149,8 @@ export const entrySummary = (index: number, entry: TypedEntry, outcomes: readonl
   ).join(' · ');
 
 /** Where the campaign stood after an entry. */
-export function standingText(step: Step | undefined, format: Format): string {
+export function standingText(step: Step | undefined, format: Format, need?: Need): string {
+  if (need === 'premium' || need === 'price') return `Needs its ${need === 'price' ? 'amount' : need}`;
   const standing = step && standingAfter(step);
   if (!standing?.value) return '';
   const { stage, value, hasBreakeven } = standing;

@@ -102,7 +102,12 @@ export function positionLines(answer: WheelAnswer | null, format: Format): Line[
           ? `It must rise ${format.percent(distanceShare?.abs())} to get there`
           : `It can fall ${format.percent(distanceShare)} before it gets there`,
       },
-    open && { id: 'maxProfit', label: 'Max profit', value: limitText(figures?.maxProfit, format) },
+    open && {
+      id: 'maxProfit',
+      label: 'Max profit',
+      value: limitText(figures?.maxProfit, format),
+      working: figures?.maxProfit === 'unlimited' ? 'While any shares have no open call on them' : undefined,
+    },
     open && maxLossFigure(figures?.maxLoss, format),
     { id: 'capital', label: 'Most capital tied up', value: format.money(figures?.capital) },
   );

@@ -1,3 +1,5 @@
+import type { Format } from '@/logic/numbers/format';
+
 import type { Help } from '../report';
 
 export const WHEEL = {
@@ -28,6 +30,9 @@ export const BASIS_KINDS = {
 
 export const BROKER_BASIS_NOTE =
   'Your broker has already taken the assigned put’s premium off this figure, so it is not counted again.';
+
+export const sameSharesNote = (shares: number, format: Format): string =>
+  `${format.number(shares)} of these shares came by assignment, and count at the put’s strike.`;
 
 export const WHEEL_HELP: Help[] = [
   {
