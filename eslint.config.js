@@ -23,7 +23,7 @@ const zones = [
   ...LAYERS.slice(1).map((layer, above) => ({
     target: layer,
     from: [...LAYERS.slice(0, above + 1), 'server'],
-    message: 'Imports run one way, down the list in eslint.config.js.',
+    message: 'Imports run one way, as in docs/architecture.md.',
   })),
   { target: 'src/components', from: ['src/state', 'src/storage'], message: 'Components take props.' },
   { target: 'server', from: ['app', 'src'], message: 'The server shares only contract/ with the app.' },

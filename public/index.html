@@ -18,6 +18,8 @@
       #root {
         display: flex;
         flex: 1;
+        /* The toast waits below the edge, where focusing a field could scroll the whole app to it. */
+        overflow: clip;
       }
     </style>
   </head>
