@@ -10,7 +10,7 @@ export default defineConfig({
     projects: [
       {
         resolve,
-        test: { name: 'unit', include: ['{src,server,contract}/**/*.test.ts'], testTimeout: 60_000 },
+        test: { name: 'unit', include: ['{src,server,contract,scripts}/**/*.test.ts'], testTimeout: 60_000 },
       },
       { resolve, test: { name: 'data', include: ['checks/**/*.test.ts'] } },
       {
