@@ -33,6 +33,8 @@
       const dark =
         theme === 'dark' || (theme !== 'light' && matchMedia('(prefers-color-scheme: dark)').matches);
       document.body.style.backgroundColor = dark ? '#000000' : '#F2F2F7';
+      // Has the browser load its number formats during that wait, and not after it.
+      (0).toLocaleString(navigator.language);
     </script>
     <noscript>This calculator needs JavaScript.</noscript>
     <div id="root"></div>

@@ -1,7 +1,15 @@
-import { toPng } from 'html-to-image';
 import type { View } from 'react-native';
 
-export function captureImage(view: View): Promise<string> {
+// A sixth of all the app's code, so it is a download of its own.
+const library = () => import('html-to-image');
+
+/** Fetches the library once the screen is painted, so that it is there offline. A capture asks again. */
+export function prepareCapture(): void {
+  requestAnimationFrame(() => setTimeout(() => library().catch(() => {})));
+}
+
+export async function captureImage(view: View): Promise<string> {
+  const { toPng } = await library();
   const element = view as unknown as HTMLElement;
   // The copy keeps each box's size, so its text must wrap exactly as it does at the screen's scale.
   element.style.textRendering = 'geometricPrecision';

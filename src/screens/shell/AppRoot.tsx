@@ -1,7 +1,8 @@
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { ToastHost } from '@/components/feedback/toast';
+import { prepareCapture } from '@/device/capture';
 import { sweepSharedFiles } from '@/device/files';
 import { KeyboardProvider } from '@/device/keyboard';
 import { launch } from '@/state/launch';
@@ -11,6 +12,15 @@ import { STACK_OPTIONS } from './stackOptions';
 import { Themed } from './Themed';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** `/` only redirects, so the first screen is at any other path. */
+function AfterFirstScreen() {
+  const shown = usePathname() !== '/';
+  useEffect(() => {
+    if (shown) prepareCapture();
+  }, [shown]);
+  return null;
+}
 
 export function AppRoot() {
   const [ready, setReady] = useState(false);
@@ -35,6 +45,7 @@ export function AppRoot() {
         </Stack>
         <QuestionHost />
         <ToastHost />
+        <AfterFirstScreen />
       </KeyboardProvider>
     </Themed>
   );
