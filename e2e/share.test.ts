@@ -105,3 +105,11 @@ test('with no result or a bad field, Share says what to do', async () => {
   await expectPhrase(screen, 'toast', 'Fix the field');
   await expectAbsent(screen, 'share-card');
 });
+
+test('an image is made with no connection', async () => {
+  const screen = await app.open('/roll');
+  await screen.page.waitForLoadState('networkidle');
+  await screen.page.context().setOffline(true);
+  await screen.fill(ROLL);
+  expect((await shareImage(screen)).fewestColours).toBeGreaterThan(20);
+});

@@ -4,6 +4,3 @@ import { captureRef } from 'react-native-view-shot';
 /** A PNG of a view, as an address that `shareFileAt` takes. */
 export const captureImage = (view: View): Promise<string> =>
   captureRef(view, { format: 'png', result: 'tmpfile' });
-
-/** Only the web has something to fetch. */
-export function prepareCapture(): void {}

@@ -56,7 +56,7 @@ export const shareText = (text: string, name: string, mimeType: string): Promise
   share(name, mimeType, (file) => file.write(text));
 
 /** Null when the user backs out. Any type may be picked, since mail and chat apps rename files. */
-export async function pickFile(): Promise<PickedFile | null> {
+export async function chooseDocument(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync()).assets?.[0];
   if (!asset) return null;
   const copy = new File(asset.uri);

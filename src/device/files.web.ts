@@ -19,7 +19,7 @@ export async function shareText(text: string, name: string, mimeType: string): P
   await shareFileAt(uri, name, mimeType);
 }
 
-export async function pickFile(): Promise<PickedFile | null> {
+export async function chooseDocument(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!asset?.file) return null;
   const { file, uri } = asset;

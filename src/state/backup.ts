@@ -1,4 +1,4 @@
-import { pickFile, shareText } from '@/device/files';
+import { chooseDocument, shareText } from '@/device/files';
 import {
   backupText,
   MAX_BACKUP_BYTES,
@@ -12,7 +12,7 @@ import { planMerge, type Merge } from '@/logic/records/merge';
 import { byteLength } from '@/logic/text';
 
 import { historyStorage } from './history';
-import { changeSettings, useSettings } from './settings';
+import { changeSettings, useStoredSettings } from './settings';
 
 /** Hands the file over, and says whether it is small enough to be restored. Rejects when that fails. */
 export async function shareBackup(): Promise<{ restorable: boolean }> {
@@ -20,7 +20,7 @@ export async function shareBackup(): Promise<{ restorable: boolean }> {
   const createdAt = now.toISOString();
   const text = backupText({
     createdAt,
-    preferences: useSettings.getState(),
+    preferences: useStoredSettings.getState(),
     records: await historyStorage.list(),
   });
   await shareText(text, datedName('backup', 'json', now), 'application/json');
@@ -38,7 +38,7 @@ export interface RestorePlan {
 
 /** Null when the user backs out of the picker. Writes nothing. */
 export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
-  const file = await pickFile();
+  const file = await chooseDocument();
   if (!file) return null;
   try {
     if (file.size > MAX_BACKUP_BYTES) return { fault: 'tooLarge' };
@@ -48,7 +48,7 @@ export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
       fileName: file.name,
       backup,
       merge: planMerge(await historyStorage.list(), backup.records),
-      preferences: preferenceChanges(useSettings.getState(), backup.preferences),
+      preferences: preferenceChanges(useStoredSettings.getState(), backup.preferences),
     };
   } finally {
     file.release();

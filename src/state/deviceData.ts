@@ -10,19 +10,19 @@ import { useFeedback } from './feedback';
 import { useSentRequests } from './market';
 import { askPurchases } from './purchases';
 import { clearHistory } from './savedList';
-import { changeSettings, useSettings } from './settings';
+import { changeSettings, useStoredSettings } from './settings';
 
 export const readHoldings = () => takeInventory(deviceStore);
 
 /** Back to a first launch, except that "Stay offline" stays on: erasing must not start any request. */
 export async function eraseEverything(): Promise<void> {
-  const { stayOffline } = useSettings.getState();
+  const { stayOffline } = useStoredSettings.getState();
   await clearHistory();
   await removeEverything(deviceStore);
   CALCULATOR_IDS.forEach(discardDraft);
   useFeedback.setState(BLANK_FEEDBACK);
   useSentRequests.setState({ sent: [] });
-  useSettings.setState({ ...FIRST_SETTINGS, stayOffline });
+  useStoredSettings.setState({ ...FIRST_SETTINGS, stayOffline });
   if (stayOffline) await changeSettings({ stayOffline });
   sweepSharedFiles('all');
   await askPurchases('isAdsRemoved');

@@ -8,7 +8,7 @@ import { createLookups, type Lookups } from '@/market/lookups';
 import { createMarketCache } from '@/storage/marketCache';
 
 import { deviceStore } from './deviceStore';
-import { useSettings } from './settings';
+import { useStoredSettings } from './settings';
 
 interface SentRequest {
   url: string;
@@ -23,7 +23,8 @@ const noteRequest = (url: string) =>
 
 const backendAddress = marketAddress();
 
-const mayConnect = () => backendAddress !== null && !useSettings.getState().stayOffline && isConnected();
+const mayConnect = () =>
+  backendAddress !== null && !useStoredSettings.getState().stayOffline && isConnected();
 
 export const lookups: Lookups = createLookups({
   market: createHttpMarket(backendAddress ?? '', noteRequest),
@@ -33,7 +34,7 @@ export const lookups: Lookups = createLookups({
 });
 
 function watchMayConnect(onChange: () => void) {
-  const stops = [watchConnection(onChange), useSettings.subscribe(onChange)];
+  const stops = [watchConnection(onChange), useStoredSettings.subscribe(onChange)];
   return () => stops.forEach((stop) => stop());
 }
 

@@ -3,7 +3,7 @@ import type { Purchases } from '@/purchases/purchases';
 import { createPurchaseFlag } from '@/storage/purchaseFlag';
 
 import { deviceStore } from './deviceStore';
-import { useSettings } from './settings';
+import { useStoredSettings } from './settings';
 
 /** A store's billing plugs in here. */
 const purchases: Purchases = createLocalPurchases(createPurchaseFlag(deviceStore));
@@ -15,7 +15,7 @@ type PurchaseOutcome = 'owned' | 'notOwned' | 'failed';
 export async function askPurchases(call: 'isAdsRemoved' | 'buy' | 'restore'): Promise<PurchaseOutcome> {
   try {
     const adsRemoved = await purchases[call]();
-    if (adsRemoved || call === 'isAdsRemoved') useSettings.setState({ adsRemoved });
+    if (adsRemoved || call === 'isAdsRemoved') useStoredSettings.setState({ adsRemoved });
     return adsRemoved ? 'owned' : 'notOwned';
   } catch {
     return 'failed';

@@ -4,7 +4,7 @@ import type { Preferences } from '@/logic/preferences';
 import type { Merge } from '@/logic/records/merge';
 
 import { counted } from './counts';
-import { dateText } from './dates';
+import { writtenDate } from './dates';
 import type { Question } from './question';
 import { present, type Line } from './report';
 
@@ -23,7 +23,7 @@ export const BACKUP = {
 };
 
 export const lastBackupText = (at: string | null): string =>
-  at ? `Last made ${dateText(at)}` : 'None made yet';
+  at ? `Last made ${writtenDate(at)}` : 'None made yet';
 
 function cause(fault: BackupFault): string {
   switch (fault.fault) {
@@ -52,7 +52,7 @@ export const backupFaultText = (fault: BackupFault): string => `${cause(fault)} 
 
 export const restoreQuestion = (fileName: string, createdAt: string): Question => ({
   title: 'Restore this backup?',
-  message: `${fileName}\nMade ${dateText(createdAt)}`,
+  message: `${fileName}\nMade ${writtenDate(createdAt)}`,
   confirm: 'Restore',
 });
 

@@ -3,7 +3,7 @@ import type { Calculation } from '@/logic/records/calculation';
 import type { ShownKind } from '@/logic/records/filter';
 
 import { counted } from './counts';
-import { dateText } from './dates';
+import { writtenDate } from './dates';
 import type { Question } from './question';
 import { calculatorName, hasOwnTitle } from './records';
 
@@ -54,8 +54,8 @@ export const calculationsText = (count: number, format: Format) => counted(count
 
 /** The date, and the calculator where a title of the user's own may not name it. */
 export function rowDetail(record: Calculation, format: Format): string {
-  const date = dateText(record.updatedAt);
-  const when = date === dateText(record.createdAt) ? date : `Updated ${date}`;
+  const date = writtenDate(record.updatedAt);
+  const when = date === writtenDate(record.createdAt) ? date : `Updated ${date}`;
   return hasOwnTitle(record, format) ? `${calculatorName(record)} · ${when}` : when;
 }
 

@@ -3,7 +3,7 @@ import type { Format } from '@/logic/numbers/format';
 import { MAX_DIGITS, MAX_PLACES } from '@/logic/numbers/parse';
 
 import { counted } from './counts';
-import { dateText } from './dates';
+import { writtenDate } from './dates';
 
 const LOWER_STRIKES = {
   longPut: 'the long put’s strike',
@@ -73,6 +73,6 @@ export function problemText(problem: Problem, format: Format): string {
     case 'basisBelowAssigned':
       return 'The assigned shares alone cost more than this basis allows. Check the basis and the contracts.';
     case 'dateOrder':
-      return `Out of order: this cannot be before ${dateText(problem.earlier)}.`;
+      return `Out of order: this cannot be before ${writtenDate(problem.earlier)}.`;
   }
 }

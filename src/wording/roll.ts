@@ -61,7 +61,7 @@ function comparedYields(result: RollResult, format: Format, extra = 0): [string,
   return [`${rolled} ${result.newDaily ? 'of margin' : 'a contract'}`, original];
 }
 
-function verdictOf(result: RollResult | undefined, format: Format): Verdict {
+function wordedVerdict(result: RollResult | undefined, format: Format): Verdict {
   if (!result?.verdict) {
     const text = 'The verdict needs both premiums, the buyback cost and both terms.';
     return { word: NO_FIGURE, tone: 'secondary', reason: { text, tone: 'secondary' } };
@@ -96,7 +96,7 @@ export function rollReport(answer: RollAnswer | null, format: Format): Report {
       value: format.money(result?.netCredit),
       tone: profitTone(result?.netCredit),
     },
-    verdict: verdictOf(result, format),
+    verdict: wordedVerdict(result, format),
     figures: [
       { id: 'origDaily', label: 'Original, daily', value: daily(result?.origDaily, format) },
       { id: 'newDaily', label: 'Rolled, daily', value: daily(result?.newDaily, format) },

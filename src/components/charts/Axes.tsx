@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { usePalette } from '@/theme/scheme';
 
 import { ChartLabel } from './ChartLabel';
-import { labelWidth, linearScale, ticksThatFit } from './geometry';
+import { chartTextWidth, linearScale, ticksThatFit } from './geometry';
 
 interface Axis {
   span: readonly [number, number];
@@ -19,7 +19,7 @@ const TITLE_ROW = 18;
 export function plotArea(width: number, height: number, top: number, across: Axis, up: Axis) {
   const bottom = height - TICK_ROW - TITLE_ROW;
   const levels = ticks(...up.span, 4).map((value) => ({ value, text: up.label(value) }));
-  const left = Math.ceil(Math.max(0, ...levels.map(({ text }) => labelWidth(text)))) + 4;
+  const left = Math.ceil(Math.max(0, ...levels.map(({ text }) => chartTextWidth(text)))) + 4;
   const x = linearScale(across.span, [left, width - 4]);
   const y = linearScale(up.span, [bottom, top]);
   const stops = ticksThatFit(across.span, x, width, across.label).map((value) => ({
@@ -29,7 +29,7 @@ export function plotArea(width: number, height: number, top: number, across: Axi
   return { x, y, left, right: width, top, bottom, levels, stops };
 }
 
-export type PlotArea = ReturnType<typeof plotArea>;
+type PlotArea = ReturnType<typeof plotArea>;
 
 export function Axes({ area, title }: { area: PlotArea; title: string }) {
   const { x, y, left, right, bottom, levels, stops } = area;

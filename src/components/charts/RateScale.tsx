@@ -6,14 +6,14 @@ import { usePalette } from '@/theme/scheme';
 
 import { Canvas } from './Canvas';
 import { ChartLabel } from './ChartLabel';
-import { labelWidth, linearScale, spreadLabels } from './geometry';
+import { chartTextWidth, linearScale, spreadLabels } from './geometry';
 
 const HEIGHT = 56;
 const TRACK = 10;
 /** The scale reaches at least 50 basis points either way, so that a small spread looks small. */
 const LEAST_REACH = 0.005;
 
-export interface RateMark {
+interface RateMark {
   rate: number;
   name: string;
   value: string;
@@ -36,7 +36,7 @@ export function RateScale({ box, reference, description, width }: Props) {
   const centres = spreadLabels(
     marks.map(({ rate, name, value }) => ({
       x: x(rate),
-      width: Math.max(labelWidth(name), labelWidth(value)),
+      width: Math.max(chartTextWidth(name), chartTextWidth(value)),
     })),
     width,
   );

@@ -10,7 +10,7 @@ import { present } from '@/wording/report';
 import { Axes, plotArea } from './Axes';
 import { Canvas } from './Canvas';
 import { ChartLabel } from './ChartLabel';
-import { labelWidth, paddedSpan, spreadLabels } from './geometry';
+import { chartTextWidth, paddedSpan, spreadLabels } from './geometry';
 import { PayoffShape } from './PayoffShape';
 
 const HEIGHT = 230;
@@ -42,7 +42,10 @@ export function RiskChart({ risk, format, width }: { risk: Risk; format: Format;
     .sort((a, b) => a.price - b.price)
     .map((mark) => ({ ...mark, x: x(mark.price), value: markPrice(mark.price, format) }));
   const centres = spreadLabels(
-    marks.map((mark) => ({ x: mark.x, width: Math.max(labelWidth(mark.name), labelWidth(mark.value)) })),
+    marks.map((mark) => ({
+      x: mark.x,
+      width: Math.max(chartTextWidth(mark.name), chartTextWidth(mark.value)),
+    })),
     width,
   );
 

@@ -4,7 +4,7 @@ import { SPACE } from '@/theme/measures';
 import { usePalette } from '@/theme/scheme';
 
 import { Canvas } from './Canvas';
-import { Legend, type KeyedFigure } from './Legend';
+import { ChartKey, type KeyedFigure } from './ChartKey';
 
 const HEIGHT = 14;
 /** Any part above zero stays visible. */
@@ -39,7 +39,7 @@ export function SplitBar({ parts, description, width }: Props) {
           />
         ))}
       </Canvas>
-      <Legend items={parts.map(({ amount, ...figure }) => figure)} />
+      <ChartKey items={parts.map(({ amount, ...figure }) => figure)} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { Steps } from '@/wording/wheel/steps';
 import { Axes, plotArea } from './Axes';
 import { Canvas } from './Canvas';
 import { paddedSpan } from './geometry';
-import { Legend } from './Legend';
+import { ChartKey } from './ChartKey';
 
 const HEIGHT = 180;
 
@@ -57,7 +57,7 @@ export function StepChart({ steps, format, width }: { steps: Steps; format: Form
         />
         {last !== null && <Circle cx={x(values.length + 0.5)} cy={y(last)} r={4} fill={fill[key.hue]} />}
       </Canvas>
-      <Legend items={[key, ...levels.map(({ level, ...figure }) => figure)]} />
+      <ChartKey items={[key, ...levels.map(({ level, ...figure }) => figure)]} />
     </>
   );
 }

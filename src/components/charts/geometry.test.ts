@@ -5,7 +5,7 @@ import { cents, whole } from '@/logic/testing/arbitraries';
 import { SEEDED, US } from '@/logic/testing/solving';
 import { axisNumber } from '@/wording/charts';
 
-import { labelWidth, linearScale, linePath, paddedSpan, spreadLabels, ticksThatFit } from './geometry';
+import { chartTextWidth, linearScale, linePath, paddedSpan, spreadLabels, ticksThatFit } from './geometry';
 
 /** A chart inside a card on a screen 320 wide. */
 const NARROWEST = 256;
@@ -72,7 +72,7 @@ test('the price axis has labels at any price, and they never collide or leave th
         const stops = ticksThatFit(span, x, width, label);
         expect(stops.length).toBeGreaterThan(1);
         expect(new Set(stops.map(label)).size).toBe(stops.length);
-        expectApart(stops.map(x), stops.map(label).map(labelWidth), width);
+        expectApart(stops.map(x), stops.map(label).map(chartTextWidth), width);
       },
     ),
     SEEDED,

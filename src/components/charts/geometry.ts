@@ -5,7 +5,7 @@ import { figureWidth } from '../results/fit';
 export const LABEL_SIZE = 11;
 const LABEL_GAP = 6;
 
-export type Scale = (value: number) => number;
+type Scale = (value: number) => number;
 type Span = readonly [number, number];
 
 export const linearScale =
@@ -13,7 +13,7 @@ export const linearScale =
   (value) =>
     high === low ? (from + to) / 2 : from + ((value - low) / (high - low)) * (to - from);
 
-export const labelWidth = (text: string): number => figureWidth(text, LABEL_SIZE);
+export const chartTextWidth = (text: string): number => figureWidth(text, LABEL_SIZE);
 
 /** The span of some values, with a share of it added at both ends. */
 export function paddedSpan(values: readonly number[], share: number): Span {
@@ -35,8 +35,10 @@ export function ticksThatFit(
   label: (value: number) => string,
 ): number[] {
   for (let count = 6; count > 0; count -= 1) {
-    const inside = ticks(...span, count).filter((value) => x(value) + labelWidth(label(value)) / 2 <= width);
-    const widest = Math.max(...inside.map((value) => labelWidth(label(value))));
+    const inside = ticks(...span, count).filter(
+      (value) => x(value) + chartTextWidth(label(value)) / 2 <= width,
+    );
+    const widest = Math.max(...inside.map((value) => chartTextWidth(label(value))));
     if (inside.length < 2 || x(inside[1]!) - x(inside[0]!) >= widest + LABEL_GAP) return inside;
   }
   return [];

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { calendarDate } from '@/logic/dates/calendarDate';
 import { SchemeContext } from '@/theme/scheme';
-import { dateText } from '@/wording/dates';
+import { writtenDate } from '@/wording/dates';
 
 import { Button } from './Button';
 import type { DatePickerProps } from './datePickerProps';
@@ -23,7 +23,7 @@ export function DatePicker({ name, label, emptyLabel, value, suggestion, onChang
           name={`${name}.pick`}
           look="tinted"
           icon="calendar-outline"
-          label={value ? dateText(value) : emptyLabel}
+          label={value ? writtenDate(value) : emptyLabel}
           onPress={() => (Platform.OS === 'ios' ? onChange(suggestion) : setAsking(true))}
         />
       )}

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 
-import { Divider } from './Divider';
+import { Hairline } from './Hairline';
 
 /** Its children, with a hairline between each two. */
 export function Rows({ children }: { children: ReactNode }) {
@@ -8,7 +8,7 @@ export function Rows({ children }: { children: ReactNode }) {
     .filter(isValidElement)
     .map((row, index) => (
       <Fragment key={row.key}>
-        {index > 0 && <Divider />}
+        {index > 0 && <Hairline />}
         {row}
       </Fragment>
     ));

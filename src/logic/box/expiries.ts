@@ -1,4 +1,4 @@
-import { calendarDate, daysAfter, daysBetween, fridayFrom, type CalendarDate } from '../dates/calendarDate';
+import { calendarDate, daysAfter, daysApart, fridayFrom, type CalendarDate } from '../dates/calendarDate';
 import { MAX_DAYS } from '../forms/fields';
 import type { IndexContract } from './indices';
 
@@ -27,7 +27,7 @@ export function comingExpiries(today: CalendarDate, market: IndexContract['marke
   return Array.from({ length: Math.ceil(MAX_DAYS / 28) }, (_, ahead) =>
     monthlyExpiry(year, month - 1 + ahead, market),
   )
-    .map((date) => ({ date, days: daysBetween(today, date) }))
+    .map((date) => ({ date, days: daysApart(today, date) }))
     .filter(({ days }) => days >= 1 && days <= MAX_DAYS);
 }
 

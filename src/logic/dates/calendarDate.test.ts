@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { calendarDate, daysAfter, daysBetween, fridayFrom } from './calendarDate';
+import { calendarDate, daysAfter, daysApart, fridayFrom } from './calendarDate';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -8,8 +8,8 @@ test.each(['UTC', 'America/New_York', 'America/Santiago', 'Pacific/Kiritimati', 
   'days count the same in %s, across clock changes and leap days',
   (zone) => {
     vi.stubEnv('TZ', zone);
-    expect(daysBetween('2026-01-05', '2026-07-02')).toBe(178);
-    expect(daysBetween('2026-09-05', '2026-11-02')).toBe(58);
+    expect(daysApart('2026-01-05', '2026-07-02')).toBe(178);
+    expect(daysApart('2026-09-05', '2026-11-02')).toBe(58);
     expect(daysAfter('2028-02-28', 2)).toBe('2028-03-01');
     expect(daysAfter('2026-03-09', -2)).toBe('2026-03-07');
     expect(calendarDate(new Date(2025, 2, 14, 23, 59))).toBe('2025-03-14');

@@ -13,7 +13,7 @@ export const today = (): CalendarDate => calendarDate(new Date());
 export const daysAfter = (date: CalendarDate, days: number): CalendarDate =>
   calendarDate(addDays(parseISO(date), days));
 
-export const daysBetween = (from: CalendarDate, to: CalendarDate): number =>
+export const daysApart = (from: CalendarDate, to: CalendarDate): number =>
   differenceInCalendarDays(parseISO(to), parseISO(from));
 
 const FRIDAY = 5;

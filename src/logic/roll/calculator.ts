@@ -23,7 +23,7 @@ export type RollResult = ReturnType<typeof figures>;
 export type Verdict = 'roll' | 'hold';
 
 /** Cross-multiplied, so that a tie is a tie. The margin is on both sides and cancels. */
-function verdictOf(
+function wordedVerdict(
   credit: Decimal | null,
   { origPremium, origDaysTotal, newDte }: RollInputs,
 ): Verdict | null {
@@ -56,7 +56,7 @@ function figures(inputs: RollInputs) {
     newAnnual: annualYield(rolled, margin, newDte),
     origPerDay: ratio(original, origDaysTotal),
     newPerDay: ratio(rolled, newDte),
-    verdict: verdictOf(creditPerShare, inputs),
+    verdict: wordedVerdict(creditPerShare, inputs),
     closedLegProfit,
     totalIfExpires: given([closedLegProfit, total(newPremium)], (closed, premium) => closed.plus(premium)),
     daysLeft,

@@ -1,4 +1,4 @@
-import { daysBetween } from '../dates/calendarDate';
+import { daysApart } from '../dates/calendarDate';
 import { given, ratio } from '../numbers/decimal';
 import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
@@ -17,7 +17,7 @@ function daysSpanned(rows: readonly Row[]): number | null {
     .flatMap(({ entry, parts }) => [entry.date, ...parts.map((part) => part.date)])
     .filter((date) => date !== null)
     .sort();
-  return dates.length > 1 ? daysBetween(dates[0]!, dates[dates.length - 1]!) || null : null;
+  return dates.length > 1 ? daysApart(dates[0]!, dates[dates.length - 1]!) || null : null;
 }
 
 /** Null while an open option has no strike. */

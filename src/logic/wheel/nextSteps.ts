@@ -22,7 +22,7 @@ export function nextSteps({ rows, books }: Pick<WheelResult, 'rows' | 'books'>) 
   return { open, likely, others, freeContracts, shares: books.shares };
 }
 
-export type NextSteps = ReturnType<typeof nextSteps>;
+type NextSteps = ReturnType<typeof nextSteps>;
 
 /** A count is left blank where it is the wheel's own, so that it follows a later change of that. */
 export const countText = (contracts: number, wheelContracts: number | null): string =>

@@ -6,7 +6,7 @@ export interface Step {
   after: Books;
 }
 
-export interface Standing {
+interface Standing {
   stage: Stage;
   hasBreakeven: boolean;
   /** The breakeven or, where there is none, the result so far. */

@@ -21,7 +21,7 @@ import {
   sizeSummary,
 } from '@/wording/box/screen';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
-import { dateText } from '@/wording/dates';
+import { writtenDate } from '@/wording/dates';
 
 import { ChoiceField } from '../calculator/ChoiceField';
 import { NumberRow } from '../calculator/NumberRow';
@@ -56,7 +56,7 @@ export function BoxInputs({ session: { values, problems, answer, scope }, format
       <Card rows heading={indexHeading(index, format)}>
         <NumberRow path="lowK" {...BOX_FIELDS.lowK} />
         <NumberRow path="highK" {...BOX_FIELDS.highK} />
-        <NumberRow path="dte" {...FIELDS.dte} hint={expiry ? dateText(expiry) : undefined}>
+        <NumberRow path="dte" {...FIELDS.dte} hint={expiry ? writtenDate(expiry) : undefined}>
           <ExpiryPicker market={market} />
         </NumberRow>
         {shows('premium', !inverse) && (

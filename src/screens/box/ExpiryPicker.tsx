@@ -11,7 +11,7 @@ import { today } from '@/logic/dates/calendarDate';
 import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
 import { BOX } from '@/wording/box/screen';
-import { dateText } from '@/wording/dates';
+import { writtenDate } from '@/wording/dates';
 import { daysText } from '@/wording/report';
 
 import { useScope } from '../calculator/formScope';
@@ -40,7 +40,7 @@ export function ExpiryPicker({ market }: Pick<IndexContract, 'market'>) {
               <ListRow
                 key={date}
                 name={`expiry.${date}`}
-                title={dateText(date)}
+                title={writtenDate(date)}
                 value={daysText(days, format)}
                 onPress={() => pick(days)}
               />

@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
 import { toast } from '@/components/feedback/toast';
 import { Card } from '@/components/layout/Card';
-import { Divider } from '@/components/layout/Divider';
+import { Hairline } from '@/components/layout/Hairline';
 import { LineItem } from '@/components/results/LineItem';
 import { Table } from '@/components/results/Table';
 import { expiryIn } from '@/logic/box/expiries';
@@ -42,7 +42,7 @@ export function OrderCards({ inputs, order }: Props) {
         {legs.map((leg, index) => (
           <LineItem key={index} {...leg} />
         ))}
-        <Divider />
+        <Hairline />
         <LineItem {...limit} />
         {order.forAmount && <LineItem {...amountLine(inputs, order.forAmount, format)} />}
         <Button

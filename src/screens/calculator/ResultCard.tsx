@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { Fold } from '@/components/controls/Fold';
 import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
-import { Divider } from '@/components/layout/Divider';
+import { Hairline } from '@/components/layout/Hairline';
 import { Inline } from '@/components/layout/Inline';
 import { useCardWidth } from '@/components/layout/useCardWidth';
 import { Breakdown } from '@/components/results/Breakdown';
@@ -43,7 +43,7 @@ export function ResultCard({ report, breakdown, above, below, onReset, onShare }
       <ReportDetails report={report} width={width} />
       {sections && <Breakdown sections={sections.length > 0 ? sections : EMPTY_BREAKDOWN} />}
       <View>
-        <Divider />
+        <Hairline />
         <Inline spread>
           <Fold name="breakdown" label={CALCULATOR.breakdown} open={open} onToggle={toggle} />
           <Inline style={styles.actions}>

@@ -14,7 +14,7 @@ import { today } from '@/logic/dates/calendarDate';
 import { SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 import { CALCULATOR } from '@/wording/calculator';
-import { dateText } from '@/wording/dates';
+import { writtenDate } from '@/wording/dates';
 import { knownSections, type Line, type Report } from '@/wording/report';
 
 const WIDTH = 400;
@@ -61,7 +61,7 @@ export function ShareCard({ name, title, trade, chart, source, report, onFinishe
         <Inline spread>
           <Text variant="title">{title}</Text>
           <Text variant="detail" tone="secondary">
-            {dateText(date)}
+            {writtenDate(date)}
           </Text>
         </Inline>
         <Card>

@@ -10,7 +10,7 @@ import { snapshot } from '@/logic/forms/snapshot';
 import type { CalculatorId } from '@/logic/records/calculation';
 import { blankValues, draftOf, keepTyped, useDrafts } from '@/state/drafts';
 import { format } from '@/state/format';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 
 import type { FormScope } from './formScope';
 
@@ -33,8 +33,8 @@ export function useCalculator<Inputs, Result>(
   id: CalculatorId,
   calculator: Calculator<Inputs, Result>,
 ): Session<Inputs, Result> {
-  const defaultFees = useSettings((settings) => settings.defaultFees);
-  const defaultContracts = useSettings((settings) => settings.defaultContracts);
+  const defaultFees = useStoredSettings((settings) => settings.defaultFees);
+  const defaultContracts = useStoredSettings((settings) => settings.defaultContracts);
   const blank = useMemo(
     () => blankValues(id, { defaultFees, defaultContracts }),
     [id, defaultFees, defaultContracts],

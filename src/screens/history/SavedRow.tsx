@@ -6,7 +6,7 @@ import { Icon } from '@/components/controls/Icon';
 import { SwipeRow } from '@/components/controls/SwipeRow';
 import { Text } from '@/components/controls/Text';
 import { Touchable } from '@/components/controls/Touchable';
-import { Divider } from '@/components/layout/Divider';
+import { Hairline } from '@/components/layout/Hairline';
 import { Inline } from '@/components/layout/Inline';
 import type { Calculation } from '@/logic/records/calculation';
 import { format } from '@/state/format';
@@ -35,7 +35,7 @@ export function SavedRow({ record, first, last, onRename }: Props) {
     <View style={[styles.frame, first && styles.first, last && styles.last]}>
       {!first && (
         <View style={styles.inset}>
-          <Divider />
+          <Hairline />
         </View>
       )}
       {/* The key closes a swiped row when the list recycles it for another record. */}

@@ -6,14 +6,16 @@ import { hasUnsavedWork, openInCalculator } from '@/state/drafts';
 import { format } from '@/state/format';
 import { ask } from '@/state/questions';
 import { clearHistory, deleteCalculation, undoDeletions } from '@/state/savedList';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { CLEAR_HISTORY, deletedText, HISTORY, replaceUnsaved } from '@/wording/history';
 
 import { calculatorRoute } from '../shell/routes';
 
 export async function reopen(record: Calculation) {
   const id = calculatorIdOf(record);
-  const reply = hasUnsavedWork(id, useSettings.getState()) ? await ask(replaceUnsaved(record)) : 'confirm';
+  const reply = hasUnsavedWork(id, useStoredSettings.getState())
+    ? await ask(replaceUnsaved(record))
+    : 'confirm';
   if (reply === 'cancel') return;
   if (reply === 'confirm') openInCalculator(record);
   router.navigate(calculatorRoute(id), { withAnchor: true });

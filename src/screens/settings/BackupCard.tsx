@@ -4,11 +4,11 @@ import { ActivityIndicator } from 'react-native';
 import { Text } from '@/components/controls/Text';
 import { Dialog } from '@/components/feedback/Dialog';
 import { Card } from '@/components/layout/Card';
-import { MenuRow } from '@/components/layout/MenuRow';
+import { IconRow } from '@/components/layout/IconRow';
 import { LineItem } from '@/components/results/LineItem';
 import { applyRestore, planRestore, shareBackup, type RestorePlan } from '@/state/backup';
 import { format } from '@/state/format';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import {
   BACKUP,
   backupFaultText,
@@ -27,7 +27,7 @@ const failure = (text: string): OutcomeText => ({ tone: 'red', text });
 
 /** `onStored` is called whenever what is stored may have changed. */
 export function BackupCard({ onStored }: { onStored: () => void }) {
-  const lastBackupAt = useSettings((settings) => settings.lastBackupAt);
+  const lastBackupAt = useStoredSettings((settings) => settings.lastBackupAt);
   const [plan, setPlan] = useState<RestorePlan | null>(null);
   const [outcome, setOutcome] = useState<OutcomeText | null>(null);
   const [busy, run] = useTask();
@@ -57,14 +57,14 @@ export function BackupCard({ onStored }: { onStored: () => void }) {
   return (
     <>
       <Card rows heading={BACKUP.heading} note={BACKUP.note}>
-        <MenuRow
+        <IconRow
           name="backup"
           icon="share-outline"
           title={BACKUP.make}
           detail={lastBackupText(lastBackupAt)}
           onPress={() => attempt(make, BACKUP.notMade)}
         />
-        <MenuRow
+        <IconRow
           name="restore"
           icon="download-outline"
           title={BACKUP.restore}

@@ -8,7 +8,7 @@ import { readField, ruleOf, writeField } from '@/logic/forms/fields';
 import { editFormatted } from '@/logic/numbers/parse';
 import { FIRST_PREFERENCES } from '@/logic/preferences';
 import { format } from '@/state/format';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { problemText } from '@/wording/problems';
 import { DEFAULT_FIELDS } from '@/wording/settings';
 
@@ -17,7 +17,7 @@ import { keepSetting } from './keepSetting';
 /** Keeps each valid value as it is typed. Text that is refused stays on screen and changes nothing. */
 export function DefaultField({ name }: { name: keyof Defaults }) {
   const rule = ruleOf(name);
-  const kept = useSettings((settings) => settings[name]);
+  const kept = useStoredSettings((settings) => settings[name]);
   const [typed, setTyped] = useState<string | null>(null);
   const [before, setBefore] = useState(kept);
   const read = (text: string) => readField(text, rule, format.separators);

@@ -2,15 +2,15 @@ import { Icon } from '@/components/controls/Icon';
 import { toast } from '@/components/feedback/toast';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
-import { MenuRow } from '@/components/layout/MenuRow';
+import { IconRow } from '@/components/layout/IconRow';
 import { askPurchases, purchasesCharge } from '@/state/purchases';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { PURCHASE, PURCHASE_OUTCOMES, purchaseNote } from '@/wording/purchase';
 
 import { useTask } from '../shell/useTask';
 
 export function PurchaseCard() {
-  const adsRemoved = useSettings((settings) => settings.adsRemoved);
+  const adsRemoved = useStoredSettings((settings) => settings.adsRemoved);
   const [, run] = useTask();
   const attempt = (call: 'buy' | 'restore') =>
     run(async () => {
@@ -23,14 +23,14 @@ export function PurchaseCard() {
       {adsRemoved ? (
         <ListRow title={PURCHASE.owned} leading={<Icon name="checkmark-circle" size={22} tone="green" />} />
       ) : (
-        <MenuRow
+        <IconRow
           name="removeAds"
           icon="eye-off-outline"
           title={PURCHASE.buy}
           onPress={() => attempt('buy')}
         />
       )}
-      <MenuRow
+      <IconRow
         name="restorePurchase"
         icon="refresh-outline"
         title={PURCHASE.restore}

@@ -6,7 +6,7 @@ import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { format } from '@/state/format';
 import { useSentRequests } from '@/state/market';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { allRequestsText, POSSIBLE_REQUESTS, requestLine, YOUR_DATA } from '@/wording/yourData';
 
 import { keepSetting } from './keepSetting';
@@ -15,7 +15,7 @@ const LATEST = 5;
 
 /** What the app can send, the switch that stops it, and what it has sent. */
 export function RequestCards() {
-  const stayOffline = useSettings((settings) => settings.stayOffline);
+  const stayOffline = useStoredSettings((settings) => settings.stayOffline);
   const sent = useSentRequests((requests) => requests.sent);
   const [all, setAll] = useState(false);
   const shown = all ? sent : sent.slice(0, LATEST);

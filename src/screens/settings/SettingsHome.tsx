@@ -4,9 +4,9 @@ import { Choice } from '@/components/controls/Choice';
 import { Icon } from '@/components/controls/Icon';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
-import { MenuRow } from '@/components/layout/MenuRow';
+import { IconRow } from '@/components/layout/IconRow';
 import { appVersion } from '@/device/appInfo';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { ACTIONS } from '@/wording/actions';
 import { FEEDBACK } from '@/wording/feedback';
 import { HISTORY } from '@/wording/history';
@@ -20,7 +20,7 @@ import { keepSetting } from './keepSetting';
 import { PurchaseCard } from './PurchaseCard';
 
 export function SettingsHome() {
-  const theme = useSettings((settings) => settings.theme);
+  const theme = useStoredSettings((settings) => settings.theme);
   return (
     <InnerPage title={ACTIONS.settings} parent="/strategies">
       <Card heading={SETTINGS.theme}>
@@ -37,7 +37,7 @@ export function SettingsHome() {
         <DefaultField name="defaultContracts" />
       </Card>
       <Card rows heading={SETTINGS.data}>
-        <MenuRow
+        <IconRow
           name="yourData"
           look="link"
           icon="shield-checkmark-outline"
@@ -45,7 +45,7 @@ export function SettingsHome() {
           detail={SETTINGS.dataHint}
           onPress={() => router.push('/settings/data')}
         />
-        <MenuRow
+        <IconRow
           name="clearHistory"
           look="destructive"
           icon="trash-outline"
@@ -55,7 +55,7 @@ export function SettingsHome() {
       </Card>
       <PurchaseCard />
       <Card rows heading={SETTINGS.support} note={SETTINGS.notAdvice}>
-        <MenuRow
+        <IconRow
           name="feedback"
           look="link"
           icon="chatbubble-outline"

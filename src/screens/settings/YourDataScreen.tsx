@@ -4,7 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { toast } from '@/components/feedback/toast';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
-import { MenuRow } from '@/components/layout/MenuRow';
+import { IconRow } from '@/components/layout/IconRow';
 import { eraseEverything, readHoldings } from '@/state/deviceData';
 import { format } from '@/state/format';
 import { ask } from '@/state/questions';
@@ -46,7 +46,7 @@ export function YourDataScreen() {
       </Card>
       <RequestCards />
       <Card rows>
-        <MenuRow
+        <IconRow
           name="erase"
           look="destructive"
           icon="trash-outline"

@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AdSlot } from '@/ads/AdSlot';
 import { useKeyboardUp } from '@/device/keyboard';
 import { banner } from '@/state/ads';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 
 /** The ad slot, once it is known that ads have not been removed. "Stay offline" holds for ads too. */
 export function AdArea() {
-  const wanted = useSettings(({ adsRemoved, stayOffline }) => adsRemoved === false && !stayOffline);
+  const wanted = useStoredSettings(({ adsRemoved, stayOffline }) => adsRemoved === false && !stayOffline);
   const keyboardUp = useKeyboardUp();
   const { left, right } = useSafeAreaInsets();
   if (!wanted) return null;

@@ -1,8 +1,7 @@
-import { SplashScreen, Stack, usePathname } from 'expo-router';
+import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { ToastHost } from '@/components/feedback/toast';
-import { prepareCapture } from '@/device/capture';
 import { sweepSharedFiles } from '@/device/files';
 import { KeyboardProvider } from '@/device/keyboard';
 import { launch } from '@/state/launch';
@@ -12,15 +11,6 @@ import { STACK_OPTIONS } from './stackOptions';
 import { Themed } from './Themed';
 
 void SplashScreen.preventAutoHideAsync();
-
-/** `/` only redirects, so the first screen is at any other path. */
-function AfterFirstScreen() {
-  const shown = usePathname() !== '/';
-  useEffect(() => {
-    if (shown) prepareCapture();
-  }, [shown]);
-  return null;
-}
 
 export function AppRoot() {
   const [ready, setReady] = useState(false);
@@ -45,7 +35,6 @@ export function AppRoot() {
         </Stack>
         <QuestionHost />
         <ToastHost />
-        <AfterFirstScreen />
       </KeyboardProvider>
     </Themed>
   );

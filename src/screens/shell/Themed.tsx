@@ -4,11 +4,11 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { setSystemColors } from '@/device/systemColors';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { PALETTES, type Scheme } from '@/theme/palette';
 import { SchemeContext } from '@/theme/scheme';
 
-function navigationTheme(scheme: Scheme): Theme {
+function barColors(scheme: Scheme): Theme {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const { page, card, divider, text } = PALETTES[scheme];
   const colors = { primary: text.blue, background: page, card, text: text.primary, border: divider };
@@ -17,7 +17,7 @@ function navigationTheme(scheme: Scheme): Theme {
 
 /** Takes the chosen theme to the screens, the navigation bars, the status bar and the root background. */
 export function Themed({ children }: { children: ReactNode }) {
-  const theme = useSettings((settings) => settings.theme);
+  const theme = useStoredSettings((settings) => settings.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? system : theme;
   useLayoutEffect(() => setSystemColors(theme, PALETTES[scheme].page), [theme, scheme]);
@@ -25,7 +25,7 @@ export function Themed({ children }: { children: ReactNode }) {
   return (
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeProvider value={navigationTheme(scheme)}>{children}</ThemeProvider>
+      <ThemeProvider value={barColors(scheme)}>{children}</ThemeProvider>
     </SchemeContext>
   );
 }

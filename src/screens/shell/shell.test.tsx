@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { Appearance, Text } from 'react-native';
 
 import { isConnected } from '@/device/network';
-import { useSettings } from '@/state/settings';
+import { useStoredSettings } from '@/state/settings';
 import { rowDetail } from '@/wording/history';
 import { recordOf, roll } from '@/logic/records/testing/samples';
 
@@ -49,7 +49,7 @@ test('stays offline when the settings cannot be read', async () => {
   const broken = new Error('database is locked');
   AsyncStorage.getItem.mockRejectedValueOnce(broken).mockRejectedValueOnce(broken);
   await launchApp('/');
-  expect(useSettings.getState().stayOffline).toBe(true);
+  expect(useStoredSettings.getState().stayOffline).toBe(true);
 });
 
 test('a banner shows until ads are removed', async () => {

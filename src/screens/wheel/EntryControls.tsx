@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
-import { Divider } from '@/components/layout/Divider';
+import { Hairline } from '@/components/layout/Hairline';
 import { useLargeText } from '@/components/layout/useLargeText';
 import type { TypedEntry } from '@/logic/wheel/edits';
 import { isCycle } from '@/logic/wheel/inputs';
@@ -28,7 +28,7 @@ export function EntryControls({ index, type, inSheet, autoFocus, onOpen }: Props
   const labels = entryLabels(index, type);
   return (
     <>
-      {index > 0 && <Divider />}
+      {index > 0 && <Hairline />}
       <View style={styles.row}>
         {cycle ? (
           <ChoiceField

@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from '../counts';
-import { dateText } from '../dates';
+import { writtenDate } from '../dates';
 import { daysText, present, type Line } from '../report';
 import { rateText } from './report';
 
@@ -47,7 +47,7 @@ export function orderWords(inputs: BoxInputs, order: Order, expiry: CalendarDate
   const borrows = sideOf(inputs) === 'borrow';
   const count = format.number(inputs.contracts ?? 1);
   const legText = ({ strike, type }: OrderLeg) => `${inputs.index} ${format.number(strike)} ${type}`;
-  const summary = `${borrows ? 'Sell' : 'Buy'} ${count} ${inputs.index} box, ${expiry ? `expiring ${dateText(expiry)}` : `${daysText(inputs.dte, format)} to expiry`}`;
+  const summary = `${borrows ? 'Sell' : 'Buy'} ${count} ${inputs.index} box, ${expiry ? `expiring ${writtenDate(expiry)}` : `${daysText(inputs.dte, format)} to expiry`}`;
   const legs = order.legs.map((leg) => ({
     label: legText(leg),
     value: `${leg.action === 'buy' ? 'Buy' : 'Sell'} ${count}`,

@@ -6,7 +6,7 @@ import type { Currency, Format } from '@/logic/numbers/format';
 import { asOfText } from '../dates';
 import type { Remark } from '../report';
 
-export const RATE_NAMES: Record<RateName, string> = { SOFR: 'SOFR', ESTR: '€STR' };
+const RATE_NAMES: Record<RateName, string> = { SOFR: 'SOFR', ESTR: '€STR' };
 
 export const REFERENCE = { useLatest: 'Use the latest rate' };
 

@@ -14,7 +14,7 @@ export type BoxAnswer = Answer<BoxInputs, BoxResult>;
 export const rateText = (rate: Amount | null | undefined, format: Format): string => format.percent(rate, 4);
 
 /** Green when the box beats the reference for this side, red when it loses, and neither for a tie. */
-export function comparisonHue(deal: Deal | null | undefined): 'green' | 'red' | 'blue' {
+function comparisonHue(deal: Deal | null | undefined): 'green' | 'red' | 'blue' {
   const advantage = roundHalfUp(deal?.comparison?.advantage ?? 0, 2);
   return advantage.isZero() ? 'blue' : advantage.isNegative() ? 'red' : 'green';
 }

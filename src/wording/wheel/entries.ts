@@ -6,7 +6,7 @@ import { standingAfter, type Step } from '@/logic/wheel/standing';
 import type { Closing } from '@/logic/wheel/timeline';
 
 import { counted } from '../counts';
-import { shortDateText } from '../dates';
+import { writtenDay } from '../dates';
 import { present } from '../report';
 
 export const ENTRY_NAMES: Record<Entry['type'], string> = {
@@ -129,7 +129,7 @@ function outcomeText({ kind, contracts, buyback, date }: TypedOutcome, type: Ent
   return present(
     contracts,
     verb[kind],
-    date && shortDateText(date),
+    date && writtenDay(date),
     kind === 'boughtBack' && buyback && `at ${buyback}`,
   ).join(' ');
 }
@@ -138,7 +138,7 @@ function outcomeText({ kind, contracts, buyback, date }: TypedOutcome, type: Ent
 export const entrySummary = (index: number, entry: TypedEntry, outcomes: readonly TypedOutcome[]): string =>
   present(
     `#${index + 1}`,
-    entry.date && shortDateText(entry.date),
+    entry.date && writtenDay(entry.date),
     isCycle(entry)
       ? present(
           entry.contracts && `${entry.contracts} ×`,

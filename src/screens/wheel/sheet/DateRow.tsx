@@ -6,7 +6,7 @@ import { InputRow } from '@/components/controls/InputRow';
 import { daysAfter, fridayFrom, today, type CalendarDate } from '@/logic/dates/calendarDate';
 import { SPACE } from '@/theme/measures';
 import { CALCULATOR } from '@/wording/calculator';
-import { shortDateText } from '@/wording/dates';
+import { writtenDay } from '@/wording/dates';
 import { present } from '@/wording/report';
 import { DATES } from '@/wording/wheel/entries';
 
@@ -28,7 +28,7 @@ interface Props {
 }
 
 function shortcuts(previous: CalendarDate | null, expiry: boolean | undefined): Option<string>[] {
-  const dated = (date: CalendarDate) => ({ value: date, label: shortDateText(date) });
+  const dated = (date: CalendarDate) => ({ value: date, label: writtenDay(date) });
   const now = today();
   if (expiry) return EXPIRY_WEEKS.map((week) => dated(fridayFrom(daysAfter(previous ?? now, 1 + week * 7))));
   const yesterday = daysAfter(now, -1);

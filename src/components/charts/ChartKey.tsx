@@ -9,7 +9,7 @@ import { LineItem } from '../results/LineItem';
 
 export type KeyedFigure = Figure & { hue: Hue };
 
-export function Legend({ items }: { items: readonly KeyedFigure[] }) {
+export function ChartKey({ items }: { items: readonly KeyedFigure[] }) {
   const { fill } = usePalette();
   return (
     <View style={styles.legend}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { themedStyles } from '@/theme/scheme';
 
-export function Divider() {
+export function Hairline() {
   return <View style={useStyles().line} />;
 }
 

@@ -12,7 +12,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function MenuRow({ icon, look = 'action', ...row }: Props) {
+export function IconRow({ icon, look = 'action', ...row }: Props) {
   const red = look === 'destructive';
   return (
     <ListRow
