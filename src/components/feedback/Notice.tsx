@@ -24,8 +24,9 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'blue', testID, children }: Props) {
+  const { tint } = usePalette();
   return (
-    <View style={[styles.notice, { backgroundColor: usePalette().tint[tone] }]}>
+    <View style={[styles.notice, { backgroundColor: tint[tone] }]}>
       <Icon name={ICONS[tone]} tone={tone} />
       <View style={styles.body}>
         <Text variant="detail" tone={tone === 'secondary' ? 'primary' : tone} testID={testID}>

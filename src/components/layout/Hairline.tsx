@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { themedStyles } from '@/theme/scheme';
 
-export function Hairline() {
+export const Hairline = memo(function Hairline() {
   return <View style={useStyles().line} />;
-}
+});
 
 const useStyles = themedStyles(({ divider }) => ({
   line: { height: StyleSheet.hairlineWidth, backgroundColor: divider },

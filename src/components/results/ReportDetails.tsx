@@ -1,9 +1,15 @@
-import type { Report } from '@/wording/report';
+import type { Remark, Report } from '@/wording/report';
 
 import { Text } from '../controls/Text';
 import { Notice } from '../feedback/Notice';
 import { FigureGrid } from './FigureGrid';
 import { VerdictBadge } from './VerdictBadge';
+
+const Footnote = ({ id, text, tone }: Remark) => (
+  <Text variant="note" tone={tone} align="center" testID={id && `result-${id}`}>
+    {text}
+  </Text>
+);
 
 /** All of a report but its headline. */
 export function ReportDetails({ report, width }: { report: Report; width: number }) {
@@ -12,15 +18,7 @@ export function ReportDetails({ report, width }: { report: Report; width: number
     <>
       {verdict && <VerdictBadge {...verdict} />}
       {figures.length > 0 && <FigureGrid figures={figures} width={width} />}
-      {footnote && (
-        <Text
-          variant="note"
-          tone={footnote.tone}
-          align="center"
-          testID={footnote.id && `result-${footnote.id}`}>
-          {footnote.text}
-        </Text>
-      )}
+      {footnote && <Footnote {...footnote} />}
       {remarks.map(({ id, text, tone }) => (
         <Notice key={id} text={text} tone={tone} testID={`result-${id}`} />
       ))}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { RateScale } from '@/components/charts/RateScale';
 import { boxCalculator } from '@/logic/box/calculator';
@@ -34,7 +34,6 @@ export function BoxScreen() {
   const calculator = useMemo(() => boxCalculator(rates), [rates]);
   const session = useCalculator('box', calculator);
   const { values, answer } = session;
-  const drawn = useDeferredValue(answer);
 
   const latest = rates[rateName];
   const shown = {
@@ -67,8 +66,8 @@ export function BoxScreen() {
         }}
         aboveFigure={<ChoiceField path="mode" {...BOX_CHOICES.mode} />}>
         <BoxInputs session={session} format={format} />
-        <ReferenceCard session={session} drawn={drawn?.result} format={format} />
-        {drawn?.result.order && <OrderCards inputs={drawn.inputs} order={drawn.result.order} />}
+        <ReferenceCard session={session} format={format} />
+        <OrderCards answer={answer} />
       </CalculatorPage>
     </FormatContext>
   );

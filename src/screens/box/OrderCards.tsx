@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useDeferredValue } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
@@ -9,23 +10,22 @@ import { LineItem } from '@/components/results/LineItem';
 import { Table } from '@/components/results/Table';
 import { expiryIn } from '@/logic/box/expiries';
 import { INDICES } from '@/logic/box/indices';
-import type { BoxInputs } from '@/logic/box/inputs';
-import type { Order } from '@/logic/box/order';
 import { today } from '@/logic/dates/calendarDate';
 import { FORMATS } from '@/state/format';
 import { amountLine, ladderNote, ladderRows, ORDER, orderWords } from '@/wording/box/order';
-
-interface Props {
-  inputs: BoxInputs;
-  order: Order;
-}
+import type { BoxAnswer } from '@/wording/box/report';
 
 async function copy(text: string) {
   const copied = await setStringAsync(text).catch(() => false);
   toast({ text: copied ? ORDER.copied : ORDER.notCopied, failed: !copied });
 }
 
-export function OrderCards({ inputs, order }: Props) {
+export function OrderCards({ answer }: { answer: BoxAnswer | null }) {
+  const drawn = useDeferredValue(answer);
+  if (!drawn?.result.order) return null;
+
+  const { inputs } = drawn;
+  const { order } = drawn.result;
   const { currency, market } = INDICES[inputs.index];
   const format = FORMATS[currency];
   const expiry = expiryIn(inputs.dte, today(), market);

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RateScale } from '@/components/charts/RateScale';
@@ -25,26 +26,36 @@ import { ChoiceField } from '../calculator/ChoiceField';
 import { NumberRow } from '../calculator/NumberRow';
 import type { Session } from '../calculator/useCalculator';
 
+function Scale({ result, format }: { result: BoxResult; format: Format }) {
+  const width = useCardWidth();
+  const { deal, reference } = useDeferredValue(result);
+  return (
+    <View style={styles.block}>
+      {deal && reference && <RateScale {...rateScale(deal, reference, format)} width={width} />}
+    </View>
+  );
+}
+
+function TypedRate({ kind }: { kind: BoxInputs['manualRefKind'] }) {
+  return (
+    <NumberRow path="manualRefRate" {...typedRateField(kind)} placeholder={CALCULATOR.optional}>
+      <ChoiceField path="manualRefKind" underRow {...BOX_CHOICES.manualRefKind} />
+    </NumberRow>
+  );
+}
+
 interface Props {
   session: Session<BoxInputs, BoxResult>;
-  /** The result that the scale shows, which may be a moment behind. */
-  drawn: BoxResult | undefined;
   format: Format;
 }
 
-export function ReferenceCard({ session: { values, answer, scope }, drawn, format }: Props) {
-  const width = useCardWidth();
+export function ReferenceCard({ session: { values, answer, scope }, format }: Props) {
   const name = INDICES[values.index].reference;
   const reference = answer?.result.reference;
-  const scale = drawn?.deal && drawn.reference && rateScale(drawn.deal, drawn.reference, format);
 
   return (
     <Card rows heading={referenceHeading(name)} note={sourceNotice(reference)}>
-      {scale && (
-        <View style={styles.block}>
-          <RateScale {...scale} width={width} />
-        </View>
-      )}
+      {answer?.result.deal && reference && <Scale result={answer.result} format={format} />}
       {reference?.source === 'saved' && (
         <Button
           name="useLatestRate"
@@ -52,12 +63,7 @@ export function ReferenceCard({ session: { values, answer, scope }, drawn, forma
           onPress={() => scope.setValue('reference', null)}
         />
       )}
-      <NumberRow
-        path="manualRefRate"
-        {...typedRateField(values.manualRefKind)}
-        placeholder={CALCULATOR.optional}>
-        <ChoiceField path="manualRefKind" underRow {...BOX_CHOICES.manualRefKind} />
-      </NumberRow>
+      <TypedRate kind={values.manualRefKind} />
       {reference === null && (
         <View style={styles.block}>
           <Notice tone="secondary" text={noReferenceText(name)} />

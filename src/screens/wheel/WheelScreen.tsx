@@ -1,13 +1,12 @@
 import { RiskChart } from '@/components/charts/RiskChart';
 import { StepChart } from '@/components/charts/StepChart';
 import { Card } from '@/components/layout/Card';
-import { LineItem } from '@/components/results/LineItem';
 import { wheelContent } from '@/logic/records/content';
 import { wheelCalculator } from '@/logic/wheel/calculator';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
 import { wheelBreakdown } from '@/wording/wheel/breakdown';
-import { positionLines, wheelReport, wheelTrade, type WheelAnswer } from '@/wording/wheel/report';
+import { wheelReport, wheelTrade, type WheelAnswer } from '@/wording/wheel/report';
 import {
   BASIS_KINDS,
   BROKER_BASIS_NOTE,
@@ -27,6 +26,7 @@ import { SHARED_CHART_WIDTH, type Shared } from '../calculator/ShareCard';
 import { TickerRow } from '../calculator/TickerRow';
 import { useCalculator } from '../calculator/useCalculator';
 import { PlanCard } from './PlanCard';
+import { PositionCard } from './PositionCard';
 import { EntrySheet } from './sheet/EntrySheet';
 import { StepCard } from './StepCard';
 import { Timeline } from './Timeline';
@@ -84,11 +84,7 @@ export function WheelScreen() {
         />
         <NumberRow path="fees" {...WHEEL_FIELDS.fees} placeholder={CALCULATOR.none} />
       </Card>
-      <Card heading={WHEEL.position}>
-        {positionLines(answer, format).map((line) => (
-          <LineItem key={line.id} {...line} />
-        ))}
-      </Card>
+      <PositionCard answer={answer} />
       {planning && <PlanCard plan={figures?.plan} />}
       <StepCard answer={answer} />
       {figures?.stage !== 'closed' && <RiskCard risk={figures?.risk ?? null} />}
