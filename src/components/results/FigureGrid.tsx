@@ -5,21 +5,25 @@ import { SPACE } from '@/theme/measures';
 import { TYPE } from '@/theme/type';
 import type { Figure } from '@/wording/report';
 
+import { LiveText, LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
 import { widestWord } from './fit';
 
 /** A label needs about this much room, however short its figure is. */
 const SHORTEST = '$1,000.00';
 
-const Cell = memo(function Cell({ id, label, value, tone, columns }: Figure & { columns: 1 | 2 | 3 }) {
+const Cell = memo(function Cell({
+  id,
+  label,
+  tone,
+  columns,
+}: Omit<Figure, 'value'> & { columns: 1 | 2 | 3 }) {
   return (
     <View style={[styles.cell, styles[columns]]}>
       <Text variant="note" tone="secondary" align="center">
         {label}
       </Text>
-      <Text variant="value" tone={tone} align="center" testID={id && `result-${id}`}>
-        {value}
-      </Text>
+      <LiveText variant="value" tone={tone} align="center" testID={id && `result-${id}`} />
     </View>
   );
 });
@@ -31,8 +35,10 @@ export function FigureGrid({ figures, width }: { figures: readonly Figure[]; wid
   const columns = fitting >= 3 && figures.length !== 4 ? 3 : fitting >= 2 ? 2 : 1;
   return (
     <View style={styles.grid}>
-      {figures.map((figure) => (
-        <Cell key={figure.id ?? figure.label} {...figure} columns={columns} />
+      {figures.map(({ value, ...figure }) => (
+        <LiveValue key={figure.id ?? figure.label} value={value}>
+          <Cell {...figure} columns={columns} />
+        </LiveValue>
       ))}
     </View>
   );

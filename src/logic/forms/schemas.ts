@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import type { Format } from '../numbers/format';
 import type { Separators } from '../numbers/separators';
+import { remembered } from '../remembered';
 import type { Calculator, NumberSchema, Typed } from './calculator';
 import { readField, ruleOf, tidyField, writeField, type FieldRule } from './fields';
 import type { Problem, Problems } from './problem';
@@ -23,8 +24,9 @@ export const storedNumber: NumberSchema = () => z.nullable(z.number());
 export const inputsSchema = <Inputs>({ shape }: Shaped<Inputs>, separators: Separators) =>
   shape((name) => {
     const rule = ruleOf(name);
+    const reading = remembered((text: string) => readField(text, rule, separators));
     return z.transform((text: string, context) => {
-      const read = readField(text, rule, separators);
+      const read = reading(text);
       if (read === null || typeof read === 'number') return read;
       context.issues.push(issueOf(read));
       return null;

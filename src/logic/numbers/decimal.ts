@@ -1,9 +1,13 @@
 import { BigNumber } from 'bignumber.js';
 
+import { remembered } from '../remembered';
+
 export type Decimal = BigNumber;
 export type Amount = Decimal | number;
 
-export const decimal = (value: Amount): Decimal => (typeof value === 'number' ? new BigNumber(value) : value);
+const fromNumber = remembered((value: number) => new BigNumber(value));
+
+export const decimal = (value: Amount): Decimal => (typeof value === 'number' ? fromNumber(value) : value);
 
 export const ZERO = decimal(0);
 

@@ -19,7 +19,7 @@ export interface CostLine {
 export type Need = 'premium' | 'strike' | 'buyback' | 'price' | 'shares' | 'cover' | 'lot';
 
 const times = (price: number | null, shares: number): Total =>
-  price === null ? null : decimal(price).times(shares);
+  price === null ? null : decimal(price).times(decimal(shares));
 
 /** Plays a campaign's entries in the order in which they happened. */
 export class Ledger {
@@ -157,7 +157,7 @@ export class Ledger {
   }
 
   private charge(fees: number | null) {
-    if (fees) this.books.fees = this.books.fees.plus(fees);
+    if (fees) this.books.fees = this.books.fees.plus(decimal(fees));
   }
 
   private need(row: Row, need: Need) {

@@ -10,7 +10,6 @@ interface Props {
   index: number;
   entry: TypedEntry;
   wheelContracts: string;
-  standing: string;
   inSheet: boolean;
   autoFocus: boolean;
 
@@ -18,7 +17,7 @@ interface Props {
 }
 
 export const EntryRow = memo(function EntryRow(props: Props) {
-  const { index, entry, wheelContracts, standing, inSheet, autoFocus, onOpen } = props;
+  const { index, entry, wheelContracts, inSheet, autoFocus, onOpen } = props;
   return (
     <View>
       <EntryControls
@@ -28,7 +27,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
         autoFocus={autoFocus}
         onOpen={onOpen}
       />
-      <EntryStanding index={index} entry={entry} wheelContracts={wheelContracts} standing={standing} />
+      <EntryStanding index={index} entry={entry} wheelContracts={wheelContracts} />
     </View>
   );
 });

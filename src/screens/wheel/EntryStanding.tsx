@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LiveText } from '@/components/controls/LiveText';
 import { Text } from '@/components/controls/Text';
 import type { TypedEntry } from '@/logic/wheel/edits';
 import { typedShares } from '@/logic/wheel/typedOutcomes';
@@ -11,11 +12,10 @@ interface Props {
   index: number;
   entry: TypedEntry;
   wheelContracts: string;
-  standing: string;
 }
 
-/** An entry's details in a line, and where the campaign stood after it. */
-export function EntryStanding({ index, entry, wheelContracts, standing }: Props) {
+/** An entry's details in a line, and the `LiveValue` above: where the campaign stood after it. */
+export function EntryStanding({ index, entry, wheelContracts }: Props) {
   const { inUse } = typedShares(entry, wheelContracts, format.separators);
   const summary = entrySummary(
     index,
@@ -27,9 +27,7 @@ export function EntryStanding({ index, entry, wheelContracts, standing }: Props)
       <Text variant="note" tone="secondary" style={styles.summary}>
         {summary}
       </Text>
-      <Text variant="heading" testID={`result-cycles.${index}.breakeven`}>
-        {standing}
-      </Text>
+      <LiveText variant="heading" testID={`result-cycles.${index}.breakeven`} />
     </View>
   );
 }

@@ -1,20 +1,15 @@
-import { Fragment, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo } from 'react';
 
-import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
 import type { WheelResult } from '@/logic/wheel/calculator';
 import type { WheelInputs } from '@/logic/wheel/inputs';
 import { nextSteps } from '@/logic/wheel/nextSteps';
-import { partPath } from '@/logic/wheel/timeline';
 import { format } from '@/state/format';
-import { SPACE } from '@/theme/measures';
-import { openOptionText, standingText } from '@/wording/wheel/entries';
+import { openOptionText } from '@/wording/wheel/entries';
 import { WHEEL } from '@/wording/wheel/screen';
 
 import type { Session } from '../calculator/useCalculator';
-import { EntryMessages } from './EntryMessages';
-import { EntryRow } from './EntryRow';
+import { EntryList, type Campaign } from './EntryList';
 import { NextStepButtons, type Offers } from './NextStepButtons';
 import { useSteady } from './useSteady';
 import type { useTimeline } from './useTimeline';
@@ -32,14 +27,8 @@ function offersFor(result: WheelResult): Offers {
   return { open: options, likely, others };
 }
 
-/** By entry key, since the texts may be a moment behind the list. */
-const standingsOf = (result: WheelResult | undefined) =>
-  new Map(
-    result?.rows.map(({ entry, index }) => [
-      entry.key,
-      standingText(result.figures?.steps[index], format, result.needs.get(index)),
-    ]),
-  );
+const sameEntries = ({ cycles: a }: Campaign, { cycles: b }: Campaign) =>
+  a.length === b.length && a.every(({ key, type }, at) => key === b[at]?.key && type === b[at].type);
 
 interface Props extends ReturnType<typeof useTimeline> {
   session: Session<WheelInputs, WheelResult>;
@@ -49,52 +38,16 @@ export function Timeline({ session: { values, answer, problems }, editing, added
   const { cycles, contracts } = values;
   const result = answer?.result;
   const offers = useSteady(result ? offersFor(result) : NO_OFFERS);
-  const standings = standingsOf(useDeferredValue(result));
-  const faulty = Object.keys(problems);
 
-  const rows = cycles.map((entry, index) => {
-    const inSheet = editing?.index === index || (editing?.mode === 'roll' && index === cycles.length - 1);
-    const faults = faulty.filter((path) => path.startsWith(`cycles.${index}.`));
-    const need = result?.needs.get(index);
-    const question = result?.lot.questions.find(({ row }) => row.index === index);
-    return (
-      // The position is in the key because a row's fields are named after it.
-      <Fragment key={`${entry.key}.${index}`}>
-        <EntryRow
-          index={index}
-          entry={entry}
-          wheelContracts={contracts}
-          standing={standings.get(entry.key) ?? ''}
-          inSheet={inSheet}
-          autoFocus={entry.key === addedKey}
-
-          onOpen={actions.open}
-        />
-        {!inSheet && (need || faults.length > 0) && (
-          <EntryMessages
-            index={index}
-            faults={faults}
-            need={need}
-            lotPath={question && partPath(question, 'lot')}
-          />
-        )}
-      </Fragment>
-    );
-  });
+  // A field shows its own text, so the rows around it can follow the result card. A change of entries cannot wait.
+  const now = useMemo(() => ({ cycles, contracts, result, problems }), [cycles, contracts, result, problems]);
+  const before = useDeferredValue(now);
+  const campaign = sameEntries(before, now) ? before : now;
 
   return (
     <Card rows heading={WHEEL.timeline}>
-      <View>
-        {rows}
-        {cycles.length === 0 && (
-          <Text variant="detail" tone="secondary" style={styles.empty}>
-            {WHEEL.emptyTimeline}
-          </Text>
-        )}
-      </View>
+      <EntryList campaign={campaign} editing={editing} addedKey={addedKey} actions={actions} />
       <NextStepButtons offers={offers} actions={actions} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ empty: { paddingVertical: SPACE.m } });
