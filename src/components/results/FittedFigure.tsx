@@ -1,32 +1,33 @@
+import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NO_FIGURE } from '@/logic/numbers/format';
 import { fontFamily, TYPE } from '@/theme/type';
 import type { Figure } from '@/wording/report';
 
-import { Text } from '../controls/Text';
+import { LiveText, LiveValue } from '../controls/LiveText';
 import { fittedSize } from './fit';
 
-interface Props {
-  figure: Figure;
+interface Props extends Pick<Figure, 'id' | 'tone'> {
   variant: 'hero' | 'sticky';
   width: number;
 }
 
-/** A large figure that shrinks to stay on one line, and keeps its height while it does. */
-export function FittedFigure({ figure: { id, value, tone }, variant, width }: Props) {
+/** The `LiveValue` above, as a large figure that shrinks to stay on one line. */
+export function FittedFigure({ id, tone, variant, width }: Props) {
+  const value = useContext(LiveValue);
   const { fontScale } = useWindowDimensions();
   const full = TYPE[variant].fontSize;
   const fontSize = Math.min(full, fittedSize(value, width, fontScale));
+  const blank = value === NO_FIGURE;
   return (
-    <Text
+    <LiveText
       variant={variant}
-      tone={value === NO_FIGURE ? 'secondary' : tone}
+      tone={blank ? 'secondary' : tone}
       align="center"
       testID={id && `result-${id}`}
-      style={[fontSize < full && { fontSize }, value === NO_FIGURE && styles.blank]}>
-      {value}
-    </Text>
+      style={[fontSize < full && { fontSize }, blank && styles.blank]}
+    />
   );
 }
 

@@ -4,23 +4,26 @@ import { SIZE, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 import type { Figure } from '@/wording/report';
 
+import { LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
 import { useCardWidth } from '../layout/useCardWidth';
 import { FittedFigure } from './FittedFigure';
 
 /** Repeats the headline where the result card is out of sight. */
-export function SlimResult({ figure }: { figure: Figure }) {
+export function SlimResult({ figure: { label, value, tone } }: { figure: Figure }) {
   const styles = useStyles();
   const width = useCardWidth();
   return (
-    <View aria-hidden style={styles.bar}>
-      <View style={styles.column}>
-        <Text variant="detail" tone="secondary" style={styles.label}>
-          {figure.label}
-        </Text>
-        <FittedFigure figure={{ ...figure, id: undefined }} variant="sticky" width={width * 0.7} />
+    <LiveValue value={value}>
+      <View aria-hidden style={styles.bar}>
+        <View style={styles.column}>
+          <Text variant="detail" tone="secondary" style={styles.label}>
+            {label}
+          </Text>
+          <FittedFigure tone={tone} variant="sticky" width={width * 0.7} />
+        </View>
       </View>
-    </View>
+    </LiveValue>
   );
 }
 

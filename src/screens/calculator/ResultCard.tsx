@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Fold } from '@/components/controls/Fold';
-import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
 import { Hairline } from '@/components/layout/Hairline';
 import { Inline } from '@/components/layout/Inline';
@@ -36,9 +35,7 @@ export function ResultCard({ report, breakdown, above, below, onReset, onShare }
   return (
     <Card style={styles.card}>
       {above}
-      <Touchable aria-expanded={open} onPress={toggle}>
-        <Headline figure={report.headline} width={width} />
-      </Touchable>
+      <Headline figure={report.headline} width={width} open={open} onToggle={toggle} />
       {below}
       <ReportDetails report={report} width={width} />
       {sections && <Breakdown sections={sections.length > 0 ? sections : EMPTY_BREAKDOWN} />}
