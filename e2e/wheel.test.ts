@@ -67,6 +67,27 @@ test('of five puts, two are assigned and three expire', async () => {
   await expectResults(screen, { shares: '200', breakevens: '$47.50' });
 });
 
+test('a partial roll sells as many as it buys back, until another count is typed', async () => {
+  const screen = await openWheel();
+  await screen.fill({ contracts: 5 });
+  await step(screen, 'sellPut', 0, { strike: 50, premium: 1 });
+  await screen.press('cycles.0.roll');
+  await fillEntry(screen, 0, { buyback: 2, outcomeContracts: 2 });
+  await fillEntry(screen, 1, { strike: 48, premium: '2.50' });
+  await expectResults(screen, { breakevens: '$48.00', premiumsKept: '$600.00' });
+  await fillEntry(screen, 1, { contracts: 4 });
+  await fillEntry(screen, 0, { outcomeContracts: 3 });
+  await expectResults(screen, { premiumsKept: '$900.00' });
+});
+
+test('a quick call is sold on all the shares held', async () => {
+  const screen = await openWheel();
+  await assignedPut(screen, { strike: 50, premium: 1, contracts: 5 });
+  await screen.press('addCycle');
+  await screen.page.keyboard.type('1');
+  await expectResults(screen, { breakevens: '$48.00' });
+});
+
 test('a quick cycle takes its outcome in its details, and asks for the strike that it then needs', async () => {
   const screen = await openWheel();
   await screen.press('addCycle');

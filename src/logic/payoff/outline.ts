@@ -35,6 +35,11 @@ export function payoffOutline({ options, shares, cash }: Position): Vertex[] {
   return vertices;
 }
 
+export function profitAt(outline: readonly Vertex[], price: number): Decimal {
+  const from = outline.filter((vertex) => vertex.price.lte(price)).pop()!;
+  return from.profit.plus(decimal(price).minus(from.price).times(from.slope));
+}
+
 /** The prices at which the payoff reaches zero. A flat stretch at zero gives only its ends. */
 export function zeroCrossings(outline: readonly Vertex[]): Decimal[] {
   return outline.flatMap(({ price, profit, slope }, index) => {

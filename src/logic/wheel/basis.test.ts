@@ -33,6 +33,23 @@ describe('a put assigned beside a typed basis', () => {
     });
   });
 
+  test('is all the shares there are when only some of the wheel’s puts were assigned', () => {
+    const two = put(50, 1, [outcome('assigned', { lot: 'same', contracts: 2 })]);
+    expect(holding([two], { costBasis: 49, basisKind: 'broker', contracts: 5 })).toEqual({
+      shares: 200,
+      breakeven: 47.5,
+      capital: 25_000,
+    });
+  });
+
+  test('asks nothing once the typed shares have been called away', () => {
+    // 5,000 − 100 − 5,200 − 100 + 4,800
+    expect(holding([call(52, 1, 'assigned'), assigned(48, 1, null)], { costBasis: 50 })).toMatchObject({
+      shares: 100,
+      breakeven: 44,
+    });
+  });
+
   test('can be a part of the shares that the basis averages', () => {
     const entries = [assigned(48, 1, 'same', { contracts: 1 })];
     expect(holding(entries, { costBasis: 50, contracts: 2 })).toMatchObject({ shares: 200, breakeven: 49.5 });

@@ -1,6 +1,6 @@
 import { decimal, given, ZERO, type Decimal } from '../numbers/decimal';
 import { SHARES_PER_CONTRACT } from '../numbers/yields';
-import type { WheelInputs } from './inputs';
+import type { Entry, Outcome, WheelInputs } from './inputs';
 import type { Closing, Row } from './timeline';
 
 /** What the typed basis contributes, once the shares that a listed put bought are taken out of it. */
@@ -9,6 +9,8 @@ export interface OpeningLot {
   cost: Decimal | null;
   /** The put premium that a broker's basis had taken off, which `cost` has back. */
   premiumAddedBack: Decimal | null;
+  /** The puts that those premiums came from. */
+  putsInBasis: Row[];
   /** Shares that the basis stood for and that an assignment buys at its strike instead. */
   sharesFromPuts: number;
   /** The put, not marked as assigned, that a broker's basis is taken to come from. */
@@ -21,6 +23,7 @@ export const NO_LOT: OpeningLot = {
   shares: 0,
   cost: ZERO,
   premiumAddedBack: ZERO,
+  putsInBasis: [],
   sharesFromPuts: 0,
   unmarkedPut: null,
   questions: [],
@@ -36,23 +39,37 @@ function unmarkedAssignment(rows: readonly Row[]): Closing[] {
   return row ? row.parts.map((part) => ({ row, part })) : [];
 }
 
+/** When shares go out before any have come in, they were the typed ones, and no later put bought those. */
+export function heldFromTheStart(
+  entries: readonly { type: Entry['type']; outcomes: readonly Pick<Outcome, 'kind'>[] }[],
+): boolean {
+  const firstMove = entries.find(
+    ({ type, outcomes }) =>
+      type === 'purchase' || type === 'sale' || outcomes.some(({ kind }) => kind === 'assigned'),
+  );
+  return firstMove?.type === 'sale' || firstMove?.type === 'call';
+}
+
 export function openingLot(
   basis: number,
   kind: WheelInputs['basisKind'],
   shares: number,
   rows: Row[],
 ): OpeningLot {
+  const settled = heldFromTheStart(rows.map(({ entry }) => entry));
   const assignments = rows
     .filter(({ entry }) => entry.type === 'put')
     .flatMap((row) => row.parts.filter((part) => part.kind === 'assigned').map((part) => ({ row, part })))
-    .filter(({ part }) => part.lot !== 'more');
+    .filter(({ row, part }) => part.lot !== 'more' && !(settled && row.entry.strike !== null));
 
   let unexplained = shares;
   let premiumInBasis: Decimal | null = ZERO;
+  const putsInBasis = new Set<Row>();
   const explain = ({ row, part }: Closing) => {
     const covered = Math.min(unexplained, part.contracts * SHARES_PER_CONTRACT);
     unexplained -= covered;
     if (kind === 'broker' && covered > 0) {
+      putsInBasis.add(row);
       premiumInBasis = given([premiumInBasis, row.entry.premium], (total, each) =>
         total.plus(each.times(covered)),
       );
@@ -61,21 +78,26 @@ export function openingLot(
   };
 
   const priced = assignments.filter(({ row }) => row.entry.strike !== null);
+  const same = priced.filter(({ part }) => part.lot === 'same');
   let paidByPuts = ZERO;
-  for (const closing of priced.filter(({ part }) => part.lot === 'same')) {
+  for (const closing of same) {
     paidByPuts = paidByPuts.plus(decimal(closing.row.entry.strike!).times(explain(closing)));
   }
   const own = unexplained;
+  // Where the wheel's contracts are the put's size, those that were not assigned stand for no shares.
+  if (own === 0 || same.some(({ row }) => row.entry.contracts === null)) {
+    return { ...NO_LOT, putsInBasis: [...putsInBasis], sharesFromPuts: shares - own };
+  }
   // Shares held now come from the latest assignments.
   const unpriced = assignments.filter((closing) => !priced.includes(closing)).reverse();
   const unmarked = kind === 'broker' && assignments.length === 0 ? unmarkedAssignment(rows) : [];
   [...unpriced, ...unmarked].forEach(explain);
 
-  if (own === 0) return { ...NO_LOT, sharesFromPuts: shares };
   return {
     shares: own,
     cost: given([premiumInBasis], (premium) => decimal(basis).times(shares).plus(premium).minus(paidByPuts)),
     premiumAddedBack: premiumInBasis,
+    putsInBasis: [...putsInBasis],
     sharesFromPuts: shares - own,
     unmarkedPut: unmarked[0]?.row ?? null,
     questions: priced.filter(({ part }) => part.lot === null),

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../dates/calendarDate';
 import type { Typed } from '../forms/calculator';
 import { isCycle, type Entry, type Outcome } from './inputs';
 import type { Part } from './parts';
@@ -98,17 +99,21 @@ export function withClosing(
   index: number,
   at: number,
   kind: Exclude<Outcome['kind'], 'open'>,
+  today: CalendarDate,
   parts?: readonly Part[],
 ): TypedEntry[] {
   const typed = entries[index]?.outcomes ?? [];
   const outcomes = parts && typed[at]?.contracts ? countedExcept(typed, at, parts) : typed;
   const open = outcomes[at];
   if (!open) return [...entries];
+  // An assignment entered before the expiry is an early one, whose day is not known.
+  const atExpiry = kind === 'expired' || (kind === 'assigned' && open.date !== null && open.date <= today);
+  const followsItsEntry = index === entries.length - 1 && latestKey(entries) === entries[index]?.key;
   const closing: TypedOutcome = {
     ...newOutcome(kind),
     contracts: open.contracts,
-    date: kind === 'expired' ? open.date : null,
-    after: index < entries.length - 1 ? latestKey(entries) : null,
+    date: atExpiry ? open.date : null,
+    after: followsItsEntry ? null : latestKey(entries) + 1,
     fees: kind === 'boughtBack' ? usualFee(entries) : '',
   };
   const rest = open.contracts === '' ? [open] : [];

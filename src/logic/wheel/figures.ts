@@ -1,24 +1,16 @@
-import { daysApart } from '../dates/calendarDate';
 import { given, ratio } from '../numbers/decimal';
 import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
-import { payoffLimits, payoffOutline, zeroCrossings } from '../payoff/outline';
+import { payoffLimits, payoffOutline, profitAt, zeroCrossings } from '../payoff/outline';
 import type { HeldOption } from '../payoff/position';
 import { add, subtract, allInCost, netProfit, perShare, stageOf, type Books } from './books';
 import { isCycle, type WheelInputs } from './inputs';
 import type { Ledger } from './ledger';
 import { planNextCall } from './plan';
+import { spanOf } from './span';
 import type { Row } from './timeline';
 
 export type WheelFigures = ReturnType<typeof wheelFigures>;
-
-function daysSpanned(rows: readonly Row[]): number | null {
-  const dates = rows
-    .flatMap(({ entry, parts }) => [entry.date, ...parts.map((part) => part.date)])
-    .filter((date) => date !== null)
-    .sort();
-  return dates.length > 1 ? daysApart(dates[0]!, dates[dates.length - 1]!) || null : null;
-}
 
 /** Null while an open option has no strike. */
 function openOptions(rows: readonly Row[]): HeldOption[] | null {
@@ -33,10 +25,15 @@ function openOptions(rows: readonly Row[]): HeldOption[] | null {
   return options;
 }
 
+const anyInTheMoney = (options: readonly HeldOption[], price: number) =>
+  options.some(({ type, strike }) => (type === 'call' ? price > strike : price < strike));
+
+const NO_EXPOSURE = { maxProfit: null, maxLoss: null, risk: null, atExpiry: null, movesBreakeven: false };
+
 function exposure(books: Books, rows: readonly Row[], currentPrice: number | null) {
   const options = openOptions(rows);
   const cash = allInCost(books)?.negated();
-  if (!options || !cash || stageOf(books) === 'closed') return { maxProfit: null, maxLoss: null, risk: null };
+  if (!options || !cash || stageOf(books) === 'closed') return NO_EXPOSURE;
 
   const position = { options, shares: books.shares, cash };
   const outline = payoffOutline(position);
@@ -46,7 +43,16 @@ function exposure(books: Books, rows: readonly Row[], currentPrice: number | nul
   const averageCost = ratio(books.shareCost, books.shares)?.toNumber();
   const centre = currentPrice ?? options[0]?.strike ?? averageCost;
   const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens, allIn } : null;
-  return { ...payoffLimits(outline), risk };
+  const breakeven = perShare(books.netCost, books)?.toNumber();
+  return {
+    ...payoffLimits(outline),
+    risk,
+    /** The campaign's result at the current price, where an open option would be assigned there. */
+    atExpiry:
+      currentPrice !== null && anyInTheMoney(options, currentPrice) ? profitAt(outline, currentPrice) : null,
+    /** Whether an open option would be assigned at the held shares' breakeven. */
+    movesBreakeven: books.shares > 0 && breakeven !== undefined && anyInTheMoney(options, breakeven),
+  };
 }
 
 export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly Row[]) {
@@ -56,8 +62,8 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
   const price = inputs.underlyingPrice;
   const breakeven = perShare(books.netCost, books);
   const profit = netProfit(books);
-  const datedDays = daysSpanned(rows);
-  const days = inputs.dte ?? datedDays;
+  const span = spanOf(rows);
+  const days = inputs.dte ?? span.days;
   const unrealized =
     books.shares > 0
       ? given([price, books.shareCost], (now, cost) => now.times(books.shares).minus(cost))
@@ -77,7 +83,8 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
     netProfit: profit,
     capital,
     days,
-    datedDays,
+    datedDays: span.days,
+    missingDate: inputs.dte === null ? span.missing : null,
     periodReturn: ratio(profit, capital),
     annualized: annualYield(profit, capital, days),
     unrealized,

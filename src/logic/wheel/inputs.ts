@@ -13,7 +13,7 @@ const outcomeShape = (number: NumberSchema) =>
     kind: z.enum(['open', 'expired', 'boughtBack', 'assigned']),
     /** When it closed or, for an open option, when it expires. */
     date: optionalDate,
-    /** Where dates do not settle the order: entries with keys up to this one came first. */
+    /** Where dates do not settle the order: entries with keys up to this one came first, as did lower marks. */
     after: z.nullable(z.number()),
     /** Whether an assigned put's shares are those that the typed basis stands for. */
     lot: z.nullable(z.enum(['same', 'more'])),

@@ -16,7 +16,7 @@ export interface CostLine {
 }
 
 /** Something that a row still needs. Unlike a problem, it hides only the figures that depend on it. */
-export type Need = 'premium' | 'strike' | 'buyback' | 'price' | 'shares' | 'cover' | 'lot';
+export type Need = 'premium' | 'strike' | 'buyback' | 'price' | 'shares' | 'cover' | 'uncovers' | 'lot';
 
 const times = (price: number | null, shares: number): Total =>
   price === null ? null : decimal(price).times(decimal(shares));
@@ -59,8 +59,11 @@ export class Ledger {
     if (row.sold > 0) return this.sellOption(row);
     if (price === null) this.need(row, 'price');
     if (type === 'dividend') return this.receiveDividend(row);
-    if (type === 'sale')
-      return this.sell(row, shares ?? this.books.shares, price, `cycles.${row.index}.shares`);
+    if (type === 'sale') {
+      this.sell(row, shares ?? this.books.shares, price, `cycles.${row.index}.shares`);
+      if (this.books.callShares > this.books.shares) this.need(row, 'uncovers');
+      return;
+    }
     if (shares === null) this.need(row, 'shares');
     this.buy({
       kind: 'bought',

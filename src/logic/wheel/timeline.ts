@@ -51,12 +51,15 @@ export function closingsAfter(rows: readonly Row[]): Closing[][] {
     waiting = next
       ? live.filter(({ part }) => outlasts(part, next, firstDateFrom[row.index + 1] ?? null))
       : [];
-    return inDateOrder(live.filter((closing) => !waiting.includes(closing)));
+    return inOrder(live.filter((closing) => !waiting.includes(closing)));
   });
 }
 
-/** Dated closings trade places among themselves; undated ones keep theirs. */
-function inDateOrder(closings: Closing[]): Closing[] {
+const enteredAt = ({ row, part }: Closing) => part.after ?? row.entry.key;
+
+/** In the order in which they were entered, except that the dated ones trade places among themselves. */
+function inOrder(closings: Closing[]): Closing[] {
+  closings.sort((a, b) => enteredAt(a) - enteredAt(b));
   const dated = closings
     .filter(({ part }) => part.date)
     .sort((a, b) => a.part.date!.localeCompare(b.part.date!));

@@ -9,13 +9,14 @@ export function typedShares(entry: TypedEntry, wheelContracts: string, separator
     const read = readField(text, ruleOf('contracts'), separators);
     return typeof read === 'number' ? read : null;
   };
+  const usual = count(wheelContracts) ?? 1;
   const { counts, rest } = shareOut(
     entry.outcomes.map((outcome) => ({ contracts: count(outcome.contracts) })),
-    count(entry.contracts) ?? count(wheelContracts) ?? 1,
+    count(entry.contracts) ?? usual,
   );
   /** An outcome that covers nothing stays out of sight until it does. */
   const inUse = entry.outcomes.map(
     (outcome, at) => at === 0 || outcome.contracts !== '' || (counts[at] ?? 0) > 0,
   );
-  return { counts, rest, inUse };
+  return { counts, rest, inUse, usual };
 }

@@ -9,7 +9,7 @@ import { wheelBreakdown } from '@/wording/wheel/breakdown';
 import { wheelReport, wheelTrade, type WheelAnswer } from '@/wording/wheel/report';
 import {
   BASIS_KINDS,
-  BROKER_BASIS_NOTE,
+  brokerBasisNote,
   sameSharesNote,
   WHEEL,
   WHEEL_FIELDS,
@@ -53,7 +53,7 @@ export function WheelScreen() {
   const { values, answer } = session;
   const figures = answer?.result.figures;
   const report = wheelReport(answer, format);
-  const fromPuts = answer?.result.lot.sharesFromPuts ?? 0;
+  const lot = values.costBasis === '' ? undefined : answer?.result.lot;
   const planning = answer ? Boolean(figures?.plan) : values.nextStrike !== '' || values.nextPremium !== '';
 
   return (
@@ -68,8 +68,12 @@ export function WheelScreen() {
       <Card rows>
         <NumberRow path="costBasis" {...WHEEL_FIELDS.costBasis} placeholder={WHEEL.basisPlaceholder}>
           {values.costBasis !== '' && <ChoiceField path="basisKind" underRow {...BASIS_KINDS} />}
-          {values.costBasis !== '' && values.basisKind === 'broker' && <FieldNote text={BROKER_BASIS_NOTE} />}
-          {fromPuts > 0 && <FieldNote text={sameSharesNote(fromPuts, format)} testID="result-sameShares" />}
+          {lot && values.basisKind === 'broker' && (
+            <FieldNote text={brokerBasisNote(lot)} testID="result-brokerBasis" />
+          )}
+          {lot && lot.sharesFromPuts > 0 && (
+            <FieldNote text={sameSharesNote(lot, format)} testID="result-sameShares" />
+          )}
         </NumberRow>
         <NumberRow path="contracts" {...WHEEL_FIELDS.contracts} />
       </Card>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { toast } from '@/components/feedback/toast';
+import { today } from '@/logic/dates/calendarDate';
 import type { WheelResult } from '@/logic/wheel/calculator';
 import {
   newOutcome,
@@ -42,14 +43,17 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
     const change = (edit: (cycles: TypedEntry[]) => TypedEntry[]) =>
       latest().edit(({ cycles }) => ({ cycles: edit(cycles) }));
     const partsOf = (index: number) => latest().answer?.result.rows[index]?.parts;
-    const wheelContracts = () => latest().answer?.inputs.contracts ?? null;
+    const wheelContracts = () => latest().answer?.inputs.contracts ?? 1;
 
     return {
       addCycle() {
-        const holding = (latest().answer?.result.books.shares ?? 0) > 0;
+        const result = latest().answer?.result;
+        const { shares = 0, freeContracts = 0 } = result ? nextSteps(result) : {};
         // A broker's basis already holds the first put's premium, which as a call's would count twice.
         const basisPut = latest().values.basisKind === 'broker' && entries().length === 0;
-        const next = withEntry(entries(), holding && !basisPut ? 'call' : 'put');
+        const contracts = freeContracts > 0 ? countText(freeContracts, wheelContracts()) : '';
+        const next =
+          shares > 0 && !basisPut ? withEntry(entries(), 'call', { contracts }) : withEntry(entries(), 'put');
         setAddedKey(next[next.length - 1]?.key ?? null);
         change(() => next);
       },
@@ -66,7 +70,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
 
       close({ index, outcome }: OpenOption, kind: 'expired' | 'boughtBack' | 'assigned') {
         const before = entries();
-        change((cycles) => withClosing(cycles, index, outcome, kind, partsOf(index)));
+        change((cycles) => withClosing(cycles, index, outcome, kind, today(), partsOf(index)));
         if (kind !== 'expired') return setEditing({ mode: 'closing', index, outcome, before });
         const { key, outcomes } = before[index]!;
         const reopen = (cycles: TypedEntry[]) =>
@@ -85,7 +89,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
           fees: usualFee(before),
           outcomes: [newOutcome('open')],
         };
-        const closed = withClosing(before, index, outcome, 'boughtBack', partsOf(index));
+        const closed = withClosing(before, index, outcome, 'boughtBack', today(), partsOf(index));
         change(() => withEntry(closed, before[index]!.type, next));
         setEditing({ mode: 'roll', index, outcome, before });
       },

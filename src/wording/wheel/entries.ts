@@ -93,6 +93,7 @@ export const NEEDS: Record<Need, string | null> = {
   buyback: 'Add the buyback cost.',
   shares: 'Add the number of shares.',
   cover: 'There are not enough shares to cover this call.',
+  uncovers: 'This leaves an open call without shares to cover it.',
   lot: LOT.label,
 };
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { campaigns } from '@/logic/testing/arbitraries';
-import { call, CALLED_AWAY, entry, put, wheel, workedWheel } from '@/logic/testing/campaigns';
+import { call, CALLED_AWAY, entry, outcome, put, wheel, workedWheel } from '@/logic/testing/campaigns';
 import { SEEDED, US } from '@/logic/testing/solving';
 
 import { shown, worked } from '../testing/shown';
@@ -10,6 +10,7 @@ import { wheelBreakdown } from './breakdown';
 import { standingText } from './entries';
 import { lockedLossText } from './plan';
 import { positionLines, wheelReport } from './report';
+import { brokerBasisNote } from './screen';
 
 const report = (answer) => wheelReport(answer, US);
 
@@ -53,6 +54,57 @@ test('an open question is named, and every figure is a dash', () => {
   const words = report(wheel([put(48, 1, 'assigned')], { costBasis: 50 }));
   expect(words.footnote.text).toBe('Entry 1 needs an answer.');
   expect(new Set(Object.values(shown(words)))).toEqual(new Set(['—']));
+});
+
+describe('dates that cover only a part of the campaign give no annualized yield', () => {
+  const bought = (more) => entry('purchase', { shares: 100, price: 50, ...more });
+  const sold = (ends) => call(52, 1, ends, { date: '2026-01-06' });
+  const until = [outcome('open', { date: '2026-03-19' })];
+
+  test.each([
+    ['entry 2’s end date', [bought({ date: '2026-01-05' }), sold('expired')]],
+    ['entry 1’s date', [bought(), sold(until)]],
+    [
+      'entry 2’s end date',
+      [bought({ date: '2026-01-05' }), sold('open'), entry('dividend', { price: 1, date: '2026-01-07' })],
+    ],
+  ])('and ask for %s', (needed, entries) => {
+    const words = report(wheel(entries));
+    expect([shown(words).annualized, words.footnote.text]).toEqual(['—', `Annualizing needs ${needed}.`]);
+    expect(report(wheel(entries, { dte: 73 })).footnote).toBeUndefined();
+  });
+
+  test('unlike those from its start to its end', () => {
+    expect(shown(report(wheel([bought({ date: '2026-01-05' }), sold(until)]))).annualized).toBe('10.00%');
+  });
+});
+
+describe('an open option that is in the money', () => {
+  const line = (answer, id) => positionLines(answer, US).find((each) => each.id === id);
+
+  test('caps the result at the current price', () => {
+    const at = (underlyingPrice) => wheel([call(52, 1, 'open')], { costBasis: 50, underlyingPrice });
+    expect([line(at(60), 'atExpiry').value, line(at(51), 'atExpiry')]).toEqual(['+$300.00', undefined]);
+  });
+
+  test('moves the price at which losses begin', () => {
+    // At 44.50 the shares gain 450, the premium is 100, and the put loses 550.
+    const answer = wheel([put(50, 1, 'open')], { costBasis: 40, underlyingPrice: 51 });
+    expect(line(answer, 'distance').working).toMatch(/at zero at \$44\.50$/);
+  });
+});
+
+test('a broker’s basis names the put whose premium it holds, or says that it has none', () => {
+  const note = (...entries) =>
+    brokerBasisNote(wheel(entries, { costBasis: 29.7, basisKind: 'broker' }).result.lot);
+  expect(note(put(null, 1.3), put(null, 0.5))).toMatch(/premium of entry 2 .* If another put/);
+  expect(note(put(null, 1.3, 'assigned'), put(null, 0.5))).toMatch(/premium of entry 1 .*again\.$/);
+  expect(note(call(null, 0.5), put(null, 1.3))).toMatch(/^No put/);
+});
+
+test('a sale from under an open call is marked', () => {
+  const { needs } = wheel([call(52, 1, 'open'), entry('sale', { price: 51 })], { costBasis: 50 }).result;
+  expect([...needs]).toEqual([[1, 'uncovers']]);
 });
 
 test('a planned call that locks in a loss says so', () => {

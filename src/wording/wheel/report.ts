@@ -2,6 +2,7 @@ import type { Answer } from '@/logic/forms/schemas';
 import type { Decimal } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
 import type { WheelResult } from '@/logic/wheel/calculator';
+import type { WheelFigures } from '@/logic/wheel/figures';
 import { isCycle, type WheelInputs } from '@/logic/wheel/inputs';
 
 import {
@@ -30,15 +31,31 @@ function footnote({ figures, needs, rows }: WheelResult): Remark | undefined {
       `Entry ${asking.index + 1} needs ${needs.get(asking.index) === 'lot' ? 'an answer' : 'its strike'}.`,
       'orange',
     );
-  if (figures?.breakeven && figures.books.fees.gt(0))
-    return note('The breakeven is before fees; all-in counts them.', 'secondary');
-  if (figures?.stage !== 'closed') return undefined;
-  return note(
-    figures.everHeldShares
-      ? 'This wheel is closed.'
-      : 'No shares are held. Enter a cost basis if you hold some.',
-    'secondary',
-  );
+  if (!figures) return undefined;
+  const { breakeven, books, stage, everHeldShares, missingDate } = figures;
+  const text = present(
+    breakeven && books.fees.gt(0) && 'The breakeven is before fees; all-in counts them.',
+    stage === 'closed' &&
+      (everHeldShares ? 'This wheel is closed.' : 'No shares are held. Enter a cost basis if you hold some.'),
+    missingDate &&
+      `Annualizing needs entry ${missingDate.row.index + 1}’s ${missingDate.date === 'end' ? 'end date' : 'date'}.`,
+  ).join(' ');
+  return text ? note(text, 'secondary') : undefined;
+}
+
+function distanceNote(
+  { distance, distanceShare, movesBreakeven, risk }: WheelFigures,
+  format: Format,
+): string {
+  if (movesBreakeven && risk) {
+    const zeros = risk.breakevens.map((price) => format.money(price)).join(' and ');
+    return zeros
+      ? `With the open options assigned, the campaign is at zero at ${zeros}`
+      : 'With the open options assigned, no price brings the campaign to zero';
+  }
+  return distance?.isNegative()
+    ? `It must rise ${format.percent(distanceShare?.abs())} to get there`
+    : `It can fall ${format.percent(distanceShare)} before it gets there`;
 }
 
 export function wheelReport(answer: WheelAnswer | null, format: Format): Report {
@@ -76,7 +93,7 @@ export function wheelReport(answer: WheelAnswer | null, format: Format): Report 
 
 export function positionLines(answer: WheelAnswer | null, format: Format): Line[] {
   const figures = answer?.result.figures;
-  const { unrealized, totalProfit, distance, distanceShare } = figures ?? {};
+  const { unrealized, totalProfit, atExpiry, distance } = figures ?? {};
   const open = figures?.stage !== 'closed';
   return present<Line>(
     unrealized && {
@@ -90,6 +107,15 @@ export function positionLines(answer: WheelAnswer | null, format: Format): Line[
       label: 'With the net profit',
       value: format.change(totalProfit),
       tone: profitTone(totalProfit),
+      working: atExpiry ? 'If the open options expired worthless' : undefined,
+      total: !atExpiry,
+    },
+    atExpiry && {
+      id: 'atExpiry',
+      label: 'At expiry, at this price',
+      value: format.change(atExpiry),
+      tone: profitTone(atExpiry),
+      working: 'With the options that are in the money assigned',
       total: true,
     },
     distance &&
@@ -98,9 +124,7 @@ export function positionLines(answer: WheelAnswer | null, format: Format): Line[
         label: 'Price against breakeven',
         value: format.change(distance),
         tone: profitTone(distance),
-        working: distance.isNegative()
-          ? `It must rise ${format.percent(distanceShare?.abs())} to get there`
-          : `It can fall ${format.percent(distanceShare)} before it gets there`,
+        working: distanceNote(figures, format),
       },
     open && {
       id: 'maxProfit',

@@ -1,4 +1,5 @@
 import type { Format } from '@/logic/numbers/format';
+import type { OpeningLot } from '@/logic/wheel/basis';
 
 import type { Help } from '../report';
 
@@ -28,11 +29,17 @@ export const BASIS_KINDS = {
   ],
 } as const;
 
-export const BROKER_BASIS_NOTE =
-  'Your broker has already taken the assigned put’s premium off this figure, so it is not counted again.';
+export function brokerBasisNote({ putsInBasis, unmarkedPut }: OpeningLot): string {
+  const entries = putsInBasis.map(({ index }) => `entry ${index + 1}`).join(' and ');
+  if (!entries) {
+    return 'No put below is taken to be in this figure. If the assigned one is listed, mark it “Assigned”, or its premium counts twice.';
+  }
+  const doubt = unmarkedPut ? ' If another put was the assigned one, mark that “Assigned”.' : '';
+  return `Your broker has taken the premium of ${entries} off this figure, so it is not counted again.${doubt}`;
+}
 
-export const sameSharesNote = (shares: number, format: Format): string =>
-  `${format.number(shares)} of these shares came by assignment, and count at the put’s strike.`;
+export const sameSharesNote = ({ shares, sharesFromPuts }: OpeningLot, format: Format): string =>
+  `${shares > 0 ? `${format.number(sharesFromPuts)} of these ${format.number(shares + sharesFromPuts)}` : `These ${format.number(sharesFromPuts)}`} shares came by assignment, and count at the put’s strike.`;
 
 export const WHEEL_HELP: Help[] = [
   {

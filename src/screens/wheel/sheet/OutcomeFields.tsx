@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Choice } from '@/components/controls/Choice';
 import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
+import { heldFromTheStart } from '@/logic/wheel/basis';
 import { typedShares } from '@/logic/wheel/typedOutcomes';
 import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
@@ -49,6 +50,7 @@ export function OutcomeFields({ heading, kindChoice, dateRow, ...place }: Props)
   });
   // A field that this kind does not use stays in sight while it is invalid, since it blocks the results.
   const shows = (name: string, inUse: boolean) => inUse || `${path}.${name}` in problems;
+  const basisInDoubt = values.costBasis !== '' && !heldFromTheStart(values.cycles);
   const next = values.cycles[index + 1];
 
   return (
@@ -57,7 +59,7 @@ export function OutcomeFields({ heading, kindChoice, dateRow, ...place }: Props)
       {shows('buyback', kind === 'boughtBack') && (
         <NumberRow {...field('buyback')} {...ENTRY_FIELDS.buyback} />
       )}
-      {kind === 'assigned' && entry.type === 'put' && values.costBasis !== '' && (
+      {kind === 'assigned' && entry.type === 'put' && basisInDoubt && (
         <Question label={LOT.label}>
           <ChoiceField {...field('lot')} look="chips" {...LOT} />
         </Question>
