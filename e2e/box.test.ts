@@ -110,6 +110,9 @@ test('inverse gives the premium, the tradable prices around it and an order to c
     .toMatch(
       /^Buy 1 SPX box.*\nBuy .*5,000 call\nSell .*5,000 put\nSell .*6,000 call\nBuy .*6,000 put\n.*debit.*936\.16$/,
     );
+  await screen.press('useContracts');
+  await expect.poll(copyOrder).toMatch(/^Buy 2 SPX box/);
+  await expectAbsent(screen, 'action-useContracts');
 });
 
 test('a target can lie below the reference, with the sign key that a keypad lacks', async () => {
@@ -139,4 +142,29 @@ test('the expiry picker fills in the days, and knows each exchange’s holidays'
   await screen.press('pickExpiry');
   await screen.press('expiry.2026-06-19');
   await expectValues(screen, { dte: '165' });
+});
+
+test('the days to a picked expiry count down, but a saved box keeps its own until asked', async () => {
+  const screen = await app.open(null, { timezoneId: 'America/New_York' });
+  await startClockAt(screen, '2026-05-04T15:00:00Z');
+  await screen.go('/box');
+  await screen.fill({ ...BOX, premium: '99,500' });
+  await screen.press('pickExpiry');
+  await screen.press('expiry.2026-06-18');
+  await expectValues(screen, { dte: '45' });
+  await screen.press('save');
+  await screen.byId('toast').waitFor();
+
+  // Forty-five days from here is July's expiry.
+  await screen.page.clock.setFixedTime('2026-06-02T15:00:00Z');
+  await screen.go('/box');
+  await expectValues(screen, { dte: '16' });
+
+  await screen.tab('history');
+  await screen.byId('history-row').click();
+  await screen.press('confirm');
+  await expectValues(screen, { dte: '45' });
+  await screen.page.getByText('expiring 18 Jun 2026').waitFor();
+  await screen.press('useDaysLeft');
+  await expectValues(screen, { dte: '16' });
 });

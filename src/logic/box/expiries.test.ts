@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { comingExpiries, expiryIn, monthlyExpiry } from './expiries';
+import { comingExpiries, expiryOf, monthlyExpiry } from './expiries';
 
 test.each([
   ['a month that starts on a Friday', '2026-05-15', '2026-05-15'],
@@ -29,5 +29,16 @@ test('the coming expiries run from tomorrow to 1,095 days, one a month', () => {
 });
 
 test('typed days name their expiry only when they land on one', () => {
-  expect([17, 18].map((days) => expiryIn(days, '2026-06-01', 'US'))).toEqual(['2026-06-18', null]);
+  expect([17, 18].map((dte) => expiryOf({ index: 'SPX', dte }, '2026-06-01'))).toEqual([
+    { date: '2026-06-18', days: 17 },
+    null,
+  ]);
+});
+
+test('a picked expiry keeps its month as time passes, until other days are typed', () => {
+  const box = { index: 'SPX', dte: 45, picked: { date: '2026-06-18', days: 45 } };
+  // Forty-five days from 2 June is July's expiry.
+  expect(expiryOf(box, '2026-06-02')).toEqual({ date: '2026-06-18', days: 16 });
+  expect(expiryOf({ ...box, index: 'DAX' }, '2026-06-02')).toEqual({ date: '2026-06-19', days: 17 });
+  expect(expiryOf({ ...box, dte: 44 }, '2026-06-02')).toBeNull();
 });

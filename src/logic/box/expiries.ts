@@ -1,6 +1,13 @@
 import { calendarDate, daysAfter, daysApart, fridayFrom, type CalendarDate } from '../dates/calendarDate';
 import { MAX_DAYS } from '../forms/fields';
-import type { IndexContract } from './indices';
+import { INDICES, type IndexContract } from './indices';
+import type { BoxInputs } from './inputs';
+
+export interface Expiry {
+  date: CalendarDate;
+  /** From today. */
+  days: number;
+}
 
 /** Easter Sunday by the anonymous Gregorian algorithm, less two days. */
 function goodFriday(year: number): CalendarDate {
@@ -22,7 +29,7 @@ export function monthlyExpiry(year: number, month: number, market: IndexContract
   return closed ? daysAfter(friday, -1) : friday;
 }
 
-export function comingExpiries(today: CalendarDate, market: IndexContract['market']) {
+export function comingExpiries(today: CalendarDate, market: IndexContract['market']): Expiry[] {
   const [year = 0, month = 1] = today.split('-').map(Number);
   return Array.from({ length: Math.ceil(MAX_DAYS / 28) }, (_, ahead) =>
     monthlyExpiry(year, month - 1 + ahead, market),
@@ -31,14 +38,15 @@ export function comingExpiries(today: CalendarDate, market: IndexContract['marke
     .filter(({ days }) => days >= 1 && days <= MAX_DAYS);
 }
 
-/** The date that lies `days` ahead, if it is a monthly expiry. */
-export function expiryIn(
-  days: number | null,
+/** The monthly expiry that a box's days stand for: the one picked, or else the one that they land on. */
+export function expiryOf(
+  { index, dte, picked }: Pick<BoxInputs, 'index' | 'dte' | 'picked'>,
   today: CalendarDate,
-  market: IndexContract['market'],
-): CalendarDate | null {
-  if (days === null) return null;
-  const date = daysAfter(today, days);
-  const [year = 0, month = 1] = date.split('-').map(Number);
-  return date === monthlyExpiry(year, month - 1, market) ? date : null;
+): Expiry | null {
+  if (dte === null) return null;
+  const wasPicked = picked?.days === dte;
+  const near = wasPicked ? picked.date : daysAfter(today, dte);
+  const [year = 0, month = 1] = near.split('-').map(Number);
+  const date = monthlyExpiry(year, month - 1, INDICES[index].market);
+  return wasPicked || date === near ? { date, days: daysApart(today, date) } : null;
 }

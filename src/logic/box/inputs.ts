@@ -15,6 +15,8 @@ export const boxShape = (number: NumberSchema) =>
     manualRefKind: z.enum(['overnight', 'annual']),
     /** The published fixing that a saved box was compared with. Null follows the latest. */
     reference: z.nullable(rateReply),
+    /** The expiry last picked, and the days that it filled in. It holds until other days are typed. */
+    picked: z.optional(z.object({ date: z.iso.date(), days: z.number() })),
     ...numberFields(number, [
       'lowK',
       'highK',

@@ -5,10 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { Fold } from '@/components/controls/Fold';
 import { Card } from '@/components/layout/Card';
 import type { BoxResult } from '@/logic/box/calculator';
-import { expiryIn } from '@/logic/box/expiries';
-import { INDICES } from '@/logic/box/indices';
 import type { BoxInputs as Inputs } from '@/logic/box/inputs';
-import { today } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
 import { SPACE } from '@/theme/measures';
 import {
@@ -21,12 +18,11 @@ import {
   sizeSummary,
 } from '@/wording/box/screen';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
-import { writtenDate } from '@/wording/dates';
 
 import { ChoiceField } from '../calculator/ChoiceField';
 import { NumberRow } from '../calculator/NumberRow';
 import type { Session } from '../calculator/useCalculator';
-import { ExpiryPicker } from './ExpiryPicker';
+import { ExpiryRow } from './ExpiryRow';
 import { IndexChoice } from './IndexChoice';
 
 interface Props {
@@ -36,14 +32,13 @@ interface Props {
 
 const SIZE_PATHS = ['contracts', 'fees', 'amountWanted'];
 
-export function BoxInputs({ session: { values, problems, answer, scope }, format }: Props) {
+export function BoxInputs({ session, format }: Props) {
+  const { values, problems, answer, scope } = session;
   const { index, mode, premiumUnit, targetKind } = values;
   const [unfolded, setUnfolded] = useState(false);
   const sizeInvalid = SIZE_PATHS.some((path) => path in problems);
   if (sizeInvalid && !unfolded) setUnfolded(true);
 
-  const { market } = INDICES[index];
-  const expiry = expiryIn(answer?.inputs.dte ?? null, today(), market);
   const inverse = mode === 'inverse';
   // A field that another mode uses stays in sight while it is invalid, since it blocks the results.
   const shows = (path: string, inUse: boolean) => inUse || path in problems;
@@ -56,9 +51,7 @@ export function BoxInputs({ session: { values, problems, answer, scope }, format
       <Card rows heading={indexHeading(index, format)}>
         <NumberRow path="lowK" {...BOX_FIELDS.lowK} />
         <NumberRow path="highK" {...BOX_FIELDS.highK} />
-        <NumberRow path="dte" {...FIELDS.dte} hint={expiry ? writtenDate(expiry) : undefined}>
-          <ExpiryPicker market={market} />
-        </NumberRow>
+        <ExpiryRow session={session} />
         {shows('premium', !inverse) && (
           <NumberRow path="premium" {...premiumField({ mode, premiumUnit }, format)}>
             {(misread === 'looksLikePoints' || misread === 'looksLikeCurrency') && (

@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/layout/Sheet';
-import { comingExpiries } from '@/logic/box/expiries';
+import { comingExpiries, type Expiry } from '@/logic/box/expiries';
 import type { IndexContract } from '@/logic/box/indices';
 import { today } from '@/logic/dates/calendarDate';
 import { format } from '@/state/format';
@@ -14,13 +14,14 @@ import { BOX } from '@/wording/box/screen';
 import { writtenDate } from '@/wording/dates';
 import { daysText } from '@/wording/report';
 
-import { useScope } from '../calculator/formScope';
+interface Props extends Pick<IndexContract, 'market'> {
+  onPick: (expiry: Expiry) => void;
+}
 
-export function ExpiryPicker({ market }: Pick<IndexContract, 'market'>) {
-  const { setValue } = useScope();
-  const [expiries, setExpiries] = useState<ReturnType<typeof comingExpiries> | null>(null);
-  const pick = (days: number) => {
-    setValue('dte', format.number(days));
+export function ExpiryPicker({ market, onPick }: Props) {
+  const [expiries, setExpiries] = useState<Expiry[] | null>(null);
+  const pick = (expiry: Expiry) => {
+    onPick(expiry);
     setExpiries(null);
   };
 
@@ -42,7 +43,7 @@ export function ExpiryPicker({ market }: Pick<IndexContract, 'market'>) {
                 name={`expiry.${date}`}
                 title={writtenDate(date)}
                 value={daysText(days, format)}
-                onPress={() => pick(days)}
+                onPress={() => pick({ date, days })}
               />
             ))}
           </Card>

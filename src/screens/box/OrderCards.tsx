@@ -8,12 +8,14 @@ import { Card } from '@/components/layout/Card';
 import { Hairline } from '@/components/layout/Hairline';
 import { LineItem } from '@/components/results/LineItem';
 import { Table } from '@/components/results/Table';
-import { expiryIn } from '@/logic/box/expiries';
+import { useToday } from '@/device/today';
+import { expiryOf } from '@/logic/box/expiries';
 import { INDICES } from '@/logic/box/indices';
-import { today } from '@/logic/dates/calendarDate';
 import { FORMATS } from '@/state/format';
-import { amountLine, ladderNote, ladderRows, ORDER, orderWords } from '@/wording/box/order';
+import { amountLine, ladderNote, ladderRows, ORDER, orderWords, resizeLabel } from '@/wording/box/order';
 import type { BoxAnswer } from '@/wording/box/report';
+
+import { useScope } from '../calculator/formScope';
 
 async function copy(text: string) {
   const copied = await setStringAsync(text).catch(() => false);
@@ -22,13 +24,15 @@ async function copy(text: string) {
 
 export function OrderCards({ answer }: { answer: BoxAnswer | null }) {
   const drawn = useDeferredValue(answer);
+  const today = useToday();
+  const { setValue } = useScope();
   if (!drawn?.result.order) return null;
 
   const { inputs } = drawn;
   const { order } = drawn.result;
-  const { currency, market } = INDICES[inputs.index];
-  const format = FORMATS[currency];
-  const expiry = expiryIn(inputs.dte, today(), market);
+  const format = FORMATS[INDICES[inputs.index].currency];
+  const expiry = expiryOf(inputs, today)?.date ?? null;
+  const needed = order.forAmount === 'none' ? undefined : order.forAmount?.contracts;
   const { summary, legs, limit, text } = orderWords(inputs, order, expiry, format);
   return (
     <>
@@ -45,6 +49,14 @@ export function OrderCards({ answer }: { answer: BoxAnswer | null }) {
         <Hairline />
         <LineItem {...limit} />
         {order.forAmount && <LineItem {...amountLine(inputs, order.forAmount, format)} />}
+        {needed && !needed.eq(inputs.contracts ?? 1) && (
+          <Button
+            name="useContracts"
+            look="tinted"
+            label={resizeLabel(needed, format)}
+            onPress={() => setValue('contracts', format.number(needed))}
+          />
+        )}
         <Button
           name="copyOrder"
           look="tinted"

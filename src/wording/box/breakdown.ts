@@ -2,6 +2,7 @@ import { INDICES } from '@/logic/box/indices';
 import { sideOf } from '@/logic/box/inputs';
 import { MONEY_MARKET_YEAR } from '@/logic/box/rates';
 import type { Reference } from '@/logic/box/reference';
+import { roundHalfUp } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from '../counts';
@@ -37,6 +38,8 @@ export function boxBreakdown({ inputs, result }: BoxAnswer, format: Format): Sec
   const days = number(inputs.dte);
   const contracts = counted(inputs.contracts ?? 1, 'contract', format);
   const [today, atExpiry, interest] = [money(deal.cashToday), money(deal.cashAtExpiry), money(deal.interest)];
+  // A solved premium has parts of a cent, which many contracts multiply.
+  const premiumPlaces = 2 + String((inputs.contracts ?? 1) - 1 || '').length;
   const afterFees = inputs.fees ? ', after fees' : '';
   const effective = (end: string, start: string) => `(${end} ÷ ${start})^(365 ÷ ${days}) − 1`;
 
@@ -52,7 +55,7 @@ export function boxBreakdown({ inputs, result }: BoxAnswer, format: Format): Sec
         {
           label: borrows ? 'Received today' : 'Paid today',
           value: today,
-          working: `${money(deal.premium)} × ${contracts}${feesTerm(borrows ? '−' : '+', inputs.fees, format)}`,
+          working: `${format.exact(roundHalfUp(deal.premium, premiumPlaces))} × ${contracts}${feesTerm(borrows ? '−' : '+', inputs.fees, format)}`,
         },
         {
           label: borrows ? 'Paid at expiry' : 'Received at expiry',

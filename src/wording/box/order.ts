@@ -2,6 +2,7 @@ import { INDICES } from '@/logic/box/indices';
 import { sideOf, type BoxInputs } from '@/logic/box/inputs';
 import type { Order, OrderLeg } from '@/logic/box/order';
 import type { CalendarDate } from '@/logic/dates/calendarDate';
+import type { Amount } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from '../counts';
@@ -68,6 +69,9 @@ export function orderWords(inputs: BoxInputs, order: Order, expiry: CalendarDate
   ].join('\n');
   return { summary, legs, limit, text };
 }
+
+export const resizeLabel = (contracts: Amount, format: Format): string =>
+  `Make the order ${counted(contracts, 'contract', format)}`;
 
 export function amountLine(
   inputs: BoxInputs,

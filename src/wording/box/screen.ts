@@ -14,6 +14,7 @@ export const BOX = {
   title: 'Box spread',
   pickExpiry: 'Pick a monthly expiry',
   expiries: 'Monthly expiries',
+  expiryPassed: 'This expiry has come. Pick another for a new box.',
   needsReference: 'This needs a reference rate. Type one below.',
   readAsPoints: 'Read it as points',
   readAsCurrency: 'Read it as a total',
@@ -54,6 +55,9 @@ export const premiumField = (
   label: mode === 'debit' ? 'Premium paid' : 'Premium received',
   hint: premiumUnit === 'points' ? 'Index points' : `${format.currency} total for one box`,
 });
+
+export const daysLeftLabel = (days: number, format: Format): string =>
+  `Use the ${counted(days, 'day', format)} left now`;
 
 export const sizeFields = (format: Format) => ({
   fees: { label: 'Fees', hint: `${format.currency} total` },
