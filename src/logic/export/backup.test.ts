@@ -22,6 +22,7 @@ test.each([
   ['as written', text],
   ['with a BOM', `\ufeff${text}`],
   ['indented, with CR LF', `${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`],
+  ['with its times in another zone', text.replace(/T12(:\d\d:00)\.000Z/g, 'T14$1+02:00')],
 ])('every kind of record comes back from a file %s', (_, file) => {
   expect(readable(readBackup(file).records)).toEqual(records);
 });

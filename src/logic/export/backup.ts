@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 
 import { jsonOrNull } from '../text';
 import { preferencesSchema, type Preferences } from '../preferences';
+import { moment } from '../records/calculation';
 import { fromStored, readable, toStored, unwrap, wrap, type Stored } from '../records/stored';
 
 const APP = 'options-premium-calculator';
@@ -13,7 +14,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
 const header = z.object({ app: z.literal(APP), format: z.int().check(z.minimum(1)) });
 
 const body = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: moment,
   preferences: preferencesSchema,
   records: z.array(z.unknown()),
   /** Records that the app could not open when it made the backup, letter for letter. */

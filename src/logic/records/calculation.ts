@@ -23,11 +23,17 @@ const strategyOutputs = {
   maxLoss: limit,
 };
 
+/** In UTC and of one length, however a tool has rewritten it, so that moments sort as text. */
+export const moment = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((text) => new Date(text).toISOString()),
+);
+
 const identity = {
   id: z.string().check(z.minLength(1)),
   title: z.string(),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: moment,
+  updatedAt: moment,
 };
 
 export const calculationSchema = z.union([
