@@ -27,6 +27,10 @@ async function figuresOfEveryRecord(screen) {
   for (const { title } of RECORDS) {
     await screen.byId('history-row').filter({ hasText: title }).click();
     await screen.byId('action-save').waitFor();
+    // The order and the charts are painted after the result card.
+    await screen.page.evaluate(
+      () => new Promise((idle) => requestIdleCallback(() => requestIdleCallback(idle))),
+    );
     figures[title] = await screen
       .byId(/^result-/)
       .evaluateAll((all) => Object.fromEntries(all.map((each) => [each.dataset.testid, each.innerText])));

@@ -91,6 +91,25 @@ test('one symbol’s quote does not stay on as the price of a symbol that has no
   await expectValues(screen, { ticker: 'AAPL', underlyingPrice: '' });
 });
 
+test('after a restart a looked-up price has its date again, and is still no other symbol’s', async () => {
+  const screen = await openCoveredCall();
+  await pick(screen, 'SPY');
+  await expectValues(screen, { underlyingPrice: '512.34' });
+  await screen.page.clock.setFixedTime(daysBefore(NOW, -4));
+  await screen.go('/strategies/covered-call');
+  await expectResults(screen, { quoteStatus: 'SPY price as of 14 Mar 2025 (stale)' });
+  await screen.fill({ 'shortCall.strike': 520, 'shortCall.premium': 4 });
+  const onImage = screen.page.waitForFunction(() =>
+    document.querySelector('[data-testid="share-card"]')?.textContent.includes('14 Mar 2025 (stale)'),
+  );
+  await screen.press('share');
+  await onImage;
+
+  await pick(screen, 'ZZZQ');
+  await expectPhrase(screen, 'result-quoteStatus', 'Unknown symbol ZZZQ');
+  await expectValues(screen, { underlyingPrice: '' });
+});
+
 test('when the backend refuses, an earlier price serves, and without one the price is typed', async () => {
   const screen = await openCoveredCall();
   await pick(screen, 'SPY');

@@ -18,6 +18,12 @@ function drive(page: Page, url: string) {
       await page.goto(url + route);
       await page.getByRole('heading').first().waitFor();
     },
+    /** Opens a route in a second tab of the same profile. */
+    async otherTab(route: string) {
+      const other = drive(await page.context().newPage(), url);
+      await other.go(route);
+      return other;
+    },
     async fill(fields: Record<string, string | number>) {
       for (const [name, value] of Object.entries(fields)) await byId(`input-${name}`).fill(String(value));
     },

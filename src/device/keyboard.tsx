@@ -10,4 +10,6 @@ export function KeyboardScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView bottomOffset={ROOM_BELOW} keyboardDismissMode="on-drag" {...props} />;
 }
 
-export const useKeyboardUp = (): boolean => useKeyboardState((state) => state.isVisible);
+/** How much of the screen the keyboard covers. An edge-to-edge window does not shrink for it. */
+export const useKeyboardHeight = (): number =>
+  useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));

@@ -2,4 +2,4 @@
 export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as KeyboardScrollView } from 'react-native';
 
-export const useKeyboardUp = (): boolean => false;
+export const useKeyboardHeight = (): number => 0;

@@ -9,8 +9,10 @@ import {
 import { datedName } from '@/logic/export/fileName';
 import { preferenceChanges, type Preferences } from '@/logic/preferences';
 import { planMerge, type Merge } from '@/logic/records/merge';
+import { readable } from '@/logic/records/stored';
 import { byteLength } from '@/logic/text';
 
+import { followRecord } from './drafts';
 import { historyStorage } from './history';
 import { changeSettings, useStoredSettings } from './settings';
 
@@ -58,6 +60,7 @@ export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
 /** Merges against what is stored now, not what the preview saw. After a failure it can be run again. */
 export async function applyRestore({ backup, preferences }: RestorePlan): Promise<Merge> {
   const merge = await historyStorage.merge(backup.records);
-  await changeSettings(preferences);
+  for (const record of readable(merge.writes)) followRecord(record, useStoredSettings.getState());
+  if (Object.keys(preferences).length > 0) await changeSettings(preferences);
   return merge;
 }

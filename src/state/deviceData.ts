@@ -8,13 +8,12 @@ import { deviceStore } from './deviceStore';
 import { discardDraft } from './drafts';
 import { useFeedback } from './feedback';
 import { useSentRequests } from './market';
-import { askPurchases } from './purchases';
 import { clearHistory } from './savedList';
 import { changeSettings, useStoredSettings } from './settings';
 
 export const readHoldings = () => takeInventory(deviceStore);
 
-/** Back to a first launch, except that "Stay offline" stays on: erasing must not start any request. */
+/** Back to a first launch, except for the purchase and "Stay offline": erasing must not start any request. */
 export async function eraseEverything(): Promise<void> {
   const { stayOffline } = useStoredSettings.getState();
   await clearHistory();
@@ -25,5 +24,4 @@ export async function eraseEverything(): Promise<void> {
   useStoredSettings.setState({ ...FIRST_SETTINGS, stayOffline });
   if (stayOffline) await changeSettings({ stayOffline });
   sweepSharedFiles('all');
-  await askPurchases('isAdsRemoved');
 }

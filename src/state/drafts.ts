@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Defaults } from '@/logic/forms/calculator';
 import { inputsSchema, toTyped } from '@/logic/forms/schemas';
 import { calculatorIdOf, type Calculation, type CalculatorId } from '@/logic/records/calculation';
-import { CALCULATORS } from '@/logic/records/calculators';
+import { CALCULATOR_IDS, CALCULATORS } from '@/logic/records/calculators';
 import { createDraftStorage, type Draft, type Drafts } from '@/storage/drafts';
 
 import { deviceStore } from './deviceStore';
@@ -11,24 +11,37 @@ import { format } from './format';
 
 const storage = createDraftStorage(deviceStore, format);
 
-/** `kept` is false while the device refuses to store what is typed. */
-export const useDrafts = create<{ drafts: Drafts; kept: boolean }>(() => ({ drafts: {}, kept: true }));
+/** `unstored` marks the drafts that the device has refused to store. */
+export const useDrafts = create<{ drafts: Drafts; unstored: Partial<Record<CalculatorId, boolean>> }>(() => ({
+  drafts: {},
+  unstored: {},
+}));
 
-const noteKept = (kept: boolean) => useDrafts.getState().kept !== kept && useDrafts.setState({ kept });
+function noteRefused(id: CalculatorId, refused: boolean) {
+  const { unstored } = useDrafts.getState();
+  if (Boolean(unstored[id]) !== refused) useDrafts.setState({ unstored: { ...unstored, [id]: refused } });
+}
+
+const show = (id: CalculatorId, draft: Draft | undefined) =>
+  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [id]: draft } }));
 
 function put(id: CalculatorId, draft: Draft | null) {
-  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [id]: draft ?? undefined } }));
+  show(id, draft ?? undefined);
   storage.write(id, draft).then(
-    () => noteKept(true),
-    () => noteKept(false),
+    () => noteRefused(id, false),
+    () => noteRefused(id, true),
   );
 }
 
 /** The same for the same numbers, however they were typed. Null when some text is not a number. */
 function fingerprint(id: CalculatorId, values: unknown): string | null {
   const read = inputsSchema(CALCULATORS[id], format.separators).safeParse(values);
-  return read.success ? JSON.stringify(read.data) : null;
+  // Saving a box adds its reference, which is none of the user's work.
+  return read.success ? JSON.stringify({ ...(read.data as object), reference: undefined }) : null;
 }
+
+const typedFrom = (record: Calculation) =>
+  toTyped(CALCULATORS[calculatorIdOf(record)], record.inputs, format);
 
 export const draftOf = (id: CalculatorId): Draft | undefined => useDrafts.getState().drafts[id];
 
@@ -38,9 +51,16 @@ export const blankValues = (id: CalculatorId, defaults: Defaults): unknown =>
 export async function loadDrafts() {
   await storage.readAll().then(
     (drafts) => useDrafts.setState({ drafts }),
-    () => noteKept(false),
+    () => CALCULATOR_IDS.forEach((id) => noteRefused(id, true)),
   );
 }
+
+/** Takes up what another browser tab has stored for a calculator. */
+export const reloadDraft = (id: CalculatorId): Promise<void> =>
+  storage.readAll().then(
+    (drafts) => show(id, drafts[id]),
+    () => {},
+  );
 
 export const keepTyped = (id: CalculatorId, values: unknown) =>
   put(id, { recordId: null, savedInputs: null, ...draftOf(id), values });
@@ -62,6 +82,18 @@ export function hasUnsavedWork(id: CalculatorId, defaults: Defaults): boolean {
 /** Replaces whatever the record's calculator holds: ask first if `hasUnsavedWork`. */
 export function openInCalculator(record: Calculation) {
   const id = calculatorIdOf(record);
-  const values = toTyped(CALCULATORS[id], record.inputs, format);
+  const values = typedFrom(record);
   put(id, { values, recordId: record.id, savedInputs: fingerprint(id, values) });
+}
+
+/** Whether the record that a calculator was opened from holds other inputs by now. */
+export function hasMovedOn(record: Calculation): boolean {
+  const id = calculatorIdOf(record);
+  return fingerprint(id, typedFrom(record)) !== draftOf(id)?.savedInputs;
+}
+
+/** Has a calculator that shows this record, and nothing unsaved, show its new version. */
+export function followRecord(record: Calculation, defaults: Defaults) {
+  const id = calculatorIdOf(record);
+  if (draftOf(id)?.recordId === record.id && !hasUnsavedWork(id, defaults)) openInCalculator(record);
 }

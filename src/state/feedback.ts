@@ -9,13 +9,18 @@ const storage = createFeedbackStorage(deviceStore);
 /** The message being written, kept like a calculator's draft. */
 export const useFeedback = create<Feedback>(() => BLANK_FEEDBACK);
 
+/** True while the device refuses to store the message, which then lasts until the app closes. */
+export const useFeedbackUnstored = create<boolean>(() => false);
+
 export async function loadFeedback(): Promise<void> {
   const kept = await storage.read().catch(() => null);
   if (kept && useFeedback.getState().message === '') useFeedback.setState(kept);
 }
 
-/** If storage fails, the message still lasts until the app closes. */
 export function editFeedback(changes: Partial<Feedback>): void {
   useFeedback.setState(changes);
-  storage.write(useFeedback.getState()).catch(() => {});
+  storage.write(useFeedback.getState()).then(
+    () => useFeedbackUnstored.setState(false),
+    () => useFeedbackUnstored.setState(true),
+  );
 }

@@ -46,8 +46,8 @@ export async function renameCalculation(id: string, title: string): Promise<void
 /** Answers with how many deletions Undo now covers: this one, and those whose time had not run out. */
 export async function deleteCalculation(id: string, undoMs: number): Promise<number> {
   const removed = await historyStorage.remove(id);
-  const earlier = Date.now() < undoable.until ? undoable.removed : [];
-  undoable = { removed: removed ? [...earlier, removed] : earlier, until: Date.now() + undoMs };
+  const earlier = performance.now() < undoable.until ? undoable.removed : [];
+  undoable = { removed: removed ? [...earlier, removed] : earlier, until: performance.now() + undoMs };
   showInPlace(id, null);
   return undoable.removed.length;
 }

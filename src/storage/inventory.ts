@@ -25,6 +25,6 @@ export function takeInventory(store: KeyValueStore): Promise<Holding[]> {
   );
 }
 
-/** Spares other keys, which on the web may belong to another page of the same origin. */
+/** Spares the purchase, and other keys, which on the web may belong to another page of the same origin. */
 export const removeEverything = (store: KeyValueStore): Promise<void> =>
-  removeUnder(store, ...Object.values(KEYS));
+  removeUnder(store, ...Object.values(KEYS).filter((key) => key !== KEYS.purchase));

@@ -34,6 +34,8 @@ export const EMPTY_BREAKDOWN: Section[] = [
   { heading: 'Working', lines: [], note: 'Fill in the inputs to see each step with your own numbers.' },
 ];
 
+export const BLOCKED_BREAKDOWN: Section[] = [{ heading: 'Working', lines: [], note: CALCULATOR.fixFirst }];
+
 export const RESET_QUESTION: Question = {
   title: 'Reset this calculator?',
   message: 'The inputs are cleared. What is saved in History stays.',
@@ -46,6 +48,13 @@ export const updateQuestion = (title: string): Question => ({
   message: `These inputs came from “${title}”.`,
   confirm: 'Update',
   alternative: 'Save as new',
+});
+
+export const overwriteQuestion = (title: string): Question => ({
+  title: 'The saved record has changed',
+  message: `“${title}” was changed after these inputs came from it, as by a restore. Updating it loses that change.`,
+  confirm: 'Save as new',
+  alternative: 'Update anyway',
 });
 
 export const fieldName = (label: string, hint?: string): string => (hint ? `${label}, ${hint}` : label);

@@ -54,5 +54,8 @@ export function defaultTitle(content: Content, format: Format): string {
   return present(words.join(' '), detail).join(', ');
 }
 
+/** What is left is the same in whichever locale the numbers were written. */
+const withoutMarks = (title: string) => title.replace(/[\s.,'’$€]/g, '');
+
 export const hasOwnTitle = (record: Calculation, format: Format): boolean =>
-  record.title !== defaultTitle(record, format);
+  withoutMarks(record.title) !== withoutMarks(defaultTitle(record, format));

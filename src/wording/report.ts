@@ -57,6 +57,11 @@ export interface Help {
 export const present = <Item>(...items: (Item | false | null | undefined | '' | 0)[]): Item[] =>
   items.filter((item): item is Item => Boolean(item));
 
+export const spokenResult = ({ headline: { label, value }, verdict }: Report): string =>
+  value === NO_FIGURE
+    ? ''
+    : present(`${label} ${value}`, verdict?.word !== NO_FIGURE && verdict?.word).join('. ');
+
 /** Leaves out the lines that cannot be computed yet, and the sections that are then empty. */
 export const knownSections = (...sections: Section[]): Section[] =>
   sections

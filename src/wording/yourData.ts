@@ -38,7 +38,7 @@ export const HOLDING_NAMES = {
 export const ERASE: Question = {
   title: 'Erase everything?',
   message:
-    'History, drafts, looked-up prices and settings are deleted from this device, with no undo. Your backup files are not touched, and Stay offline is left as it is.',
+    'History, drafts, looked-up prices and settings are deleted from this device, with no undo. Your backup files are not touched, and a purchase and Stay offline are left as they are.',
   confirm: 'Erase everything',
   destructive: true,
 };

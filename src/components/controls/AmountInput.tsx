@@ -20,6 +20,7 @@ export function AmountInput({ whole, ...input }: InputProps & { value: string; w
       style={[styles.frame, CONTAINMENT.flow]}>
       <Input
         {...input}
+        align="right"
         inputMode={whole ? 'numeric' : 'decimal'}
         autoCorrect={false}
         style={[styles.amount, fitted < TYPE.input.fontSize && { fontSize: Math.max(SMALLEST, fitted) }]}
@@ -30,5 +31,5 @@ export function AmountInput({ whole, ...input }: InputProps & { value: string; w
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  amount: { display: 'flex', width: '100%', textAlign: 'right' },
+  amount: { display: 'flex', width: '100%' },
 });

@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/theme/measures';
 import { themedStyles, usePalette } from '@/theme/scheme';
@@ -10,6 +10,7 @@ export interface InputProps extends TextInputProps {
   name: string;
   label: string;
   invalid?: boolean;
+  align?: 'right';
   ref?: Ref<TextInput>;
 }
 
@@ -17,7 +18,12 @@ const BORDER = 2;
 /** From a field's edge to its text. */
 export const INPUT_INSET = BORDER + SPACE.s;
 
-export function Input({ name, label, invalid, style, onFocus, onBlur, ...rest }: InputProps) {
+/** Android takes a right-aligned single line for one that scrolls sideways, and keeps drags from the page. */
+const RIGHT_ALIGNED = Platform.select<TextInputProps>({
+  android: { multiline: true, numberOfLines: 1, submitBehavior: 'blurAndSubmit' },
+});
+
+export function Input({ name, label, invalid, align, style, onFocus, onBlur, ...rest }: InputProps) {
   const styles = useStyles();
   const { text } = usePalette();
   const [focused, setFocused] = useState(false);
@@ -36,7 +42,14 @@ export function Input({ name, label, invalid, style, onFocus, onBlur, ...rest }:
         setFocused(false);
         onBlur?.(event);
       }}
-      style={[styles.input, focused && styles.focused, invalid && styles.invalid, style]}
+      style={[
+        styles.input,
+        align && styles[align],
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+      {...(align && RIGHT_ALIGNED)}
       {...rest}
     />
   );
@@ -58,6 +71,7 @@ const useStyles = themedStyles(({ text, well, fill, tint }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  right: { textAlign: 'right' },
   focused: { borderColor: fill.blue },
   invalid: { color: text.red, borderColor: fill.red, backgroundColor: tint.red },
 }));

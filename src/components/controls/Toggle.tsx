@@ -16,7 +16,7 @@ export function Toggle({ name, label, value, onChange }: Props) {
   return (
     <Switch
       testID={`action-${name}`}
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       hitSlop={SPACE.s}

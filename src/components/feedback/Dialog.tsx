@@ -7,20 +7,22 @@ import { ACTIONS } from '@/wording/actions';
 import type { Question, Reply } from '@/wording/question';
 
 import { Button } from '../controls/Button';
+import { DoubleTapGuard } from '../controls/DoubleTapGuard';
 import { Text } from '../controls/Text';
 import { Overlay } from '../layout/Overlay';
 
 interface Props {
   question: Question;
   onReply: (reply: Reply) => void;
+  onShow?: () => void;
   children?: ReactNode;
 }
 
-export function Dialog({ question, onReply, children }: Props) {
+export function Dialog({ question, onReply, onShow, children }: Props) {
   const styles = useStyles();
   const { title, message, confirm, destructive, alternative } = question;
   return (
-    <Overlay label={title} onDismiss={() => onReply('cancel')} place="center">
+    <Overlay label={title} onDismiss={() => onReply('cancel')} onShow={onShow} place="center">
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <Text role="heading" variant="title" align="center">
@@ -32,13 +34,16 @@ export function Dialog({ question, onReply, children }: Props) {
             </Text>
           )}
           {children}
-          <Button
-            name="confirm"
-            look="filled"
-            destructive={destructive}
-            label={confirm}
-            onPress={() => onReply('confirm')}
-          />
+          {/* The dialog can open with this button under the finger. */}
+          <DoubleTapGuard taps={destructive ? 1 : 0}>
+            <Button
+              name="confirm"
+              look="filled"
+              destructive={destructive}
+              label={confirm}
+              onPress={() => onReply('confirm')}
+            />
+          </DoubleTapGuard>
           {alternative && (
             <Button
               name="alternative"

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { useAnnouncement } from '@/device/announce';
+import { useKeyboardHeight } from '@/device/keyboard';
 import { useReducedMotion } from '@/device/motion';
 import { RADIUS, SIZE, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
@@ -21,10 +22,15 @@ interface Message {
   text: string;
   failed?: boolean;
   onUndo?: () => void;
+  /** What its Undo acts on, for `withdrawToast`. */
+  about?: string;
 }
+
+let latest: Message | undefined;
 
 /** Shows a passing message. A new one replaces the last. */
 export function toast(message: Message) {
+  latest = message;
   Toast.show({
     type: 'message',
     props: message,
@@ -32,15 +38,22 @@ export function toast(message: Message) {
   });
 }
 
+/** Takes back an Undo whose subject has been replaced. */
+export function withdrawToast(about: string) {
+  if (latest?.about === about) Toast.hide();
+}
+
 function Bar({ text, failed, onUndo }: Message) {
   const styles = useStyles();
   useAnnouncement(text);
+  // The library keeps clear of the keyboard on iOS alone.
+  const covered = useKeyboardHeight() + SPACE.s - useSafeAreaInsets().bottom - BOTTOM_OFFSET;
   const undo = () => {
     Toast.hide();
     onUndo?.();
   };
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, covered > 0 && { marginBottom: covered }]}>
       <View role="alert" aria-live="polite" testID="toast" style={styles.bar}>
         <Icon name={failed ? 'alert-circle' : 'checkmark-circle'} tone={failed ? 'red' : 'green'} />
         <Text style={styles.text}>{text}</Text>
@@ -61,6 +74,7 @@ export function ToastHost() {
     <Toast
       config={config}
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={bottom + BOTTOM_OFFSET}
       animationConfig={animationConfig}
     />

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { matchSymbols } from './matchSymbols';
+import { matchSymbols, symbolMeant } from './matchSymbols';
 import { SYMBOL_NAMES } from './symbolNames';
 
 const symbolsFor = (typed, known = []) => matchSymbols(typed, known).map((match) => match.symbol);
@@ -48,4 +48,17 @@ test('gives at most five matches, each once', () => {
     }),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test.each([
+  ['apple', 'AAPL'],
+  ['Tesla', 'TSLA'],
+  ['coca cola', 'KO'],
+  ['f', 'F'],
+  ['nv', 'NV'],
+  ['ford', 'FORD'],
+  ['vfiax', 'VFIAX'],
+  ['?', undefined],
+])('Enter on "%s" looks up %s', (typed, symbol) => {
+  expect(symbolMeant(typed, [])).toBe(symbol);
 });

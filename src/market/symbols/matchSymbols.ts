@@ -46,3 +46,15 @@ export function matchSymbols(typed: string, known: readonly string[]): SymbolMat
     .slice(0, MOST_MATCHES)
     .map((symbol) => ({ symbol, name: SYMBOL_NAMES[symbol] ?? null }));
 }
+
+/** Shorter words are as likely to be some other company's symbol. */
+const SHORTEST_NAME = 5;
+
+/** What Enter looks up. "F" is Ford, not the best match for "F…", while "apple" is a name. */
+export function symbolMeant(typed: string, known: readonly string[]): string | undefined {
+  const symbol = normalizeSymbol(typed);
+  const best = matchSymbols(typed, known)[0]?.symbol;
+  if (!symbol || !best) return symbol ?? best;
+  const named = symbol.length >= SHORTEST_NAME && `${wordsOfName(best)} `.includes(`${asWords(typed)} `);
+  return named ? best : symbol;
+}

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { toast } from '@/components/feedback/toast';
+import { toast, withdrawToast } from '@/components/feedback/toast';
 import { Page } from '@/components/layout/Page';
 import { SlideIn } from '@/components/layout/SlideIn';
 import { SlimResult } from '@/components/results/SlimResult';
@@ -12,15 +11,16 @@ import type { Content } from '@/logic/records/calculation';
 import { discardDraft, useDrafts } from '@/state/drafts';
 import { ask } from '@/state/questions';
 import { CONTAINMENT } from '@/theme/containment';
-import { SIZE, SPACE } from '@/theme/measures';
+import { SIZE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
-import { CALCULATOR, RESET_QUESTION } from '@/wording/calculator';
+import { BLOCKED_BREAKDOWN, CALCULATOR, RESET_QUESTION } from '@/wording/calculator';
 import type { Help, Report, Section } from '@/wording/report';
 
 import { TabHeader } from '../shell/TabHeader';
 import { ProblemsContext, ScopeContext } from './formScope';
 import { ResultCard } from './ResultCard';
 import { saveToHistory } from './save';
+import { SaveButton } from './SaveButton';
 import { ShareCard, type Shared } from './ShareCard';
 import type { Session } from './useCalculator';
 import { useLatest } from './useLatest';
@@ -36,7 +36,7 @@ interface Props<Inputs, Result> {
   breakdown: (answer: Answer<Inputs, Result>) => Section[];
   /** Null while there is nothing to save or share. */
   content: (answer: Answer<Inputs, Result>) => Content | null;
-  share?: (answer: Answer<Inputs, Result>) => Shared;
+  share?: (answer: Answer<Inputs, Result>) => Shared | Promise<Shared>;
   aboveFigure?: ReactNode;
   belowFigure?: ReactNode;
   children: ReactNode;
@@ -47,9 +47,8 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
   const { title, help, session, report, breakdown, share, aboveFigure, belowFigure, children } = props;
   const { id, scope, answer, problems } = session;
   const styles = useStyles();
-  const draftKept = useDrafts((state) => state.kept);
+  const draftKept = useDrafts((state) => !state.unstored[id]);
   const [scrolled, setScrolled] = useState(false);
-  const [saving, setSaving] = useState(false);
   const [sharing, setSharing] = useState<(Shared & { report: Report }) | null>(null);
   const latest = useLatest(props);
 
@@ -67,18 +66,21 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
     );
   }
 
-  async function save() {
+  function save() {
     const { values } = latest().session;
-    setSaving(true);
-    await whenComplete((content) => saveToHistory(id, values, content));
-    setSaving(false);
+    return whenComplete((content) => saveToHistory(id, values, content));
   }
 
   const startSharing = () =>
-    whenComplete((_, valid) => setSharing({ ...latest().share!(valid), report: latest().report }));
+    whenComplete(async (_, valid) => {
+      const now = latest();
+      setSharing({ ...(await now.share!(valid)), report: now.report });
+    });
 
   async function reset() {
-    if ((await ask(RESET_QUESTION)) === 'confirm') discardDraft(id);
+    if ((await ask(RESET_QUESTION)) !== 'confirm') return;
+    withdrawToast(id);
+    discardDraft(id);
   }
 
   return (
@@ -94,7 +96,7 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
             onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > FIGURE_TOP)}>
             <ResultCard
               report={report}
-              breakdown={() => (answer ? breakdown(answer) : [])}
+              breakdown={() => (answer ? breakdown(answer) : BLOCKED_BREAKDOWN)}
               above={aboveFigure}
               below={belowFigure}
               onReset={reset}
@@ -108,15 +110,7 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
               <SlimResult figure={report.headline} />
             </SlideIn>
           )}
-          <View style={styles.floating}>
-            <Button
-              name="save"
-              look="filled"
-              icon="bookmark-outline"
-              label={CALCULATOR.save}
-              onPress={saving ? () => {} : save}
-            />
-          </View>
+          <SaveButton onSave={save} />
         </View>
       </ProblemsContext>
     </ScopeContext>
@@ -127,14 +121,4 @@ const useStyles = themedStyles(({ page }) => ({
   screen: { flex: 1, overflow: 'hidden' },
   page: { ...StyleSheet.absoluteFill, backgroundColor: page },
   content: { paddingBottom: SIZE.floatingRoom },
-  floating: {
-    position: 'absolute',
-    bottom: SPACE.l,
-    alignSelf: 'center',
-    alignItems: 'flex-start',
-    width: '100%',
-    maxWidth: SIZE.column,
-    paddingHorizontal: SPACE.l,
-    pointerEvents: 'box-none',
-  },
 }));

@@ -13,7 +13,7 @@ import { ReportDetails } from '@/components/results/ReportDetails';
 import { useAnnouncement } from '@/device/announce';
 import { SPACE } from '@/theme/measures';
 import { CALCULATOR, EMPTY_BREAKDOWN } from '@/wording/calculator';
-import type { Report, Section } from '@/wording/report';
+import { spokenResult, type Report, type Section } from '@/wording/report';
 
 interface Props {
   report: Report;
@@ -30,7 +30,7 @@ export function ResultCard({ report, breakdown, above, below, onReset, onShare }
   const [open, setOpen] = useState(false);
   const toggle = () => setOpen((was) => !was);
   const sections = open ? breakdown() : null;
-  useAnnouncement(`${report.headline.label} ${report.headline.value}`);
+  useAnnouncement(spokenResult(report));
 
   return (
     <Card style={styles.card}>

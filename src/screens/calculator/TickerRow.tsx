@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Input } from '@/components/controls/Input';
 import { InputRow } from '@/components/controls/InputRow';
-import { matchSymbols, type SymbolMatch } from '@/market/symbols/matchSymbols';
+import { useAnnouncement } from '@/device/announce';
+import { matchSymbols, symbolMeant, type SymbolMatch } from '@/market/symbols/matchSymbols';
 import { lookups, useMayConnect } from '@/state/market';
 import type { Tone } from '@/theme/palette';
 import { lookingUpText, quoteDateText, TICKER, unknownSymbolText } from '@/wording/ticker';
@@ -43,12 +44,12 @@ export function TickerRow() {
   const scope = useScope();
   const { value: ticker, set } = useField<string | null>('ticker');
   const price = useField<string>('underlyingPrice').value;
-  const { status, lookUp } = useQuoteLookup();
   const mayConnect = useMayConnect();
   const [known, setKnown] = useState<string[]>([]);
   const [query, setQuery] = useState<string | null>(null);
 
   const searching = query !== null && query === ticker && query.trim() !== '';
+  const { status, lookUp } = useQuoteLookup(searching ? null : (ticker ?? null));
   const matches = searching ? offers(query, known) : [];
   const pick = (symbol: string) => {
     setQuery(null);
@@ -59,6 +60,7 @@ export function TickerRow() {
   const note = searching
     ? searchNote && { text: searchNote, tone: 'orange' as const }
     : status && status.symbol === ticker && status.price === price && statusNote(status);
+  useAnnouncement(note ? note.text : '');
   const order = inFieldOrder(scope, 'ticker');
 
   return (
@@ -74,6 +76,7 @@ export function TickerRow() {
       <Input
         {...order}
         name="ticker"
+        align="right"
         label={TICKER.label}
         placeholder={TICKER.placeholder}
         value={ticker ?? ''}
@@ -87,8 +90,7 @@ export function TickerRow() {
           setQuery(text);
         }}
         onSubmitEditing={() => {
-          // Only what was typed is looked up unasked: "F" is Ford, not the best match for "F…".
-          const symbol = normalizeSymbol(ticker ?? '') ?? matches[0]?.symbol;
+          const symbol = symbolMeant(ticker ?? '', known);
           if (symbol) pick(symbol);
           order.onSubmitEditing();
         }}
@@ -98,4 +100,4 @@ export function TickerRow() {
   );
 }
 
-const styles = StyleSheet.create({ input: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({ input: { flex: 1 } });

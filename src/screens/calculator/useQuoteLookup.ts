@@ -1,5 +1,5 @@
 import type { Quote } from '@contract/replies';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { ruleOf, writeField } from '@/logic/forms/fields';
 import type { Cached } from '@/market/lookups';
@@ -14,11 +14,32 @@ export type QuoteStatus = { symbol: string; price: string } & (
   { state: 'waiting' | 'unknown' | 'unavailable' } | { state: 'filled'; asOf: string; stale: boolean }
 );
 
-/** Fills the underlying price from the cache at once, and from the backend when it answers. */
-export function useQuoteLookup() {
+const filledFrom = (quote: Cached<Quote>): QuoteStatus => ({
+  symbol: quote.symbol,
+  price: writeField(quote.price, ruleOf('underlyingPrice'), format),
+  state: 'filled',
+  asOf: quote.asOf,
+  stale: isStale(quote.fetchedAt, quote.asOf, new Date()),
+});
+
+/**
+ * Fills the underlying price from the cache at once, and from the backend when it answers.
+ * `standing` is the symbol in the field, or null during a search.
+ */
+export function useQuoteLookup(standing: string | null) {
   const { getValues, setValue } = useScope();
   const [status, setStatus] = useState<QuoteStatus | null>(null);
   const latest = useRef(0);
+
+  // A draft or a record can bring back a price that was looked up days ago, which needs its date again.
+  const unexplained = standing === status?.symbol ? null : standing;
+  useEffect(() => {
+    if (!unexplained) return;
+    const turn = latest.current;
+    void lookups.cachedQuote(unexplained).then((quote) => {
+      if (quote && turn === latest.current) setStatus(filledFrom(quote));
+    });
+  }, [unexplained]);
 
   async function lookUp(symbol: string) {
     latest.current += 1;
@@ -27,15 +48,10 @@ export function useQuoteLookup() {
     const stillWanted = () =>
       turn === latest.current && getValues('ticker') === symbol && getValues('underlyingPrice') === price;
     const fill = (quote: Cached<Quote>) => {
-      price = writeField(quote.price, ruleOf('underlyingPrice'), format);
+      const filled = filledFrom(quote);
+      price = filled.price;
       setValue('underlyingPrice', price);
-      setStatus({
-        symbol,
-        price,
-        state: 'filled',
-        asOf: quote.asOf,
-        stale: isStale(quote.fetchedAt, quote.asOf, new Date()),
-      });
+      setStatus(filled);
     };
 
     // Another symbol's quote would pass for this one's if the lookup failed.

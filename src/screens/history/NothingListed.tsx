@@ -11,7 +11,8 @@ import { HISTORY } from '@/wording/history';
 export function NothingListed({ onShowAll }: { onShowAll: () => void }) {
   const { status, records } = useSavedList();
 
-  if (status === 'loading') return <ActivityIndicator aria-label={HISTORY.loading} style={styles.waiting} />;
+  if (status === 'loading')
+    return <ActivityIndicator accessibilityLabel={HISTORY.loading} style={styles.waiting} />;
   if (status === 'failed') {
     return (
       <Placard icon="alert-circle-outline" title={HISTORY.failed} hint={HISTORY.failedHint}>

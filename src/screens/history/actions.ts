@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 
-import { toast, UNDO_MS } from '@/components/feedback/toast';
+import { toast, UNDO_MS, withdrawToast } from '@/components/feedback/toast';
 import { calculatorIdOf, type Calculation } from '@/logic/records/calculation';
 import { hasUnsavedWork, openInCalculator } from '@/state/drafts';
 import { format } from '@/state/format';
+import { findCalculation } from '@/state/history';
 import { ask } from '@/state/questions';
 import { clearHistory, deleteCalculation, undoDeletions } from '@/state/savedList';
 import { useStoredSettings } from '@/state/settings';
@@ -17,7 +18,11 @@ export async function reopen(record: Calculation) {
     ? await ask(replaceUnsaved(record))
     : 'confirm';
   if (reply === 'cancel') return;
-  if (reply === 'confirm') openInCalculator(record);
+  if (reply === 'confirm') {
+    withdrawToast(id);
+    // Another browser tab may have updated it since the list was read.
+    openInCalculator((await findCalculation(record.id).catch(() => null)) ?? record);
+  }
   router.navigate(calculatorRoute(id), { withAnchor: true });
 }
 

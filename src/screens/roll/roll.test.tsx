@@ -1,8 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 
 import { ROLL_INPUTS } from '@/logic/records/testing/samples';
 
-import { expectResults, fill, launchApp, press, type } from '../../../jest/app';
+import { expectResults, fill, launchApp, press, settle, type } from '../../../jest/app';
 
 test('the phone ticks when the verdict changes, and only then', async () => {
   await launchApp('/roll');
@@ -24,4 +25,14 @@ test('the phone ticks when the verdict changes, and only then', async () => {
 
   await type('newPremium', '3');
   expect(selectionAsync).toHaveBeenCalledTimes(2);
+});
+
+test('a screen reader says the result, the verdict and a field’s error once the typing pauses', async () => {
+  const say = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await launchApp('/roll');
+  await fill(ROLL_INPUTS);
+  await settle(1000);
+  await type('buyback', '-1');
+  await settle(1000);
+  expect(say.mock.calls.flat()).toEqual(['Net roll credit $200.00. Roll', expect.stringMatching(/negative/)]);
 });

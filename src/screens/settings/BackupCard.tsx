@@ -72,7 +72,7 @@ export function BackupCard({ onStored }: { onStored: () => void }) {
           onPress={() => attempt(pick, BACKUP.notPlanned)}
         />
       </Card>
-      {busy && <ActivityIndicator aria-label={BACKUP.working} />}
+      {busy && <ActivityIndicator accessibilityLabel={BACKUP.working} />}
       {outcome && <Outcome {...outcome} />}
       {plan && (
         <Dialog

@@ -48,6 +48,7 @@ export function DefaultField({ name }: { name: keyof Defaults }) {
         invalid={problem !== null}
         whole={rule.whole}
         selectTextOnFocus
+        returnKeyType="done"
         onChangeText={edit}
         onBlur={() => !problem && setTyped(null)}
       />

@@ -12,8 +12,9 @@ import { Card } from '@/components/layout/Card';
 import { appVersion, feedbackAddress } from '@/device/appInfo';
 import { composeMail } from '@/device/mail';
 import type { Letter } from '@/logic/export/letter';
-import { editFeedback, loadFeedback, useFeedback } from '@/state/feedback';
+import { editFeedback, loadFeedback, useFeedback, useFeedbackUnstored } from '@/state/feedback';
 import { SIZE, SPACE } from '@/theme/measures';
+import { CALCULATOR } from '@/wording/calculator';
 import {
   CATEGORIES,
   CATEGORY_OPTIONS,
@@ -35,6 +36,7 @@ async function copy(letter: Letter) {
 
 export function FeedbackScreen() {
   const { category, message } = useFeedback();
+  const unstored = useFeedbackUnstored();
   const [blank, setBlank] = useState(false);
   const [outcome, setOutcome] = useState<OutcomeText | null>(null);
   const [, run] = useTask();
@@ -79,6 +81,7 @@ export function FeedbackScreen() {
         />
         {blank && <FieldError name="message" message={FEEDBACK.blank} />}
       </Card>
+      {unstored && <Notice tone="orange" text={CALCULATOR.draftNotKept} />}
       {outcome && <Outcome {...outcome} />}
       {address ? (
         <Button

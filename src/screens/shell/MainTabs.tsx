@@ -35,6 +35,8 @@ export function MainTabs() {
   return (
     <Tabs
       tabBar={adAboveTabs}
+      // A browser's Back retraces every step; Android's goes to the first tab.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: text.blue,

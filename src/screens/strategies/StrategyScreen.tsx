@@ -18,6 +18,7 @@ import {
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
 import { NumberRow } from '../calculator/NumberRow';
+import { priceSource } from '../calculator/priceSource';
 import { RiskCard } from '../calculator/RiskCard';
 import { SHARED_CHART_WIDTH } from '../calculator/ShareCard';
 import { TickerRow } from '../calculator/TickerRow';
@@ -41,10 +42,11 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
       report={strategyReport(strategy, answer, format)}
       breakdown={(valid) => strategyBreakdown(strategy, valid, format)}
       content={(valid) => strategyContent(strategy.id, valid)}
-      share={({ inputs, result }) => ({
+      share={async ({ inputs, result }) => ({
         title: withTicker(strategy.name, inputs.ticker),
         trade: strategyTrade(strategy, inputs, format),
         chart: result.risk && <RiskChart risk={result.risk} format={format} width={SHARED_CHART_WIDTH} />,
+        source: await priceSource(inputs),
       })}>
       <Card rows>
         <TickerRow />

@@ -21,6 +21,7 @@ import { CalculatorPage } from '../calculator/CalculatorPage';
 import { ChoiceField } from '../calculator/ChoiceField';
 import { FieldNote } from '../calculator/FieldNote';
 import { NumberRow } from '../calculator/NumberRow';
+import { priceSource } from '../calculator/priceSource';
 import { RiskCard } from '../calculator/RiskCard';
 import { SHARED_CHART_WIDTH, type Shared } from '../calculator/ShareCard';
 import { TickerRow } from '../calculator/TickerRow';
@@ -32,7 +33,7 @@ import { StepCard } from './StepCard';
 import { Timeline } from './Timeline';
 import { useTimeline } from './useTimeline';
 
-function shared(answer: WheelAnswer): Shared {
+async function shared(answer: WheelAnswer): Promise<Shared> {
   const steps = breakevenSteps(answer, format);
   const risk = answer.result.figures?.risk;
   return {
@@ -44,6 +45,7 @@ function shared(answer: WheelAnswer): Shared {
         {risk && <RiskChart risk={risk} format={format} width={SHARED_CHART_WIDTH} />}
       </>
     ),
+    source: await priceSource(answer.inputs),
   };
 }
 

@@ -79,7 +79,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
             cycles.findIndex((entry) => entry.key === key),
             outcomes,
           );
-        toast({ text: STEPS.markedExpired, onUndo: () => change(reopen) });
+        toast({ text: STEPS.markedExpired, about: 'wheel', onUndo: () => change(reopen) });
       },
 
       roll({ index, outcome, contracts }: OpenOption) {
@@ -108,6 +108,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
         change((cycles) => cycles.filter(({ key }) => key !== entry.key));
         toast({
           text: entryDeletedText(index),
+          about: 'wheel',
           onUndo: () => change((cycles) => withEntryRestored(cycles, entry, index)),
         });
       },
