@@ -21,19 +21,23 @@ async function oldPhone() {
   return { screen, backup: await download(screen, 'backup') };
 }
 
+/** The order and the wheel's rows are painted after the result card, so this reads until nothing changes. */
+async function settledFigures(screen, before = '') {
+  const figures = await screen
+    .byId(/^result-/)
+    .evaluateAll((all) => Object.fromEntries(all.map((each) => [each.dataset.testid, each.innerText])));
+  if (JSON.stringify(figures) === before) return figures;
+  await screen.page.waitForTimeout(200);
+  return settledFigures(screen, JSON.stringify(figures));
+}
+
 async function figuresOfEveryRecord(screen) {
   await screen.go('/history');
   const figures = {};
   for (const { title } of RECORDS) {
     await screen.byId('history-row').filter({ hasText: title }).click();
     await screen.byId('action-save').waitFor();
-    // The order and the charts are painted after the result card.
-    await screen.page.evaluate(
-      () => new Promise((idle) => requestIdleCallback(() => requestIdleCallback(idle))),
-    );
-    figures[title] = await screen
-      .byId(/^result-/)
-      .evaluateAll((all) => Object.fromEntries(all.map((each) => [each.dataset.testid, each.innerText])));
+    figures[title] = await settledFigures(screen);
     await screen.tab('history');
   }
   return figures;
