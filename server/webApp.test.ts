@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -26,6 +27,7 @@ beforeAll(async () => {
     mkdirSync(dirname(join(webRoot, path)), { recursive: true });
     writeFileSync(join(webRoot, path), text);
   }
+  execFileSync(process.execPath, ['scripts/precompress.js', webRoot]);
   backend = await startBackend({ webRoot });
 });
 

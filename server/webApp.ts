@@ -1,6 +1,5 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 
 /** Expo puts a content hash in the name of every bundle and asset. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@[\d.]+x)?\.\w+$/;
@@ -12,7 +11,6 @@ export function createWebApp(root: string): Hono {
   const page = serveStatic({ root, path: 'index.html' });
 
   return new Hono()
-    .use(compress({ encoding: 'gzip' }))
     .use(async (c, next) => {
       await next();
       if (!c.res.ok) return;
@@ -21,6 +19,6 @@ export function createWebApp(root: string): Hono {
         HASHED_NAME.test(c.req.path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
     })
-    .get('*', serveStatic({ root }))
+    .get('*', serveStatic({ root, precompressed: true }))
     .get('*', (c, next) => (FILE_PATH.test(c.req.path) ? next() : page(c, next)));
 }
