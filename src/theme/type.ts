@@ -38,6 +38,7 @@ export const TYPE = {
   detailStrong: text(14, 'semibold'),
   detail: text(14),
   heading: text(13, 'semibold'),
+  smallValue: figure(13, 'semibold'),
   note: text(12),
   header: barText(17, 'semibold'),
   tab: barText(10, 'semibold'),

@@ -27,7 +27,7 @@ export function EntryStanding({ index, entry, wheelContracts }: Props) {
       <Text variant="note" tone="secondary" style={styles.summary}>
         {summary}
       </Text>
-      <LiveText variant="heading" testID={`result-cycles.${index}.breakeven`} />
+      <LiveText variant="smallValue" testID={`result-cycles.${index}.breakeven`} />
     </View>
   );
 }
