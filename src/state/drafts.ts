@@ -35,9 +35,9 @@ function put(id: CalculatorId, draft: Draft | null) {
 
 /** The same for the same numbers, however they were typed. Null when some text is not a number. */
 function fingerprint(id: CalculatorId, values: unknown): string | null {
-  const read = inputsSchema(CALCULATORS[id], format.separators).safeParse(values);
-  // Saving a box adds its reference, which is none of the user's work.
-  return read.success ? JSON.stringify({ ...(read.data as object), reference: undefined }) : null;
+  const calculator = CALCULATORS[id];
+  const read = inputsSchema(calculator, format.separators).safeParse(values);
+  return read.success ? JSON.stringify(calculator.usersWork?.(read.data) ?? read.data) : null;
 }
 
 const typedFrom = (record: Calculation) =>

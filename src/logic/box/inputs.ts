@@ -55,3 +55,9 @@ export const blankBox = (defaults: Defaults): BoxInputs => ({
   manualRefRate: null,
   ...startingTrade(defaults),
 });
+
+/** Saving adds the reference, and the days to a picked expiry count down. */
+export const boxWork = ({ reference, picked, dte, ...typed }: BoxInputs) => ({
+  ...typed,
+  term: picked?.days === dte ? picked.date : dte,
+});

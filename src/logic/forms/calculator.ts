@@ -27,6 +27,8 @@ export interface Calculator<Inputs, Result> {
   shape(number: NumberSchema): z.ZodMiniType<Inputs, unknown>;
   blank(defaults: Defaults): Inputs;
   solve(inputs: Inputs): Solved<Result>;
+  /** The inputs without those that the app changes by itself, where it has any. */
+  usersWork?(inputs: Inputs): unknown;
 }
 
 type NumberFields<Name extends FieldName> = Record<Name, ReturnType<NumberSchema>>;

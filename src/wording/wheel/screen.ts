@@ -32,7 +32,7 @@ export const BASIS_KINDS = {
 export function brokerBasisNote({ putsInBasis, unmarkedPut }: OpeningLot): string {
   const entries = putsInBasis.map(({ index }) => `entry ${index + 1}`).join(' and ');
   if (!entries) {
-    return 'No put below is taken to be in this figure. If the assigned one is listed, mark it “Assigned”, or its premium counts twice.';
+    return 'The assigned put’s premium is already off this figure. No entry is taken to be that put; if one is, mark it “Assigned”.';
   }
   const doubt = unmarkedPut ? ' If another put was the assigned one, mark that “Assigned”.' : '';
   return `Your broker has taken the premium of ${entries} off this figure, so it is not counted again.${doubt}`;
