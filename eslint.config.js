@@ -32,7 +32,18 @@ const zones = [
 module.exports = defineConfig([
   { ignores: ['dist', '.expo'] },
   expo,
-  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(contract)?/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['{app,src,contract,server}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*', '**/testing/**'],

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { SYMBOL_NAMES } from '@/market/symbols/symbolNames';
+import { INDEX_SYMBOLS } from '@contract/symbol';
 
-import { INDICES } from '../server/sources/indices';
 import { readData, readTable } from './outsideData';
 
 // The SEC lists no indices and few funds, and the fund list lacks these, launched in 2021 and 2022.
@@ -26,7 +26,7 @@ test('lists some 400 symbols', () => {
 
 test('every symbol is registered, but for the indices and the newer funds', () => {
   const unregistered = Object.keys(SYMBOL_NAMES).filter((symbol) => namesOf(symbol).length === 0);
-  expect(unregistered.sort()).toEqual([...INDICES, ...NEWER_FUNDS].sort());
+  expect(unregistered.sort()).toEqual([...INDEX_SYMBOLS, ...NEWER_FUNDS].sort());
 });
 
 test("each name's first word is in the registered name, so no symbol has passed to another issuer", () => {

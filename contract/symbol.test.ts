@@ -21,6 +21,7 @@ test.each([
   '$',
   '$$SPY',
   '123',
+  '^DAX',
   'SP Y',
   'BRK..B',
   'BRK.',

@@ -166,4 +166,13 @@ test('the days to a picked expiry count down, but a saved box keeps its own unti
   await screen.page.getByText('expiring 18 Jun 2026').waitFor();
   await screen.press('useDaysLeft');
   await expectValues(screen, { dte: '16' });
+
+  await screen.press('reset');
+  await screen.press('confirm');
+  await screen.press('pickExpiry');
+  await screen.press('expiry.2026-06-18');
+  await screen.byId('input-dte').press('End');
+  await screen.page.keyboard.type('0');
+  await screen.go('/box');
+  await expectValues(screen, { dte: '160' });
 });

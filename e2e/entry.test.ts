@@ -191,3 +191,18 @@ test('deleting a digit of a formatted number keeps its size, also under a messag
   await screen.page.keyboard.press('Backspace');
   expect(await screen.byId('input-highK').inputValue()).toBe('400');
 });
+
+test.each([
+  ['a digit replaced', [2, 2], ['Backspace', '8'], '98,000'],
+  ['digits put in front', [0, 0], ['1', '2'], '1,295,000'],
+  ['its thousands typed over', [0, 2], ['1', '5', '0', '0'], '1,500,000'],
+  ['the first of its zeros replaced', [4, 4], ['Backspace', '5'], '95,500'],
+  ['two zeros cut', [4, 6], ['Backspace'], '950'],
+])('95,000 with %s', async (_, selection, keys, capital) => {
+  const screen = await app.open('/sizing');
+  await screen.fill({ capital: 95_000, riskPct: 20 });
+  await screen.byId('input-capital').focus();
+  await screen.byId('input-capital').evaluate((input, range) => input.setSelectionRange(...range), selection);
+  for (const key of [...keys, 'Tab']) await screen.page.keyboard.press(key);
+  await expectValues(screen, { capital });
+});

@@ -112,6 +112,10 @@ test('two browser tabs share their drafts and "Stay offline"', async () => {
   await second.fill({ costBasis: 60 });
   await expectResults(first, { breakevens: '$57.00' });
 
+  await second.press('cycles.0.details');
+  await first.fill({ costBasis: 70 });
+  await expectAbsent(second, 'action-cancel');
+
   await first.go('/settings/data');
   await first.press('stayOffline');
   await second.fill({ ticker: 'SPY' });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { readSettings } from './settings';
 
 test('needs no setting', () => {
+  expect(readSettings({ PORT: '' }).PORT).toBe(8787);
   expect(readSettings({})).toMatchObject({ PORT: 8787, QUOTE_SOURCES: ['cboe', 'yahoo'] });
 });
 

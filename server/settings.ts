@@ -32,7 +32,7 @@ export type Settings = z.infer<typeof settings>;
 
 /** Throws an error that names each unusable setting. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const result = settings.safeParse(environment);
+  const result = settings.safeParse({ ...environment, PORT: environment.PORT || undefined });
   if (result.success) return result.data;
   const names = new Set(result.error.issues.map((issue) => issue.path[0]));
   throw new Error(`Invalid setting: ${[...names].join(', ')}. See docs/backend.md for the values allowed.`);

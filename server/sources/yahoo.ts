@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import type { Quote } from '@contract/replies';
+import { INDEX_SYMBOLS } from '@contract/symbol';
 
 import { checkedQuote } from './figures';
-import { INDICES } from './indices';
 import type { Source } from './source';
 
 const meta = z.object({
@@ -16,7 +16,7 @@ const reply = z.object({ chart: z.object({ result: z.tuple([z.object({ meta })])
 
 function spelling(symbol: string): string {
   if (symbol === 'SPX') return '^GSPC';
-  return INDICES.has(symbol) ? `^${symbol}` : symbol.replace('.', '-');
+  return INDEX_SYMBOLS.has(symbol) ? `^${symbol}` : symbol.replace('.', '-');
 }
 
 // Swedish dates are written as ISO 8601 writes them.
@@ -35,5 +35,5 @@ export const yahoo: Source<Quote> = {
   },
   // The indices exist, whether or not Yahoo spells them as expected.
   saysUnknown: ({ status, body }, symbol) =>
-    status === 404 && /"result"\s*:\s*null/.test(body) && !INDICES.has(symbol),
+    status === 404 && /"result"\s*:\s*null/.test(body) && !INDEX_SYMBOLS.has(symbol),
 };

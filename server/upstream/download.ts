@@ -6,7 +6,7 @@ import type { RawReply } from '../sources/source';
 /** Real replies are a few kilobytes. Counted after decompression. */
 const MOST_BYTES = 256 * 1024;
 
-export interface Download extends RawReply {
+interface Download extends RawReply {
   retryAfter: string | undefined;
 }
 

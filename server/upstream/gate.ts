@@ -3,7 +3,7 @@ const LONGEST_OWN_PAUSE = 60 * MINUTE;
 const LONGEST_ASKED_PAUSE = 24 * 60 * MINUTE;
 
 /** Decides whether one provider may be called now. */
-export interface Gate {
+interface Gate {
   /** Counts the call when it returns true. */
   admit(): boolean;
   refused(retryAfter: string | undefined): void;

@@ -3,7 +3,7 @@ import { download } from './download';
 import { createGate } from './gate';
 
 /** `held` means that the provider refuses calls, or that its minute's allowance is spent. */
-export type Attempt<Value> = { value: Value } | 'unknown' | 'failed' | 'held';
+type Attempt<Value> = { value: Value } | 'unknown' | 'failed' | 'held';
 
 /** Never rejects. */
 export type Provider<Value> = (key: string, timeoutMs: number) => Promise<Attempt<Value>>;

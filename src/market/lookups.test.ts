@@ -77,6 +77,11 @@ test('an older reply never replaces a newer cached one', async () => {
   expect(await lookups.cachedRate('SOFR')).toEqual(newer);
 });
 
+test('a cached rate dated in the future gives way to the next reply', async () => {
+  const lookups = lookupsWith({ cache: memoryCache({ ...OLD_SOFR, effectiveDate: '2072-01-05' }) });
+  expect(await lookups.rate('SOFR')).toMatchObject({ status: 'live', value: SOFR });
+});
+
 test('during a slow call the cache answers at once, and a second lookup shares the call', async () => {
   const market = delayedMarket(working(), 50);
   vi.spyOn(market, 'quote');

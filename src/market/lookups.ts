@@ -1,3 +1,4 @@
+import { calendarDate, daysAfter } from '@/logic/dates/calendarDate';
 import type { Quote, Rate, RateName } from '@contract/replies';
 import { normalizeSymbol } from '@contract/symbol';
 
@@ -14,7 +15,7 @@ export interface MarketCache {
   symbols(): Promise<string[]>;
 }
 
-export type Lookup<T> =
+type Lookup<T> =
   { status: 'live' | 'cached'; value: Cached<T> } | { status: 'unknown' } | { status: 'unavailable' };
 
 /** No call rejects. */
@@ -52,7 +53,11 @@ function networkThenCache<Key, T>(feed: Feed<Key, T>, { mayConnect, now }: Depen
 
   async function keep(key: Key, reply: T): Promise<Lookup<T>> {
     const kept = await feed.read(key);
-    if (kept && feed.dateOf(kept) > feed.dateOf(reply)) return { status: 'cached', value: kept };
+    // A date in the future is a source's mistake, which would otherwise hold off every later reply.
+    const tomorrow = daysAfter(calendarDate(now()), 1);
+    if (kept && feed.dateOf(kept) > feed.dateOf(reply) && feed.dateOf(kept) <= tomorrow) {
+      return { status: 'cached', value: kept };
+    }
 
     const value = { ...reply, fetchedAt: now().toISOString() };
     // A full disk costs the offline copy, not the figure on screen.

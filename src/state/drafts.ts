@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { create, createStore } from 'zustand';
 
 import type { Defaults } from '@/logic/forms/calculator';
 import { inputsSchema, toTyped } from '@/logic/forms/schemas';
@@ -55,10 +55,18 @@ export async function loadDrafts() {
   );
 }
 
+const reloads = createStore<{ id?: CalculatorId }>(() => ({}));
+
+export const onDraftReloaded = (id: CalculatorId, listener: () => void) =>
+  reloads.subscribe((reload) => reload.id === id && listener());
+
 /** Takes up what another browser tab has stored for a calculator. */
 export const reloadDraft = (id: CalculatorId): Promise<void> =>
   storage.readAll().then(
-    (drafts) => show(id, drafts[id]),
+    (drafts) => {
+      show(id, drafts[id]);
+      reloads.setState({ id });
+    },
     () => {},
   );
 

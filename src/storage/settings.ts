@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
-import { jsonOrNull } from '@/logic/text';
 import { FIRST_PREFERENCES, preferencesSchema, type Preferences } from '@/logic/preferences';
+import { jsonOrNull } from '@/logic/text';
 
 import { KEYS } from './keys';
 import type { KeyValueStore } from './keyValueStore';

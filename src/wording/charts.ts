@@ -6,6 +6,7 @@ import { present } from './report';
 export const RISK_CHART = {
   heading: 'Profit and loss at expiry',
   across: 'Underlying price at expiry',
+  acrossBeforeFees: 'Price at expiry; breakeven before fees',
   breakeven: 'Breakeven',
   allIn: 'All-in',
   now: 'Now',
@@ -47,7 +48,7 @@ export function riskDescription(
   return present(
     `${RISK_CHART.heading}: from ${point(0)} to ${point(prices.length - 1)}, and at best ${format.money(Math.max(...profits))}.`,
     risk.breakevens.length > 0 &&
-      `Breakeven at ${risk.breakevens.map((price) => format.money(price)).join(' and ')}.`,
+      `Breakeven at ${risk.breakevens.map((price) => format.money(price)).join(' and ')}${risk.kind === 'beforeFees' ? ', before fees' : ''}.`,
     risk.currentPrice && `The price is now ${format.money(risk.currentPrice)}.`,
   ).join(' ');
 }

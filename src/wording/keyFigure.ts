@@ -1,10 +1,10 @@
 import { INDICES } from '@/logic/box/indices';
 import { createFormat, type Format } from '@/logic/numbers/format';
 import type { Calculation } from '@/logic/records/calculation';
+import { findStrategy } from '@/logic/strategies/catalog';
 
 import { profitTone, type Figure } from './report';
-
-const VERDICTS = { roll: 'Roll', hold: 'Hold' };
+import { VERDICTS } from './roll';
 
 /** The figure that the record's calculator shows largest, as it was saved. */
 export function keyFigure(record: Calculation, format: Format): Figure {
@@ -31,7 +31,10 @@ export function keyFigure(record: Calculation, format: Format): Figure {
       const { breakevens, netProfit } = record.outputs;
       const adjusted = record.strategy === 'wheel' ? breakevens?.[0] : undefined;
       if (adjusted === undefined)
-        return gain(record.strategy === 'covered-call' ? 'If assigned' : 'Net profit', netProfit);
+        return gain(
+          findStrategy(record.strategy)?.capital === 'shares' ? 'If assigned' : 'Net profit',
+          netProfit,
+        );
       return adjusted > 0
         ? { label: 'Adjusted breakeven', value: format.money(adjusted) }
         : { label: 'Cost', value: 'Recovered', tone: 'green' };

@@ -16,6 +16,8 @@ import {
 
 type RollAnswer = Answer<RollInputs, RollResult>;
 
+export const VERDICTS = { roll: 'Roll', hold: 'Hold' };
+
 export const ROLL = {
   title: 'Roll analyzer',
   original: 'The option you sold',
@@ -67,7 +69,7 @@ function wordedVerdict(result: RollResult | undefined, format: Format): Verdict 
     return { word: NO_FIGURE, tone: 'secondary', reason: { text, tone: 'secondary' } };
   }
   const hold = (text: string, tone: Verdict['reason']['tone']): Verdict => ({
-    word: 'Hold',
+    word: VERDICTS.hold,
     tone: 'orange',
     reason: { text, tone },
   });
@@ -78,7 +80,7 @@ function wordedVerdict(result: RollResult | undefined, format: Format): Verdict 
   return result.verdict === 'hold'
     ? hold(`The roll earns ${rolled} a day, less than the original’s ${original}.`, 'primary')
     : {
-        word: 'Roll',
+        word: VERDICTS.roll,
         tone: 'green',
         reason: {
           text: `The roll earns ${rolled} a day, at least the original’s ${original}.`,

@@ -157,7 +157,7 @@ export function strategyBreakdown(
             result.breakevens?.length !== shorts.length
               ? covered
                 ? 'The premium is less than the loss on the shares at assignment'
-                : 'The credit covers the narrower wing, so that side cannot lose'
+                : 'The credit covers the narrower wing, so that side cannot lose before fees'
               : covered
                 ? `${exact(price)} − ${credit}`
                 : shorts.map(fromStrike).join(' and '),

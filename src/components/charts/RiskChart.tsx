@@ -34,7 +34,7 @@ export function RiskChart({ risk, format, width }: { risk: Risk; format: Format;
   const marks = present(
     ...risk.breakevens.map((price) => ({
       price,
-      name: RISK_CHART[risk.allIn ? 'allIn' : 'breakeven'],
+      name: RISK_CHART[risk.kind === 'allIn' ? 'allIn' : 'breakeven'],
       now: false,
     })),
     risk.currentPrice !== null && { price: risk.currentPrice, name: RISK_CHART.now, now: true },
@@ -51,7 +51,10 @@ export function RiskChart({ risk, format, width }: { risk: Risk; format: Format;
 
   return (
     <Canvas name="payoff" description={riskDescription(risk, curve, format)} width={width} height={HEIGHT}>
-      <Axes area={area} title={RISK_CHART.across} />
+      <Axes
+        area={area}
+        title={risk.kind === 'beforeFees' ? RISK_CHART.acrossBeforeFees : RISK_CHART.across}
+      />
       <PayoffShape xs={prices.map(x)} ys={profits.map(y)} zero={y(0)} />
       {marks.map((mark, index) => {
         const tone = mark.now ? 'blue' : 'primary';

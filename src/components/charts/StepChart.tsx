@@ -7,8 +7,8 @@ import type { Steps } from '@/wording/wheel/steps';
 
 import { Axes, plotArea } from './Axes';
 import { Canvas } from './Canvas';
-import { paddedSpan } from './geometry';
 import { ChartKey } from './ChartKey';
+import { paddedSpan } from './geometry';
 
 const HEIGHT = 180;
 

@@ -1,10 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 const DOUBLE_TAP_MS = 400;
 
 /** Keeps the second half of a double tap from its children, each time that the count of `taps` rises from 0. */
-export function DoubleTapGuard({ taps, children }: { taps: number; children: ReactNode }) {
+export function DoubleTapGuard({ taps, children, ...view }: ViewProps & { taps: number }) {
   const [settled, setSettled] = useState(0);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(taps), DOUBLE_TAP_MS);
@@ -12,7 +12,7 @@ export function DoubleTapGuard({ taps, children }: { taps: number; children: Rea
   }, [taps]);
 
   return (
-    <View>
+    <View {...view}>
       {children}
       {settled !== taps && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>

@@ -5,6 +5,8 @@ import { useKeyboardHeight } from '@/device/keyboard';
 import { useReducedMotion } from '@/device/motion';
 import { themedStyles } from '@/theme/scheme';
 
+import { DoubleTapGuard } from '../controls/DoubleTapGuard';
+
 interface Props {
   label: string;
   /** Called for a tap on the scrim, Android's back button and the Escape key. */
@@ -33,7 +35,9 @@ export function Overlay({ label, onDismiss, onShow, place, children }: Props) {
       {/* Flattened on a phone, this view would lie over the scrim and take its taps. */}
       <View collapsable={false} style={[styles.layer, { justifyContent: place, paddingBottom }]}>
         {children}
-        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
+        <DoubleTapGuard taps={1} style={styles.scrim}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        </DoubleTapGuard>
       </View>
     </Modal>
   );

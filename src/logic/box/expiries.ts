@@ -44,9 +44,8 @@ export function expiryOf(
   today: CalendarDate,
 ): Expiry | null {
   if (dte === null) return null;
-  const wasPicked = picked?.days === dte;
-  const near = wasPicked ? picked.date : daysAfter(today, dte);
+  const near = picked ?? daysAfter(today, dte);
   const [year = 0, month = 1] = near.split('-').map(Number);
   const date = monthlyExpiry(year, month - 1, INDICES[index].market);
-  return wasPicked || date === near ? { date, days: daysApart(today, date) } : null;
+  return picked || date === near ? { date, days: daysApart(today, date) } : null;
 }

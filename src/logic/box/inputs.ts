@@ -1,5 +1,6 @@
-import { rateReply } from '@contract/replies';
 import * as z from 'zod/mini';
+
+import { rateReply } from '@contract/replies';
 
 import { numberFields, startingTrade, type Defaults, type NumberSchema } from '../forms/calculator';
 import { DEFAULT_INDEX, INDEX_NAMES } from './indices';
@@ -15,8 +16,8 @@ export const boxShape = (number: NumberSchema) =>
     manualRefKind: z.enum(['overnight', 'annual']),
     /** The published fixing that a saved box was compared with. Null follows the latest. */
     reference: z.nullable(rateReply),
-    /** The expiry last picked, and the days that it filled in. It holds until other days are typed. */
-    picked: z.optional(z.object({ date: z.iso.date(), days: z.number() })),
+    /** The expiry that the days were filled in from. Typing days clears it. */
+    picked: z.optional(z.nullable(z.iso.date())),
     ...numberFields(number, [
       'lowK',
       'highK',
@@ -59,5 +60,5 @@ export const blankBox = (defaults: Defaults): BoxInputs => ({
 /** Saving adds the reference, and the days to a picked expiry count down. */
 export const boxWork = ({ reference, picked, dte, ...typed }: BoxInputs) => ({
   ...typed,
-  term: picked?.days === dte ? picked.date : dte,
+  term: picked ?? dte,
 });

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
-import { jsonOrNull } from '../text';
 import { preferencesSchema, type Preferences } from '../preferences';
 import { moment } from '../records/calculation';
 import { fromStored, readable, toStored, unwrap, wrap, type Stored } from '../records/stored';
+import { jsonOrNull } from '../text';
 
 const APP = 'options-premium-calculator';
 const FORMAT = 1;

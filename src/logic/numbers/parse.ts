@@ -74,17 +74,3 @@ export function parseNumber(
   const value = Number(`0${integer}.${places}`);
   return bare.startsWith('-') && value !== 0 ? -value : value;
 }
-
-/**
- * Editing one character of "95,000" must not turn the comma that the app put there into a decimal
- * mark ("95,00" reads as 95), so such an edit drops the group marks.
- */
-export function editFormatted(formatted: string, edited: string, separators: Separators): string {
-  const [short, long] = edited.length < formatted.length ? [edited, formatted] : [formatted, edited];
-  if (long.length - short.length !== 1) return edited;
-  let at = 0;
-  while (at < short.length && short[at] === long[at]) at += 1;
-  if (short.slice(at) !== long.slice(at + 1)) return edited;
-  const ungroup = (part: string) => part.split(separators.group).join('');
-  return ungroup(short.slice(0, at)) + (long === edited ? long[at] : '') + ungroup(short.slice(at));
-}

@@ -13,8 +13,8 @@ export interface Risk {
   centre: number;
   currentPrice: number | null;
   breakevens: number[];
-  /** Whether the breakevens count fees and dividends that the headline's does not. */
-  allIn?: boolean;
+  /** 'allIn' breakevens count fees and dividends that the headline's does not; 'beforeFees' ones leave out the curve's. */
+  kind: 'breakeven' | 'allIn' | 'beforeFees';
 }
 
 /** Expiry P&L at each price, in floats: it is only drawn, and every figure comes from the outline. */
@@ -34,7 +34,11 @@ export function payoffAt({ options, shares, cash }: Position, prices: readonly n
 }
 
 /** An even grid plus every corner and zero crossing, so that a narrow peak keeps its height. */
-export function riskCurve({ position, centre, breakevens }: Risk): { prices: number[]; profits: number[] } {
+export function riskCurve({
+  position,
+  centre,
+  breakevens,
+}: Pick<Risk, 'position' | 'centre' | 'breakevens'>): { prices: number[]; profits: number[] } {
   const marks = [...position.options.map((option) => option.strike), ...breakevens];
   const [lowest, highest] = [Math.min(...marks), Math.max(...marks)];
   const low = lowest <= centre * RANGE.low ? lowest * (1 - EDGE_ROOM) : centre * RANGE.low;

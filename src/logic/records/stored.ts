@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { jsonOrNull } from '../text';
 import { findStrategy } from '../strategies/catalog';
 import { LEG_ROLES } from '../strategies/strategy';
+import { jsonOrNull } from '../text';
 import { calculationSchema, type Calculation } from './calculation';
 
 type Migration = (record: unknown) => unknown;

@@ -64,6 +64,7 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
           centre,
           currentPrice: price,
           breakevens: breakevens.map((breakeven) => breakeven.toNumber()),
+          kind: inputs.fees ? 'beforeFees' : 'breakeven',
         }
       : null;
 

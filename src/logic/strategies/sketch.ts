@@ -9,5 +9,5 @@ export function sketchCurve({ legs: roles, capital }: Pick<Strategy, 'legs' | 'c
   const legs = roles.map(({ role, sketch: [strike, premium] }) => ({ ...LEG_ROLES[role], strike, premium }));
   const shares = capital === 'shares' ? 1 : 0;
   const position = positionOf(legs, 1, shares, netCredit(legs)!.minus(shares * PRICE));
-  return riskCurve({ position, centre: PRICE, currentPrice: null, breakevens: [] });
+  return riskCurve({ position, centre: PRICE, breakevens: [] });
 }

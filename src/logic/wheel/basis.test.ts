@@ -33,14 +33,17 @@ describe('a put assigned beside a typed basis', () => {
     });
   });
 
-  test('is all the shares there are when only some of the wheel’s puts were assigned', () => {
-    const two = put(50, 1, [outcome('assigned', { lot: 'same', contracts: 2 })]);
-    expect(holding([two], { costBasis: 49, basisKind: 'broker', contracts: 5 })).toEqual({
-      shares: 200,
-      breakeven: 47.5,
-      capital: 25_000,
-    });
-  });
+  test.each([null, 5])(
+    'is all the shares there are when only some of the wheel’s puts were assigned, counted as %s',
+    (contracts) => {
+      const two = put(50, 1, [outcome('assigned', { lot: 'same', contracts: 2 })], { contracts });
+      expect(holding([two], { costBasis: 49, basisKind: 'broker', contracts: 5 })).toEqual({
+        shares: 200,
+        breakeven: 47.5,
+        capital: 25_000,
+      });
+    },
+  );
 
   test('asks nothing once the typed shares have been called away', () => {
     // 5,000 − 100 − 5,200 − 100 + 4,800
@@ -48,6 +51,11 @@ describe('a put assigned beside a typed basis', () => {
       shares: 100,
       breakeven: 44,
     });
+  });
+
+  test('is still the same shares after a call that is marked but has no strike', () => {
+    const entries = [call(null, 1, 'assigned'), assigned(48, 1, 'same')];
+    expect(holding(entries, { costBasis: 48 })).toMatchObject({ shares: 100, breakeven: 46 });
   });
 
   test('can be a part of the shares that the basis averages', () => {

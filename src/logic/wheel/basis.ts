@@ -41,11 +41,15 @@ function unmarkedAssignment(rows: readonly Row[]): Closing[] {
 
 /** When shares go out before any have come in, they were the typed ones, and no later put bought those. */
 export function heldFromTheStart(
-  entries: readonly { type: Entry['type']; outcomes: readonly Pick<Outcome, 'kind'>[] }[],
+  entries: readonly {
+    type: Entry['type'];
+    strike: number | string | null;
+    outcomes: readonly Pick<Outcome, 'kind'>[];
+  }[],
 ): boolean {
   const firstMove = entries.find(
-    ({ type, outcomes }) =>
-      type === 'purchase' || type === 'sale' || outcomes.some(({ kind }) => kind === 'assigned'),
+    ({ type, strike, outcomes }) =>
+      type === 'purchase' || type === 'sale' || (strike && outcomes.some(({ kind }) => kind === 'assigned')),
   );
   return firstMove?.type === 'sale' || firstMove?.type === 'call';
 }
@@ -85,7 +89,7 @@ export function openingLot(
   }
   const own = unexplained;
   // Where the wheel's contracts are the put's size, those that were not assigned stand for no shares.
-  if (own === 0 || same.some(({ row }) => row.entry.contracts === null)) {
+  if (own === 0 || same.some(({ row }) => row.sold * SHARES_PER_CONTRACT === shares)) {
     return { ...NO_LOT, putsInBasis: [...putsInBasis], sharesFromPuts: shares - own };
   }
   // Shares held now come from the latest assignments.

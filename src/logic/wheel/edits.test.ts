@@ -92,6 +92,17 @@ describe('closing an open option', () => {
     expect(resultOf(entries).figures.capital.toNumber()).toBe(500 * (50 + 40));
   });
 
+  test('still overlaps the entries made so far when a later one is moved between them', () => {
+    const expired = [0, 1].reduce(
+      (list, at) => withClosing(list, at, 0, 'expired', TODAY),
+      sell(sell([]), { strike: '40' }),
+    );
+    const entries = withEntry(expired, 'purchase', { shares: '1', price: '10' });
+    expect(resultOf(withEntryAt(entries, entries[2], 1)).figures.capital.toNumber()).toBe(
+      500 * (50 + 40) + 10,
+    );
+  });
+
   test('as a roll secures one put at a time', () => {
     const boughtBack = editOutcome(withClosing(sell([]), 0, 0, 'boughtBack', TODAY), 0, { buyback: '2.40' });
     const { figures } = resultOf(sell(boughtBack, { strike: '48', premium: '2.70' }));

@@ -39,10 +39,10 @@ function exposure(books: Books, rows: readonly Row[], currentPrice: number | nul
   const outline = payoffOutline(position);
   // Open options can move the shares' breakeven or put it out of reach, so the chart marks its own.
   const breakevens = zeroCrossings(outline).map((price) => price.toNumber());
-  const allIn = !books.netCost?.eq(cash.negated());
+  const kind = books.netCost?.eq(cash.negated()) ? 'breakeven' : 'allIn';
   const averageCost = ratio(books.shareCost, books.shares)?.toNumber();
   const centre = currentPrice ?? options[0]?.strike ?? averageCost;
-  const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens, allIn } : null;
+  const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens, kind } : null;
   const breakeven = perShare(books.netCost, books)?.toNumber();
   return {
     ...payoffLimits(outline),

@@ -25,7 +25,7 @@ export function nextSteps({ rows, books }: Pick<WheelResult, 'rows' | 'books'>) 
 type NextSteps = ReturnType<typeof nextSteps>;
 
 /** A count is left blank where it is the wheel's own, so that it follows a later change of that. */
-export const countText = (contracts: number, wheelContracts: number): string =>
+export const countText = (contracts: number, wheelContracts: number | null): string =>
   contracts === wheelContracts ? '' : String(contracts);
 
 /** What a new entry starts with. */
@@ -33,7 +33,7 @@ export function prefill(
   type: Entry['type'],
   entries: readonly TypedEntry[],
   { open, freeContracts, shares }: Pick<NextSteps, 'freeContracts' | 'shares'> & { open: readonly unknown[] },
-  wheelContracts: number,
+  wheelContracts: number | null,
 ): Partial<TypedEntry> {
   if (type === 'put' || type === 'call') {
     const contracts = type === 'call' ? countText(freeContracts, wheelContracts) : '';

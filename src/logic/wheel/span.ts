@@ -1,5 +1,6 @@
 import { daysApart } from '../dates/calendarDate';
-import type { Row } from './timeline';
+import type { Part } from './parts';
+import { closingsAfter, type Row } from './timeline';
 
 export interface Span {
   days: number | null;
@@ -18,9 +19,10 @@ export function spanOf(rows: readonly Row[]): Span {
   const [first, last] = [rows[0]!, rows[rows.length - 1]!];
   const unstarted = [first, last].find((row) => !row.entry.date && (row === first || row.sold === 0));
   if (unstarted) return { days: null, missing: { row: unstarted, date: 'start' } };
-  const unended = rows.find((row) =>
-    row.parts.some(({ date, kind }) => !date && (row === last || kind === 'open')),
-  );
+  const undated = ({ date }: Part) => !date;
+  const unended =
+    rows.find(({ parts }) => parts.filter(({ kind }) => kind === 'open').some(undated)) ??
+    closingsAfter(rows)[last.index]?.find(({ part }) => undated(part))?.row;
   if (unended) return { days: null, missing: { row: unended, date: 'end' } };
   return { days: daysApart(dates[0]!, dates[dates.length - 1]!) || null, missing: null };
 }

@@ -24,11 +24,17 @@ export const rowsOf = (entries: readonly Entry[], defaultContracts: number): Row
 export const partPath = ({ row, part }: Closing, field: string): string =>
   `cycles.${row.index}.outcomes.${part.outcomeIndex ?? 0}.${field}`;
 
-/** Whether an option was still open when `next` was made. `latest` is the first date from `next` on. */
-function outlasts({ date, after }: Part, next: Entry, latest: CalendarDate | null): boolean {
+/** The first date and the lowest key among an entry and those after it. */
+interface Ahead {
+  latest: CalendarDate | null;
+  oldestKey: number;
+}
+
+/** Whether an option was still open when `next` was made. */
+function outlasts({ date, after }: Part, next: Entry, { latest, oldestKey }: Ahead): boolean {
   if (date && latest && date > latest) return true;
   if (date && next.date && date < next.date) return false;
-  return after !== null && next.key <= after;
+  return after !== null && oldestKey <= after;
 }
 
 /**
@@ -36,9 +42,11 @@ function outlasts({ date, after }: Part, next: Entry, latest: CalendarDate | nul
  * next entry unless a date or its `after` mark says that they overlapped.
  */
 export function closingsAfter(rows: readonly Row[]): Closing[][] {
-  const firstDateFrom: (CalendarDate | null)[] = [];
+  const ahead: Ahead[] = [];
   for (let index = rows.length - 1; index >= 0; index -= 1) {
-    firstDateFrom[index] = rows[index]?.entry.date ?? firstDateFrom[index + 1] ?? null;
+    const { date, key } = rows[index]!.entry;
+    const { latest = null, oldestKey = key } = ahead[index + 1] ?? {};
+    ahead[index] = { latest: date ?? latest, oldestKey: Math.min(key, oldestKey) };
   }
 
   let waiting: Closing[] = [];
@@ -48,9 +56,7 @@ export function closingsAfter(rows: readonly Row[]): Closing[][] {
       ...waiting,
       ...row.parts.filter((part) => part.kind !== 'open').map((part) => ({ row, part })),
     ];
-    waiting = next
-      ? live.filter(({ part }) => outlasts(part, next, firstDateFrom[row.index + 1] ?? null))
-      : [];
+    waiting = next ? live.filter(({ part }) => outlasts(part, next, ahead[row.index + 1]!)) : [];
     return inOrder(live.filter((closing) => !waiting.includes(closing)));
   });
 }

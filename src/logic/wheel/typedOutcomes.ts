@@ -9,10 +9,10 @@ export function typedShares(entry: TypedEntry, wheelContracts: string, separator
     const read = readField(text, ruleOf('contracts'), separators);
     return typeof read === 'number' ? read : null;
   };
-  const usual = count(wheelContracts) ?? 1;
+  const usual = count(wheelContracts);
   const { counts, rest } = shareOut(
     entry.outcomes.map((outcome) => ({ contracts: count(outcome.contracts) })),
-    count(entry.contracts) ?? usual,
+    count(entry.contracts) ?? usual ?? 1,
   );
   /** An outcome that covers nothing stays out of sight until it does. */
   const inUse = entry.outcomes.map(

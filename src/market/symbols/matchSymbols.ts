@@ -30,8 +30,8 @@ function wordsOfName(symbol: string): string {
 export function matchSymbols(typed: string, known: readonly string[]): SymbolMatch[] {
   const words = asWords(typed);
   if (words === ' ') return [];
-  // "BRK." is on its way to "BRK.B".
-  const start = normalizeSymbol(typed.trim().replace(/[./-]$/, ''));
+  // "BRK." is on its way to "BRK.B", and "^SP" to "^SPX".
+  const start = normalizeSymbol(typed.trim().replace(/^[\^_.]|[./-]$/g, ''));
 
   const bestToWorst: ((symbol: string) => boolean)[] = [
     (symbol) => symbol === start,

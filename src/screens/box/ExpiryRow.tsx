@@ -18,10 +18,16 @@ import { NumberRow } from '../calculator/NumberRow';
 import type { Session } from '../calculator/useCalculator';
 import { ExpiryPicker } from './ExpiryPicker';
 
-const counting = (picked: Expiry) => () => ({ picked, dte: format.number(picked.days) });
+const counting =
+  ({ date, days }: Expiry) =>
+  () => ({ picked: date, dte: format.number(days) });
 
 /** The days to expiry. Those of a picked expiry count down, unless they are a saved box's. */
-export function ExpiryRow({ session: { values, answer, edit } }: { session: Session<BoxInputs, BoxResult> }) {
+export function ExpiryRow({
+  session: { values, answer, edit, scope },
+}: {
+  session: Session<BoxInputs, BoxResult>;
+}) {
   const saved = useDrafts(({ drafts }) => Boolean(drafts.box?.recordId));
   const today = useToday();
   const expiry = answer && expiryOf(answer.inputs, today);
@@ -36,6 +42,7 @@ export function ExpiryRow({ session: { values, answer, edit } }: { session: Sess
     <NumberRow
       path="dte"
       {...FIELDS.dte}
+      onType={() => values.picked && scope.setValue('picked', null)}
       hint={expiry ? writtenDate(expiry.date) : undefined}
       note={passed ? BOX.expiryPassed : undefined}>
       {moved && saved && (

@@ -1,10 +1,10 @@
-import type { Rate, RateName } from '@contract/replies';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Cached } from '@/market/lookups';
 import { lookups, useMayConnect } from '@/state/market';
+import type { Rate, RateName } from '@contract/replies';
 
 /** The cached rate at once, and a fresh one behind it. Each has its own slot, so a late reply disturbs no other. */
 export function useLatestRates(name: RateName) {

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { AmountInput } from '@/components/controls/AmountInput';
 import { ruleOf, tidyField, type FieldPath } from '@/logic/forms/fields';
-import { editFormatted, parseNumber } from '@/logic/numbers/parse';
+import { parseNumber } from '@/logic/numbers/parse';
 import { format } from '@/state/format';
 
 import { inFieldOrder, useField, useScope } from './formScope';
@@ -14,24 +14,29 @@ export interface NumberInputProps {
   label: string;
   placeholder?: string;
   autoFocus?: boolean;
+  /** Called when the user, and not the app, changes the text. */
+  onType?: () => void;
 }
 
-export function NumberInput({ path, name = path, ...rest }: NumberInputProps) {
+export function NumberInput({ path, name = path, onType, ...rest }: NumberInputProps) {
   const scope = useScope();
   const { value = '', set, problem } = useField<string>(path);
   const rule = ruleOf(path);
-  const typed = useRef<string | null>(null);
+  const [typed, setTyped] = useState<string | null>(null);
   const tidied = () => tidyField(value, rule, format.separators, format);
+  // A restored draft can hold text as it was typed, whose marks are the user's own.
+  const writtenByApp =
+    value !== typed &&
+    typeof parseNumber(value, format.separators, rule.kind) === 'number' &&
+    value === tidied();
 
   const change = (text: string) => {
-    // A restored draft can hold text as it was typed, whose marks are the user's own.
-    const readable = typeof parseNumber(value, format.separators, rule.kind) === 'number';
-    const writtenByApp = value !== typed.current && readable && value === tidied();
-    typed.current = writtenByApp ? editFormatted(value, text, format.separators) : text;
-    set(typed.current);
+    setTyped(text);
+    set(text);
+    onType?.();
   };
   const tidy = () => {
-    typed.current = null;
+    setTyped(null);
     const text = tidied();
     if (text !== value) set(text);
   };
@@ -44,6 +49,7 @@ export function NumberInput({ path, name = path, ...rest }: NumberInputProps) {
       value={value}
       invalid={problem !== undefined}
       whole={rule.whole}
+      formattedWith={writtenByApp ? format.separators : undefined}
       onChangeText={change}
       onBlur={tidy}
     />

@@ -1,4 +1,3 @@
-import { normalizeSymbol } from '@contract/symbol';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { matchSymbols, symbolMeant, type SymbolMatch } from '@/market/symbols/ma
 import { lookups, useMayConnect } from '@/state/market';
 import type { Tone } from '@/theme/palette';
 import { lookingUpText, quoteDateText, TICKER, unknownSymbolText } from '@/wording/ticker';
+import { normalizeSymbol } from '@contract/symbol';
 
 import { FieldNote } from './FieldNote';
 import { inFieldOrder, useField, useScope } from './formScope';

@@ -1,4 +1,3 @@
-import type { Quote } from '@contract/replies';
 import { useEffect, useRef, useState } from 'react';
 
 import { ruleOf, writeField } from '@/logic/forms/fields';
@@ -6,6 +5,7 @@ import type { Cached } from '@/market/lookups';
 import { isStale } from '@/market/staleness';
 import { format } from '@/state/format';
 import { lookups } from '@/state/market';
+import type { Quote } from '@contract/replies';
 
 import { useScope } from './formScope';
 

@@ -5,7 +5,6 @@ import { InputRow } from '@/components/controls/InputRow';
 import { FieldError } from '@/components/feedback/FieldError';
 import type { Defaults } from '@/logic/forms/calculator';
 import { readField, ruleOf, writeField } from '@/logic/forms/fields';
-import { editFormatted } from '@/logic/numbers/parse';
 import { FIRST_PREFERENCES } from '@/logic/preferences';
 import { format } from '@/state/format';
 import { useStoredSettings } from '@/state/settings';
@@ -27,8 +26,7 @@ export function DefaultField({ name }: { name: keyof Defaults }) {
   const problem = typeof value === 'object' ? value : null;
   const { label, hint } = DEFAULT_FIELDS[name];
 
-  function edit(edited: string) {
-    const next = typed === null ? editFormatted(text, edited, format.separators) : edited;
+  function edit(next: string) {
     const nextValue = read(next) ?? FIRST_PREFERENCES[name];
     if (typed === null) setBefore(kept);
     setTyped(next);
@@ -49,6 +47,7 @@ export function DefaultField({ name }: { name: keyof Defaults }) {
         whole={rule.whole}
         selectTextOnFocus
         returnKeyType="done"
+        formattedWith={typed === null ? format.separators : undefined}
         onChangeText={edit}
         onBlur={() => !problem && setTyped(null)}
       />

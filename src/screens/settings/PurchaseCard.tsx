@@ -1,8 +1,8 @@
 import { Icon } from '@/components/controls/Icon';
 import { toast } from '@/components/feedback/toast';
 import { Card } from '@/components/layout/Card';
-import { ListRow } from '@/components/layout/ListRow';
 import { IconRow } from '@/components/layout/IconRow';
+import { ListRow } from '@/components/layout/ListRow';
 import { askPurchases, purchasesCharge } from '@/state/purchases';
 import { useStoredSettings } from '@/state/settings';
 import { PURCHASE, PURCHASE_OUTCOMES, purchaseNote } from '@/wording/purchase';

@@ -5,9 +5,9 @@ import { useEffect } from 'react';
 import { Appearance, Text } from 'react-native';
 
 import { isConnected } from '@/device/network';
+import { recordOf, roll } from '@/logic/records/testing/samples';
 import { useStoredSettings } from '@/state/settings';
 import { rowDetail } from '@/wording/history';
-import { recordOf, roll } from '@/logic/records/testing/samples';
 
 import { launchApp, press, type } from '../../../jest/app';
 import { storeRecords } from '../../../jest/phone';

@@ -1,7 +1,8 @@
-import { Fragment, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
+import { DoubleTapGuard } from '@/components/controls/DoubleTapGuard';
 import { Text } from '@/components/controls/Text';
 import { Inline } from '@/components/layout/Inline';
 import type { Entry } from '@/logic/wheel/inputs';
@@ -31,6 +32,13 @@ export const NextStepButtons = memo(function NextStepButtons({
   offers: Offers;
   actions: TimelineActions;
 }) {
+  // Expired opens no sheet, so the next option's button moves under the finger.
+  const [expiries, setExpiries] = useState(0);
+  const take = (option: OpenOption, step: 'expired' | 'boughtBack' | 'roll' | 'assigned') => {
+    if (step === 'expired') setExpiries(expiries + 1);
+    if (step === 'roll') actions.roll(option);
+    else actions.close(option, step);
+  };
   const entryButton = (look: 'tinted' | 'plain', type: Entry['type']) => (
     <Button
       key={type}
@@ -42,7 +50,7 @@ export const NextStepButtons = memo(function NextStepButtons({
     />
   );
   return (
-    <View style={styles.steps}>
+    <DoubleTapGuard taps={expiries} style={styles.steps}>
       {offers.open.map((option) => (
         <Fragment key={`${option.index}.${option.outcome}`}>
           <Text variant="heading" tone="secondary">
@@ -55,7 +63,7 @@ export const NextStepButtons = memo(function NextStepButtons({
                 name={`cycles.${option.index}.${step}`}
                 look="tinted"
                 label={STEPS[step]}
-                onPress={() => (step === 'roll' ? actions.roll(option) : actions.close(option, step))}
+                onPress={() => take(option, step)}
                 style={styles.half}
               />
             ))}
@@ -69,7 +77,7 @@ export const NextStepButtons = memo(function NextStepButtons({
         <Button name="addCycle" icon="add-circle" label={STEPS.addCycle} onPress={actions.addCycle} />
         {offers.others.map((type) => entryButton('plain', type))}
       </Inline>
-    </View>
+    </DoubleTapGuard>
   );
 });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { toast } from '@/components/feedback/toast';
 import { today } from '@/logic/dates/calendarDate';
@@ -16,6 +16,7 @@ import {
 } from '@/logic/wheel/edits';
 import type { Entry, WheelInputs } from '@/logic/wheel/inputs';
 import { countText, nextSteps, prefill } from '@/logic/wheel/nextSteps';
+import { onDraftReloaded } from '@/state/drafts';
 import { entryDeletedText, STEPS } from '@/wording/wheel/entries';
 
 import type { Session } from '../calculator/useCalculator';
@@ -38,12 +39,15 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
   const [editing, setEditing] = useState<Editing | null>(null);
   const [addedKey, setAddedKey] = useState<number | null>(null);
 
+  // Cancel would put back the entries of before over another browser tab's work.
+  useEffect(() => onDraftReloaded('wheel', () => setEditing(null)), []);
+
   const [actions] = useState(() => {
     const entries = () => latest().values.cycles;
     const change = (edit: (cycles: TypedEntry[]) => TypedEntry[]) =>
       latest().edit(({ cycles }) => ({ cycles: edit(cycles) }));
     const partsOf = (index: number) => latest().answer?.result.rows[index]?.parts;
-    const wheelContracts = () => latest().answer?.inputs.contracts ?? 1;
+    const wheelContracts = () => latest().answer?.inputs.contracts ?? null;
 
     return {
       addCycle() {
@@ -51,7 +55,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
         const { shares = 0, freeContracts = 0 } = result ? nextSteps(result) : {};
         // A broker's basis already holds the first put's premium, which as a call's would count twice.
         const basisPut = latest().values.basisKind === 'broker' && entries().length === 0;
-        const contracts = freeContracts > 0 ? countText(freeContracts, wheelContracts()) : '';
+        const contracts = freeContracts > 0 ? countText(freeContracts, wheelContracts() ?? 1) : '';
         const next =
           shares > 0 && !basisPut ? withEntry(entries(), 'call', { contracts }) : withEntry(entries(), 'put');
         setAddedKey(next[next.length - 1]?.key ?? null);

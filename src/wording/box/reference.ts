@@ -1,7 +1,6 @@
-import type { RateName } from '@contract/replies';
-
 import type { Reference } from '@/logic/box/reference';
 import type { Currency, Format } from '@/logic/numbers/format';
+import type { RateName } from '@contract/replies';
 
 import { asOfText } from '../dates';
 import type { Remark } from '../report';

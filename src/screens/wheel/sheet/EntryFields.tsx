@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/layout/Card';
-
 import { isCycle } from '@/logic/wheel/inputs';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
 import { ENTRY_FIELDS } from '@/wording/wheel/entries';

@@ -74,7 +74,11 @@ export function OutcomeFields({ heading, kindChoice, dateRow, ...place }: Props)
           <Choice
             name={field('after').name}
             {...OVERLAP}
-            value={after !== null && next.key <= after ? 'after' : 'before'}
+            value={
+              after !== null && values.cycles.slice(index + 1).some(({ key }) => key <= after)
+                ? 'after'
+                : 'before'
+            }
             onChange={(order) => setValue(field('after').path, order === 'after' ? next.key : null)}
           />
         </Question>

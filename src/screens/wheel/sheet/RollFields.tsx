@@ -20,7 +20,7 @@ export function RollFields(place: OutcomePlace) {
 
   // As many are sold as are bought back, until the user types another count.
   const { counts, usual } = typedShares(values.cycles[index]!, values.contracts, format.separators);
-  const boughtBack = countText(counts[at] ?? usual, usual);
+  const boughtBack = countText(counts[at] ?? 0, usual);
   const followed = useRef(boughtBack);
   useEffect(() => {
     const path = `cycles.${next}.contracts`;
