@@ -3,7 +3,7 @@ import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
 import { payoffLimits, payoffOutline, profitAt, zeroCrossings } from '../payoff/outline';
 import type { HeldOption } from '../payoff/position';
-import { add, subtract, allInCost, netProfit, perShare, stageOf, type Books } from './books';
+import { add, subtract, allInCost, netProfit, perShare, stageOf, type Books, type Total } from './books';
 import { isCycle, type WheelInputs } from './inputs';
 import type { Ledger } from './ledger';
 import { planNextCall } from './plan';
@@ -30,7 +30,7 @@ const anyInTheMoney = (options: readonly HeldOption[], price: number) =>
 
 const NO_EXPOSURE = { maxProfit: null, maxLoss: null, risk: null, atExpiry: null, movesBreakeven: false };
 
-function exposure(books: Books, rows: readonly Row[], currentPrice: number | null) {
+function exposure(books: Books, rows: readonly Row[], currentPrice: number | null, breakeven: Total) {
   const options = openOptions(rows);
   const cash = allInCost(books)?.negated();
   if (!options || !cash || stageOf(books) === 'closed') return NO_EXPOSURE;
@@ -43,7 +43,6 @@ function exposure(books: Books, rows: readonly Row[], currentPrice: number | nul
   const averageCost = ratio(books.shareCost, books.shares)?.toNumber();
   const centre = currentPrice ?? options[0]?.strike ?? averageCost;
   const risk: Risk | null = centre ? { position, centre, currentPrice, breakevens, kind } : null;
-  const breakeven = perShare(books.netCost, books)?.toNumber();
   return {
     ...payoffLimits(outline),
     risk,
@@ -51,7 +50,7 @@ function exposure(books: Books, rows: readonly Row[], currentPrice: number | nul
     atExpiry:
       currentPrice !== null && anyInTheMoney(options, currentPrice) ? profitAt(outline, currentPrice) : null,
     /** Whether an open option would be assigned at the held shares' breakeven. */
-    movesBreakeven: books.shares > 0 && breakeven !== undefined && anyInTheMoney(options, breakeven),
+    movesBreakeven: books.shares > 0 && breakeven !== null && anyInTheMoney(options, breakeven.toNumber()),
   };
 }
 
@@ -62,7 +61,7 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
   const price = inputs.underlyingPrice;
   const breakeven = perShare(books.netCost, books);
   const profit = netProfit(books);
-  const span = spanOf(rows);
+  const span = spanOf(rows, ledger.lastClosings);
   const days = inputs.dte ?? span.days;
   const unrealized =
     books.shares > 0
@@ -91,7 +90,7 @@ export function wheelFigures(inputs: WheelInputs, ledger: Ledger, rows: readonly
     totalProfit: given([profit, unrealized], (kept, open) => kept.plus(open)),
     distance,
     distanceShare: ratio(distance, price),
-    ...exposure(books, rows, price),
+    ...exposure(books, rows, price, breakeven),
     plan: planNextCall(inputs, books, rows),
     steps: ledger.steps,
   };

@@ -28,6 +28,8 @@ export class Ledger {
   readonly steps: Step[] = [];
   readonly needs = new Map<number, Need>();
   readonly problems: Problems = {};
+  /** The options that closed after the last entry was made. */
+  readonly lastClosings: Closing[];
   peakCapital: Total = ZERO;
   /** The most shares held at any time so far. */
   peakShares = 0;
@@ -45,6 +47,7 @@ export class Ledger {
       this.buy({ kind: 'basis', row: null, shares: lot.shares, price: null, amount: lot.cost });
 
     const closings = closingsAfter(rows);
+    this.lastClosings = closings[rows.length - 1] ?? [];
     for (const row of rows) {
       this.enter(row);
       const entered = { ...this.books };

@@ -1,6 +1,5 @@
 import { daysApart } from '../dates/calendarDate';
-import type { Part } from './parts';
-import { closingsAfter, type Row } from './timeline';
+import type { Closing, Row } from './timeline';
 
 export interface Span {
   days: number | null;
@@ -9,7 +8,7 @@ export interface Span {
 }
 
 /** A campaign's length by its dates. */
-export function spanOf(rows: readonly Row[]): Span {
+export function spanOf(rows: readonly Row[], lastClosings: readonly Closing[]): Span {
   const dates = rows
     .flatMap(({ entry, parts }) => [entry.date, ...parts.map((part) => part.date)])
     .filter((date) => date !== null)
@@ -19,10 +18,9 @@ export function spanOf(rows: readonly Row[]): Span {
   const [first, last] = [rows[0]!, rows[rows.length - 1]!];
   const unstarted = [first, last].find((row) => !row.entry.date && (row === first || row.sold === 0));
   if (unstarted) return { days: null, missing: { row: unstarted, date: 'start' } };
-  const undated = ({ date }: Part) => !date;
   const unended =
-    rows.find(({ parts }) => parts.filter(({ kind }) => kind === 'open').some(undated)) ??
-    closingsAfter(rows)[last.index]?.find(({ part }) => undated(part))?.row;
+    rows.find(({ parts }) => parts.some(({ kind, date }) => kind === 'open' && !date)) ??
+    lastClosings.find(({ part }) => !part.date)?.row;
   if (unended) return { days: null, missing: { row: unended, date: 'end' } };
   return { days: daysApart(dates[0]!, dates[dates.length - 1]!) || null, missing: null };
 }

@@ -47,7 +47,6 @@ export function EntryList({
           index={index}
           entry={entry}
           wheelContracts={contracts}
-
           inSheet={inSheet}
           autoFocus={entry.key === addedKey}
           onOpen={actions.open}

@@ -12,7 +12,6 @@ interface Props {
   wheelContracts: string;
   inSheet: boolean;
   autoFocus: boolean;
-
   onOpen: (index: number) => void;
 }
 

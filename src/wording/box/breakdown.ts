@@ -39,7 +39,7 @@ export function boxBreakdown({ inputs, result }: BoxAnswer, format: Format): Sec
   const contracts = counted(inputs.contracts ?? 1, 'contract', format);
   const [today, atExpiry, interest] = [money(deal.cashToday), money(deal.cashAtExpiry), money(deal.interest)];
   // A solved premium has parts of a cent, which many contracts multiply.
-  const premiumPlaces = 2 + String((inputs.contracts ?? 1) - 1 || '').length;
+  const premiumPlaces = 2 + Math.ceil(Math.log10(inputs.contracts ?? 1));
   const afterFees = inputs.fees ? ', after fees' : '';
   const effective = (end: string, start: string) => `(${end} ÷ ${start})^(365 ÷ ${days}) − 1`;
 

@@ -38,8 +38,11 @@ export function brokerBasisNote({ putsInBasis, unmarkedPut }: OpeningLot): strin
   return `Your broker has taken the premium of ${entries} off this figure, so it is not counted again.${doubt}`;
 }
 
-export const sameSharesNote = ({ shares, sharesFromPuts }: OpeningLot, format: Format): string =>
-  `${shares > 0 ? `${format.number(sharesFromPuts)} of these ${format.number(shares + sharesFromPuts)}` : `These ${format.number(sharesFromPuts)}`} shares came by assignment, and count at the put’s strike.`;
+export function sameSharesNote({ shares, sharesFromPuts }: OpeningLot, format: Format): string {
+  const [assigned, all] = [format.number(sharesFromPuts), format.number(shares + sharesFromPuts)];
+  const which = shares > 0 ? `${assigned} of these ${all}` : `These ${all}`;
+  return `${which} shares came by assignment, and count at the put’s strike.`;
+}
 
 export const WHEEL_HELP: Help[] = [
   {
