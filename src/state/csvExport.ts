@@ -1,11 +1,19 @@
 import { shareText } from '@/device/files';
 import { csvText } from '@/logic/export/csv';
 import { datedName } from '@/logic/export/fileName';
-import type { Calculation } from '@/logic/records/calculation';
+import { ofKind } from '@/logic/records/filter';
 
 import { format } from './format';
+import { useHistoryView } from './historyView';
+import { loadSavedList, useSavedList } from './savedList';
 
 export const csvName = (): string => datedName('history', 'csv', new Date());
 
-export const shareCsv = async (records: readonly Calculation[]): Promise<void> =>
-  shareText(csvText(records, format.separators), csvName(), 'text/csv');
+/** Shares what History lists, read afresh, since another tab may have saved after the preview was drawn. */
+export async function shareCsv(): Promise<void> {
+  await loadSavedList();
+  const { status, records } = useSavedList.getState();
+  if (status !== 'ready') throw new Error('History could not be read.');
+  const listed = ofKind(records, useHistoryView.getState().kind);
+  await shareText(csvText(listed, format.separators), csvName(), 'text/csv');
+}

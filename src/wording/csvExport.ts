@@ -1,5 +1,5 @@
 import { COLUMNS } from '@/logic/export/columns';
-import { delimiterFor } from '@/logic/export/csv';
+import { delimiterFor } from '@/logic/export/csvTable';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from './counts';

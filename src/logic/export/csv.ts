@@ -1,37 +1,14 @@
-import { unparse } from 'papaparse';
-
-import { roundHalfUp } from '../numbers/decimal';
 import type { Separators } from '../numbers/separators';
 import type { Calculation } from '../records/calculation';
-import { cellsOf, COLUMNS, type Cell } from './columns';
+import { cellsOf, COLUMNS } from './columns';
+import { csvCells, csvFile } from './csvTable';
 
-/** Excel needs it to read the file as UTF-8. */
-const BOM = '\ufeff';
-const LINE_END = '\r\n';
-const PLACES = 10;
-/** Text that a spreadsheet would run. The library's own guard would catch negative numbers too. */
-const FORMULA = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
-
-/** Spreadsheets that write decimals with a comma part their columns with a semicolon. */
-export const delimiterFor = ({ decimal }: Separators) => (decimal === ',' ? ';' : ',');
-
-function cellText(cell: Cell, { decimal }: Separators): string {
-  if (cell === null || cell === undefined) return '';
-  if (typeof cell === 'string') return FORMULA.test(cell) ? `'${cell}` : cell;
-  return roundHalfUp(cell, PLACES).toFixed().replace('.', decimal);
-}
-
-const rowsOf = (records: readonly Calculation[], separators: Separators): string[][] =>
-  records.map((record) => cellsOf(record).map((cell) => cellText(cell, separators)));
-
-export function csvText(records: readonly Calculation[], separators: Separators): string {
-  const options = { delimiter: delimiterFor(separators), newline: LINE_END };
-  return BOM + unparse([COLUMNS, ...rowsOf(records, separators)], options) + LINE_END;
-}
+export const csvText = (records: readonly Calculation[], separators: Separators): string =>
+  csvFile(COLUMNS, records.map(cellsOf), separators);
 
 /** The file's cells for these records, column by column, without the columns that they leave empty. */
 export function csvSample(records: readonly Calculation[], separators: Separators) {
-  const rows = rowsOf(records, separators);
+  const rows = csvCells(records.map(cellsOf), separators);
   const columns = COLUMNS.map((name, at) => ({
     name,
     cells: rows.map((row) => row[at] ?? ''),

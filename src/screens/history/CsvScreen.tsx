@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Choice } from '@/components/controls/Choice';
@@ -8,9 +9,10 @@ import { Card } from '@/components/layout/Card';
 import { Grid } from '@/components/layout/Grid';
 import { ListRow } from '@/components/layout/ListRow';
 import { csvSample } from '@/logic/export/csv';
-import { ofKind, type ShownKind } from '@/logic/records/filter';
+import { ofKind } from '@/logic/records/filter';
 import { csvName, shareCsv } from '@/state/csvExport';
 import { format } from '@/state/format';
+import { showKind, useHistoryView } from '@/state/historyView';
 import { loadSavedList, useSavedList } from '@/state/savedList';
 import { CSV_EXPORT, csvSummary, sampleNote } from '@/wording/csvExport';
 import { FILTER_OPTIONS, HISTORY } from '@/wording/history';
@@ -23,18 +25,20 @@ import { NothingListed } from './NothingListed';
 
 const SAMPLE_ROWS = 5;
 
+const refresh = () => void loadSavedList();
+
 export function CsvScreen() {
   const { status, records } = useSavedList();
-  const [kind, setKind] = useState<ShownKind>('all');
+  const { kind } = useHistoryView();
   const [failed, setFailed] = useState(false);
   const [busy, run] = useTask();
-  useEffect(() => void loadSavedList(), []);
+  useFocusEffect(refresh);
 
   const rows = status === 'ready' ? ofKind(records, kind) : [];
   const sample = rows.slice(0, SAMPLE_ROWS);
   const share = () =>
     run(() =>
-      shareCsv(rows).then(
+      shareCsv().then(
         () => goBack('/history'),
         () => setFailed(true),
       ),
@@ -42,9 +46,15 @@ export function CsvScreen() {
 
   return (
     <InnerPage title={CSV_EXPORT.title} parent="/history">
-      <Choice name="export" label={HISTORY.filter} options={FILTER_OPTIONS} value={kind} onChange={setKind} />
+      <Choice
+        name="export"
+        label={HISTORY.filter}
+        options={FILTER_OPTIONS}
+        value={kind}
+        onChange={showKind}
+      />
       {rows.length === 0 ? (
-        <NothingListed onShowAll={() => setKind('all')} />
+        <NothingListed />
       ) : (
         <>
           <Card rows>

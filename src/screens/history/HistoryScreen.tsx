@@ -10,8 +10,9 @@ import { Text } from '@/components/controls/Text';
 import { Notice } from '@/components/feedback/Notice';
 import { Inline } from '@/components/layout/Inline';
 import type { Calculation } from '@/logic/records/calculation';
-import { ofKind, type ShownKind } from '@/logic/records/filter';
+import { ofKind } from '@/logic/records/filter';
 import { format } from '@/state/format';
+import { showKind, useHistoryView } from '@/state/historyView';
 import { loadSavedList, useSavedList } from '@/state/savedList';
 import { SIZE, SPACE } from '@/theme/measures';
 import { calculationsText, FILTER_OPTIONS, HISTORY, unreadableText } from '@/wording/history';
@@ -30,7 +31,7 @@ const FROM_THE_TOP = { disabled: true };
 
 export function HistoryScreen() {
   const { status, records, unreadable } = useSavedList();
-  const [kind, setKind] = useState<ShownKind>('all');
+  const { kind } = useHistoryView();
   const [renaming, setRenaming] = useState<Calculation | null>(null);
   useFocusEffect(refresh);
 
@@ -49,7 +50,7 @@ export function HistoryScreen() {
             label={HISTORY.filter}
             options={FILTER_OPTIONS}
             value={kind}
-            onChange={setKind}
+            onChange={showKind}
           />
           <Inline spread style={styles.summary}>
             <Text testID="history-count" variant="heading" tone="secondary">
@@ -85,7 +86,7 @@ export function HistoryScreen() {
               </View>
             ) : null
           }
-          ListEmptyComponent={<NothingListed onShowAll={() => setKind('all')} />}
+          ListEmptyComponent={<NothingListed />}
           ListFooterComponent={
             <View style={styles.footer}>
               {any && kind === 'all' && (

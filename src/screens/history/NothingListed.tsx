@@ -3,12 +3,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Placard } from '@/components/feedback/Placard';
+import { showAll } from '@/state/historyView';
 import { loadSavedList, useSavedList } from '@/state/savedList';
 import { SPACE } from '@/theme/measures';
 import { HISTORY } from '@/wording/history';
 
 /** Why the list has no rows, and what to do about it. */
-export function NothingListed({ onShowAll }: { onShowAll: () => void }) {
+export function NothingListed() {
   const { status, records } = useSavedList();
 
   if (status === 'loading')
@@ -23,7 +24,7 @@ export function NothingListed({ onShowAll }: { onShowAll: () => void }) {
   if (records.length > 0) {
     return (
       <Placard icon="funnel-outline" title={HISTORY.noMatch} hint={HISTORY.noMatchHint}>
-        <Button name="showAll" look="tinted" label={HISTORY.showAll} onPress={onShowAll} />
+        <Button name="showAll" look="tinted" label={HISTORY.showAll} onPress={showAll} />
       </Placard>
     );
   }
