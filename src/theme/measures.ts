@@ -6,6 +6,8 @@ export const SIZE = {
   touch: 44,
   listRow: 48,
   inputRow: 60,
+  /** The bar of buttons under a page. */
+  actionBar: 60,
   /** Left free at the end of a page that has a floating button. */
   floatingRoom: 96,
   /** A wide window centres one column. */

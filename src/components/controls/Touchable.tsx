@@ -2,15 +2,21 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { SIZE } from '@/theme/measures';
 
+import { shieldTap } from './TapShield';
+
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Whatever can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ style, role = 'button', ...rest }: Props) {
+/** Whatever can be tapped: large enough for a thumb, dimmed while pressed, and deaf to a double tap's second half. */
+export function Touchable({ style, role = 'button', onPress, ...rest }: Props) {
   return (
     <Pressable
       role={role}
+      onPress={(event) => {
+        shieldTap(event);
+        return onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -7,7 +7,6 @@ import { ACTIONS } from '@/wording/actions';
 import type { Question, Reply } from '@/wording/question';
 
 import { Button } from '../controls/Button';
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
 import { Text } from '../controls/Text';
 import { Overlay } from '../layout/Overlay';
 
@@ -34,16 +33,13 @@ export function Dialog({ question, onReply, onShow, children }: Props) {
             </Text>
           )}
           {children}
-          {/* The dialog can open with this button under the finger. */}
-          <DoubleTapGuard taps={destructive ? 1 : 0}>
-            <Button
-              name="confirm"
-              look="filled"
-              destructive={destructive}
-              label={confirm}
-              onPress={() => onReply('confirm')}
-            />
-          </DoubleTapGuard>
+          <Button
+            name="confirm"
+            look="filled"
+            destructive={destructive}
+            label={confirm}
+            onPress={() => onReply('confirm')}
+          />
           {alternative && (
             <Button
               name="alternative"

@@ -5,7 +5,7 @@ import { useKeyboardHeight } from '@/device/keyboard';
 import { useReducedMotion } from '@/device/motion';
 import { themedStyles } from '@/theme/scheme';
 
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
+import { shieldTap, TapShield } from '../controls/TapShield';
 
 interface Props {
   label: string;
@@ -35,9 +35,16 @@ export function Overlay({ label, onDismiss, onShow, place, children }: Props) {
       {/* Flattened on a phone, this view would lie over the scrim and take its taps. */}
       <View collapsable={false} style={[styles.layer, { justifyContent: place, paddingBottom }]}>
         {children}
-        <DoubleTapGuard taps={1} style={styles.scrim}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        </DoubleTapGuard>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => {
+            shieldTap(event);
+            onDismiss();
+          }}
+          style={styles.scrim}
+        />
+        <TapShield />
       </View>
     </Modal>
   );
