@@ -9,6 +9,7 @@ import { TYPE } from '@/theme/type';
 
 import { fittedSize } from '../results/fit';
 import { Input, INPUT_INSET, type InputProps } from './Input';
+import { selectOnFocus } from './selectOnFocus';
 
 const SMALLEST = 9;
 
@@ -20,7 +21,7 @@ interface Props extends InputProps {
   formattedWith?: Separators;
 }
 
-/** A field for a number, whose digits shrink so that none scrolls out of sight. */
+/** A field for a number, whose digits shrink so that none scrolls out of sight. Typing replaces what it held. */
 export function AmountInput({ whole, formattedWith, onChangeText, ...input }: Props) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
@@ -41,6 +42,7 @@ export function AmountInput({ whole, formattedWith, onChangeText, ...input }: Pr
       onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || Infinity)}
       style={[styles.frame, CONTAINMENT.flow]}>
       <Input
+        {...selectOnFocus(input.value)}
         {...input}
         align="right"
         selection={selection}

@@ -4,16 +4,17 @@ import { KeyboardScrollView } from '@/device/keyboard';
 import { CONTAINMENT } from '@/theme/containment';
 import { SIZE, SPACE } from '@/theme/measures';
 
-/** A scrolling column of cards that keeps the focused field above the keyboard. */
+import { useStillField } from './useStillField';
+
+/** A scrolling column of cards that keeps the focused field still, and above the keyboard. */
 export function Page({ style, contentContainerStyle, ...rest }: ScrollViewProps) {
-  return (
-    <KeyboardScrollView
-      keyboardShouldPersistTaps="handled"
-      style={[CONTAINMENT.flow, style]}
-      contentContainerStyle={[styles.column, contentContainerStyle]}
-      {...rest}
-    />
-  );
+  const page = useStillField({
+    keyboardShouldPersistTaps: 'handled',
+    style: [CONTAINMENT.flow, style],
+    contentContainerStyle: [styles.column, contentContainerStyle],
+    ...rest,
+  });
+  return <KeyboardScrollView {...page} />;
 }
 
 const styles = StyleSheet.create({

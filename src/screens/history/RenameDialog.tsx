@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, type TextInput } from 'react-native';
 
 import { Input } from '@/components/controls/Input';
+import { selectOnFocus } from '@/components/controls/selectOnFocus';
 import { Dialog } from '@/components/feedback/Dialog';
 import { FieldError } from '@/components/feedback/FieldError';
 import type { Calculation } from '@/logic/records/calculation';
@@ -39,7 +40,7 @@ export function RenameDialog({ record, onClose }: { record: Calculation; onClose
         invalid={error !== null}
         maxLength={MAX_TITLE}
         autoFocus={!ANDROID}
-        selectTextOnFocus
+        {...selectOnFocus(typed)}
         returnKeyType="done"
         onSubmitEditing={save}
         onChangeText={(text) => {
