@@ -6,3 +6,7 @@ export const ACTIONS = {
   help: 'Help',
   settings: 'Settings',
 };
+
+export const copiedText = (what: string): string => `Copied ${what}`;
+
+export const NOT_COPIED = 'Not copied. This device did not allow it.';

@@ -13,6 +13,13 @@ export interface Figure {
   label: string;
   value: string;
   tone?: FigureTone;
+  /** The input that is missing while the value is a dash, such as "strike". */
+  waitsFor?: string;
+}
+
+/** The figure that stands for a calculation. The slim bar and History's rows show `second` with it. */
+export interface KeyFigure extends Figure {
+  second?: Figure;
 }
 
 export interface Line extends Figure {
@@ -34,7 +41,7 @@ export interface Verdict {
 
 /** A calculator's results in words, for its result card and its share image. */
 export interface Report {
-  headline: Figure;
+  headline: KeyFigure;
   verdict?: Verdict;
   figures: Figure[];
   footnote?: Remark;
@@ -56,6 +63,9 @@ export interface Help {
 /** The items that apply. */
 export const present = <Item>(...items: (Item | false | null | undefined | '' | 0)[]): Item[] =>
   items.filter((item): item is Item => Boolean(item));
+
+export const waitingText = ({ value, waitsFor }: Pick<Figure, 'value' | 'waitsFor'>): string | undefined =>
+  value === NO_FIGURE && waitsFor ? `Needs ${waitsFor}` : undefined;
 
 export const spokenResult = ({ headline: { label, value }, verdict }: Report): string =>
   value === NO_FIGURE

@@ -3,28 +3,32 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '@/theme/measures';
 import { TYPE } from '@/theme/type';
-import type { Figure } from '@/wording/report';
+import { waitingText, type Figure } from '@/wording/report';
 
-import { LiveText, LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
+import { Copyable } from './Copyable';
 import { widestWord } from './fit';
 
 /** A label needs about this much room, however short its figure is. */
 const SHORTEST = '$1,000.00';
 
-const Cell = memo(function Cell({
-  id,
-  label,
-  tone,
-  columns,
-}: Omit<Figure, 'value'> & { columns: 1 | 2 | 3 }) {
+const Cell = memo(function Cell({ columns, ...figure }: Figure & { columns: 1 | 2 | 3 }) {
+  const { id, label, value, tone } = figure;
+  const waiting = waitingText(figure);
   return (
-    <View style={[styles.cell, styles[columns]]}>
+    <Copyable value={value} style={[styles.cell, styles[columns]]}>
       <Text variant="note" tone="secondary" align="center">
         {label}
       </Text>
-      <LiveText variant="value" tone={tone} align="center" testID={id && `result-${id}`} />
-    </View>
+      <Text variant="value" tone={tone} align="center" testID={id && `result-${id}`}>
+        {value}
+      </Text>
+      {waiting && (
+        <Text variant="note" tone="secondary" align="center" testID={id && `waiting-${id}`}>
+          {waiting}
+        </Text>
+      )}
+    </Copyable>
   );
 });
 
@@ -35,10 +39,8 @@ export function FigureGrid({ figures, width }: { figures: readonly Figure[]; wid
   const columns = fitting >= 3 && figures.length !== 4 ? 3 : fitting >= 2 ? 2 : 1;
   return (
     <View style={styles.grid}>
-      {figures.map(({ value, ...figure }) => (
-        <LiveValue key={figure.id ?? figure.label} value={value}>
-          <Cell {...figure} columns={columns} />
-        </LiveValue>
+      {figures.map((figure) => (
+        <Cell key={figure.id ?? figure.label} {...figure} columns={columns} />
       ))}
     </View>
   );

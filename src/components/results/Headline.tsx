@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TYPE } from '@/theme/type';
-import type { Figure } from '@/wording/report';
+import { waitingText, type Figure } from '@/wording/report';
 
-import { LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { Copyable, copyFigure } from './Copyable';
 import { FittedFigure } from './FittedFigure';
 
 interface Props {
@@ -16,21 +16,31 @@ interface Props {
   open?: boolean;
 }
 
-export function Headline({ figure: { id, label, value, tone }, width, onToggle, open }: Props) {
-  const Frame = onToggle ? Touchable : View;
-  return (
-    <LiveValue value={value}>
-      <Frame aria-expanded={open} onPress={onToggle}>
-        <View aria-live="polite">
-          <Text tone="secondary" align="center">
-            {label}
+export function Headline({ figure, width, onToggle, open }: Props) {
+  const { id, label, value, tone } = figure;
+  const waiting = waitingText(figure);
+  const content = (
+    <View aria-live="polite">
+      <Text tone="secondary" align="center">
+        {label}
+      </Text>
+      <View style={styles.figure}>
+        {/* A smaller dash leaves room for the words, so the card keeps its height. */}
+        <FittedFigure id={id} value={value} tone={tone} variant={waiting ? 'sticky' : 'hero'} width={width} />
+        {waiting && (
+          <Text variant="detail" tone="secondary" align="center" testID={id && `waiting-${id}`}>
+            {waiting}
           </Text>
-          <View style={styles.figure}>
-            <FittedFigure id={id} tone={tone} variant="hero" width={width} />
-          </View>
-        </View>
-      </Frame>
-    </LiveValue>
+        )}
+      </View>
+    </View>
+  );
+  return onToggle ? (
+    <Touchable aria-expanded={open} onPress={onToggle} onLongPress={() => copyFigure(value)}>
+      {content}
+    </Touchable>
+  ) : (
+    <Copyable value={value}>{content}</Copyable>
   );
 }
 

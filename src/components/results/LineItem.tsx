@@ -3,38 +3,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/theme/measures';
 import { TYPE } from '@/theme/type';
-import type { Line } from '@/wording/report';
+import { waitingText, type Line } from '@/wording/report';
 
-import { LiveText, LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
+import { Copyable } from './Copyable';
 
 /** With less room than this beside its value, a label takes a line of its own. */
 const SHORTEST_LABEL = TYPE.detail.fontSize * 7;
 
 /** A label and its value, with the arithmetic underneath. */
-export const LineItem = memo(function LineItem({ label, value, working, tone, total, id }: Line) {
+export const LineItem = memo(function LineItem({ label, value, working, tone, total, id, waitsFor }: Line) {
+  const note = waitingText({ value, waitsFor }) ?? working;
   return (
-    <LiveValue value={value}>
-      <View style={styles.item}>
-        <View style={styles.line}>
-          <Text variant={total ? 'detailStrong' : 'detail'} style={styles.label}>
-            {label}
-          </Text>
-          <LiveText
-            variant="value"
-            tone={tone}
-            align="right"
-            testID={id && `result-${id}`}
-            style={styles.value}
-          />
-        </View>
-        {working && (
-          <Text variant="note" tone="secondary">
-            {working}
-          </Text>
-        )}
+    <Copyable value={value} style={styles.item}>
+      <View style={styles.line}>
+        <Text variant={total ? 'detailStrong' : 'detail'} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="value" tone={tone} align="right" testID={id && `result-${id}`} style={styles.value}>
+          {value}
+        </Text>
       </View>
-    </LiveValue>
+      {note && (
+        <Text variant="note" tone="secondary">
+          {note}
+        </Text>
+      )}
+    </Copyable>
   );
 });
 

@@ -1,29 +1,42 @@
 import { View } from 'react-native';
 
+import { NO_FIGURE } from '@/logic/numbers/format';
 import { SIZE, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
-import type { Figure } from '@/wording/report';
+import { waitingText, type KeyFigure } from '@/wording/report';
 
-import { LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
 import { useCardWidth } from '../layout/useCardWidth';
 import { FittedFigure } from './FittedFigure';
 
 /** Repeats the headline where the result card is out of sight. */
-export function SlimResult({ figure: { label, value, tone } }: { figure: Figure }) {
+export function SlimResult({ figure }: { figure: KeyFigure }) {
+  const { label, value, tone, second } = figure;
   const styles = useStyles();
   const width = useCardWidth();
+  const waiting = waitingText(figure);
+  const both = second !== undefined && second.value !== NO_FIGURE;
   return (
-    <LiveValue value={value}>
-      <View aria-hidden style={styles.bar}>
-        <View style={styles.column}>
-          <Text variant="detail" tone="secondary" style={styles.label}>
+    <View aria-hidden testID="slim-result" style={styles.bar}>
+      <View style={styles.column}>
+        <View style={styles.labels}>
+          <Text variant="detail" tone="secondary">
             {label}
           </Text>
-          <FittedFigure tone={tone} variant="sticky" width={width * 0.7} />
+          {(both || waiting) && (
+            <Text variant="note" tone="secondary">
+              {both ? `${second.label} ` : waiting}
+              {both && (
+                <Text variant="smallValue" tone={second.tone}>
+                  {second.value}
+                </Text>
+              )}
+            </Text>
+          )}
         </View>
+        <FittedFigure value={value} tone={tone} variant="sticky" width={width * (both ? 0.55 : 0.7)} />
       </View>
-    </LiveValue>
+    </View>
   );
 }
 
@@ -37,6 +50,7 @@ const useStyles = themedStyles(({ card, divider }) => ({
     maxWidth: SIZE.column,
     minHeight: SIZE.listRow,
     paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
   },
-  label: { flex: 1 },
+  labels: { flex: 1 },
 }));

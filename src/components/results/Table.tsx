@@ -5,10 +5,10 @@ import { SPACE } from '@/theme/measures';
 import { TYPE } from '@/theme/type';
 import type { FigureTone } from '@/wording/report';
 
-import { LiveText, LiveValue } from '../controls/LiveText';
 import { Text } from '../controls/Text';
 import { Rows } from '../layout/Rows';
 import { useCardWidth } from '../layout/useCardWidth';
+import { Copyable } from './Copyable';
 import { figureWidth, widestWord } from './fit';
 import { LineItem } from './LineItem';
 
@@ -33,16 +33,16 @@ interface Placed {
 const TableCell = memo(function TableCell({ id, text, detail, tone, first, width }: Cell & Placed) {
   const align = first ? undefined : 'right';
   return (
-    <LiveValue value={text}>
-      <View role="cell" style={{ width }}>
-        <LiveText variant="value" tone={tone} align={align} testID={id && `result-${id}`} />
-        {detail && (
-          <Text variant="note" tone="secondary" align={align}>
-            {detail}
-          </Text>
-        )}
-      </View>
-    </LiveValue>
+    <Copyable value={text} role="cell" style={{ width }}>
+      <Text variant="value" tone={tone} align={align} testID={id && `result-${id}`}>
+        {text}
+      </Text>
+      {detail && (
+        <Text variant="note" tone="secondary" align={align}>
+          {detail}
+        </Text>
+      )}
+    </Copyable>
   );
 });
 

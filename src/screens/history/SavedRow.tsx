@@ -8,6 +8,7 @@ import { Text } from '@/components/controls/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { Hairline } from '@/components/layout/Hairline';
 import { Inline } from '@/components/layout/Inline';
+import { NO_FIGURE } from '@/logic/numbers/format';
 import type { Calculation } from '@/logic/records/calculation';
 import { format } from '@/state/format';
 import { RADIUS, SPACE } from '@/theme/measures';
@@ -15,6 +16,7 @@ import { themedStyles } from '@/theme/scheme';
 import { ACTIONS } from '@/wording/actions';
 import { HISTORY, rowActionsLabel, rowDetail } from '@/wording/history';
 import { keyFigure } from '@/wording/keyFigure';
+import type { KeyFigure } from '@/wording/report';
 
 import { deleteWithUndo, reopen } from './actions';
 
@@ -28,7 +30,8 @@ interface Props {
 export function SavedRow({ record, first, last, onRename }: Props) {
   const styles = useStyles();
   const [unfolded, setUnfolded] = useRecyclingState(false, [record.id, record.title]);
-  const figure = keyFigure(record, format);
+  const figure: KeyFigure = keyFigure(record, format);
+  const { second } = figure;
   const remove = () => deleteWithUndo(record);
 
   return (
@@ -58,6 +61,16 @@ export function SavedRow({ record, first, last, onRename }: Props) {
                 </Text>
               </View>
             </View>
+            {second && second.value !== NO_FIGURE && (
+              <View style={styles.line}>
+                <Text variant="note" tone="secondary">
+                  {second.label}
+                </Text>
+                <Text variant="smallValue" tone={second.tone}>
+                  {second.value}
+                </Text>
+              </View>
+            )}
           </Touchable>
           <Touchable
             testID="action-rowActions"
