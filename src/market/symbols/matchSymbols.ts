@@ -47,14 +47,23 @@ export function matchSymbols(typed: string, known: readonly string[]): SymbolMat
     .map((symbol) => ({ symbol, name: SYMBOL_NAMES[symbol] ?? null }));
 }
 
-/** Shorter words are as likely to be some other company's symbol. */
-const SHORTEST_NAME = 5;
+const LONGEST_USUAL_SYMBOL = 4;
 
-/** What Enter looks up. "F" is Ford, not the best match for "F…", while "apple" is a name. */
+/** What a company is called for short: its name's first word, and the brand in brackets. */
+function shortNames(symbol: string): string[] {
+  const [name = '', brand = ''] = (SYMBOL_NAMES[symbol] ?? '').split(/[()]/);
+  return [asWords(name.split(/[ -]/)[0] ?? ''), asWords(brand)];
+}
+
+/**
+ * What Enter looks up: the first match, when the text names it ("ford", "palant"). Other short text is a symbol that
+ * may not be listed here, so "NV" is not taken for NVDA, nor "BULL" for a fund with that word in its name.
+ */
 export function symbolMeant(typed: string, known: readonly string[]): string | undefined {
   const symbol = normalizeSymbol(typed);
   const best = matchSymbols(typed, known)[0]?.symbol;
   if (!symbol || !best) return symbol ?? best;
-  const named = symbol.length >= SHORTEST_NAME && `${wordsOfName(best)} `.includes(`${asWords(typed)} `);
-  return named ? best : symbol;
+  const markedAsSymbol = symbol !== typed.trim().toUpperCase();
+  const named = symbol.length > LONGEST_USUAL_SYMBOL || shortNames(best).includes(asWords(typed));
+  return named && !markedAsSymbol ? best : symbol;
 }

@@ -431,4 +431,6 @@ export const SYMBOL_NAMES: Readonly<Record<string, string>> = {
   CHTR: 'Charter Communications',
   DHI: 'D.R. Horton',
   LEN: 'Lennar',
+  CBOE: 'Cboe Global Markets',
+  REAL: 'The RealReal',
 };
