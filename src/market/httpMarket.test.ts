@@ -4,7 +4,7 @@ import { faults } from '../../server/testing/faults';
 import { scenario } from '../../server/testing/scenario';
 import { replyWith, startStandIn } from '../../server/testing/standIn';
 import { createHttpMarket } from './httpMarket';
-import { UnknownSymbolError } from './marketData';
+import { SourceDownError, UnknownSymbolError } from './marketData';
 
 async function marketPlaying(play) {
   const standIn = await startStandIn(play);
@@ -43,6 +43,13 @@ test.each([
 ])('%s is a failure, not an unknown symbol', async (_name, play) => {
   const market = await marketPlaying(play);
   await expect(market.quote('SPY')).rejects.not.toBeInstanceOf(UnknownSymbolError);
+});
+
+test("tells the backend's own failures from a proxy's", async () => {
+  const errorOf = async (play) => (await marketPlaying(play)).rate('SOFR').catch((error) => error);
+  expect(await errorOf(json(502, { error: 'source_failed' }))).toBeInstanceOf(SourceDownError);
+  expect(await errorOf(json(503, { error: 'source_unavailable' }))).toBeInstanceOf(SourceDownError);
+  expect(await errorOf(replyWith(502, 'Bad Gateway'))).not.toBeInstanceOf(SourceDownError);
 });
 
 test('refuses the other rate', async () => {

@@ -1,17 +1,17 @@
 import axios, { isAxiosError } from 'axios';
 
-import { FAILURE_STATUS, type FailureReply } from '@contract/failures';
+import { type Failure, FAILURE_STATUS, type FailureReply } from '@contract/failures';
 import { quoteReply, rateReply } from '@contract/replies';
 
-import { type MarketData, UnknownSymbolError } from './marketData';
+import { type MarketData, SourceDownError, UnknownSymbolError } from './marketData';
 
 const TIMEOUT_MS = 8000;
 
 // The status alone is not enough: a static host or a captive portal answers 404 to everything.
-const saysUnknownSymbol = (error: unknown) =>
+const says = (error: unknown, failure: Failure) =>
   isAxiosError<FailureReply | null>(error) &&
-  error.response?.status === FAILURE_STATUS.unknown_symbol &&
-  error.response.data?.error === 'unknown_symbol';
+  error.response?.status === FAILURE_STATUS[failure] &&
+  error.response.data?.error === failure;
 
 /** `onRequest` is told the whole address of each request before it leaves. */
 export function createHttpMarket(baseUrl: string, onRequest: (url: string) => void): MarketData {
@@ -27,7 +27,8 @@ export function createHttpMarket(baseUrl: string, onRequest: (url: string) => vo
       });
       return reply.data;
     } catch (error) {
-      throw saysUnknownSymbol(error) ? new UnknownSymbolError() : error;
+      if (says(error, 'unknown_symbol')) throw new UnknownSymbolError();
+      throw says(error, 'source_failed') || says(error, 'source_unavailable') ? new SourceDownError() : error;
     }
   }
 

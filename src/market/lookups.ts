@@ -1,10 +1,12 @@
-import { calendarDate, daysAfter } from '@/logic/dates/calendarDate';
+import type { LookupFailure } from '@/logic/lookupFailure';
+import { plausibleFixing, plausibleQuote } from '@contract/plausible';
 import type { Quote, Rate, RateName } from '@contract/replies';
 import { normalizeSymbol } from '@contract/symbol';
 
-import { type MarketData, UnknownSymbolError } from './marketData';
+import { type Cached, CANCELLED, createFeed, type Lookup, type Surroundings } from './feed';
+import type { MarketData } from './marketData';
 
-export type Cached<T> = T & { fetchedAt: string };
+export type { Cached, Lookup };
 
 /** Any call may reject. */
 export interface MarketCache {
@@ -15,107 +17,95 @@ export interface MarketCache {
   symbols(): Promise<string[]>;
 }
 
-type Lookup<T> =
-  { status: 'live' | 'cached'; value: Cached<T> } | { status: 'unknown' } | { status: 'unavailable' };
-
-/** No call rejects. */
+/** No call rejects, and none gives a figure that cannot be true, not even from the cache. */
 export interface Lookups {
   quote(symbol: string): Promise<Lookup<Quote>>;
+  /** Each ticker's lookup, under the text that was given. A symbol is asked for once, however often it is listed. */
+  quotes(tickers: readonly string[]): Promise<Map<string, Lookup<Quote>>>;
   rate(name: RateName): Promise<Lookup<Rate>>;
   cachedQuote(symbol: string): Promise<Cached<Quote> | null>;
   cachedRate(name: RateName): Promise<Cached<Rate> | null>;
   knownSymbols(): Promise<string[]>;
+  /** The lookups under way store nothing, send nothing further, and end as `cancelled`. */
+  cancelAll(): void;
 }
 
-interface Dependencies {
-  market: MarketData;
-  cache: MarketCache;
-  mayConnect: () => boolean;
-  now: () => Date;
-}
+const UNKNOWN = { status: 'unknown' } as const;
+const REQUESTS_AT_ONCE = 4;
 
-/** What differs between quotes and rates. */
-interface Feed<Key, T> {
-  request(key: Key): Promise<T>;
-  read(key: Key): Promise<Cached<T> | null>;
-  write(value: Cached<T>): Promise<void>;
-  dateOf(value: T): string;
-}
-
-function networkThenCache<Key, T>(feed: Feed<Key, T>, { mayConnect, now }: Dependencies) {
-  // One request per key at a time, so that replies cannot overtake each other.
-  const underWay = new Map<Key, Promise<Lookup<T>>>();
-
-  async function fromCache(key: Key): Promise<Lookup<T>> {
-    const value = await feed.read(key);
-    return value ? { status: 'cached', value } : { status: 'unavailable' };
-  }
-
-  async function keep(key: Key, reply: T): Promise<Lookup<T>> {
-    const kept = await feed.read(key);
-    // A date in the future is a source's mistake, which would otherwise hold off every later reply.
-    const tomorrow = daysAfter(calendarDate(now()), 1);
-    if (kept && feed.dateOf(kept) > feed.dateOf(reply) && feed.dateOf(kept) <= tomorrow) {
-      return { status: 'cached', value: kept };
-    }
-
-    const value = { ...reply, fetchedAt: now().toISOString() };
-    // A full disk costs the offline copy, not the figure on screen.
-    await feed.write(value).catch(() => {});
-    return { status: 'live', value };
-  }
-
-  async function fromNetwork(key: Key): Promise<Lookup<T>> {
-    try {
-      return await keep(key, await feed.request(key));
-    } catch (error) {
-      return error instanceof UnknownSymbolError ? { status: 'unknown' } : fromCache(key);
-    }
-  }
-
-  return (key: Key): Promise<Lookup<T>> => {
-    if (!mayConnect()) return fromCache(key);
-    const lookup = underWay.get(key) ?? fromNetwork(key).finally(() => underWay.delete(key));
-    underWay.set(key, lookup);
-    return lookup;
-  };
-}
-
-export function createLookups(dependencies: Dependencies): Lookups {
-  const { market, cache } = dependencies;
-  const readQuote = (symbol: string) => cache.readQuote(symbol).catch(() => null);
-  const readRate = (name: RateName) => cache.readRate(name).catch(() => null);
-
-  const lookUpQuote = networkThenCache<string, Quote>(
+export function createLookups({
+  market,
+  cache,
+  ...surroundings
+}: Surroundings & { market: MarketData; cache: MarketCache }): Lookups {
+  const quotes = createFeed<string, Quote>(
     {
       request: (symbol) => market.quote(symbol),
-      read: readQuote,
+      read: (symbol) => cache.readQuote(symbol),
       write: (quote) => cache.writeQuote(quote),
       dateOf: (quote) => quote.asOf,
+      plausible: plausibleQuote,
     },
-    dependencies,
+    surroundings,
   );
-  const lookUpRate = networkThenCache<RateName, Rate>(
+  const rates = createFeed<RateName, Rate>(
     {
       request: (name) => market.rate(name),
-      read: readRate,
+      read: (name) => cache.readRate(name),
       write: (rate) => cache.writeRate(rate),
       dateOf: (rate) => rate.effectiveDate,
+      plausible: plausibleFixing,
     },
-    dependencies,
+    surroundings,
   );
+  let cancellations = 0;
+
+  async function lookUpMany(symbols: Set<string>) {
+    const startedAt = cancellations;
+    const waiting = [...symbols];
+    const found = new Map<string, Lookup<Quote>>();
+    // A backend that is silent about one symbol would keep each of the others waiting as long.
+    let givenUp: LookupFailure | null = null;
+
+    async function work() {
+      for (let symbol = waiting.shift(); symbol && startedAt === cancellations; symbol = waiting.shift()) {
+        const lookup: Lookup<Quote> = await (givenUp
+          ? quotes.fallBack(symbol, givenUp)
+          : quotes.lookUp(symbol));
+        if ('failure' in lookup && lookup.failure === 'unreachable') givenUp = lookup.failure;
+        found.set(symbol, lookup);
+      }
+    }
+
+    await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, work));
+    return startedAt === cancellations ? found : null;
+  }
 
   return {
     async quote(typed) {
       const symbol = normalizeSymbol(typed);
-      return symbol ? lookUpQuote(symbol) : { status: 'unknown' };
+      return symbol ? quotes.lookUp(symbol) : UNKNOWN;
+    },
+    async quotes(tickers) {
+      const found = await lookUpMany(new Set(tickers.flatMap((ticker) => normalizeSymbol(ticker) ?? [])));
+      return new Map(
+        tickers.map((ticker) => [
+          ticker,
+          found ? (found.get(normalizeSymbol(ticker) ?? '') ?? UNKNOWN) : CANCELLED,
+        ]),
+      );
     },
     async cachedQuote(typed) {
       const symbol = normalizeSymbol(typed);
-      return symbol ? readQuote(symbol) : null;
+      return symbol ? quotes.cached(symbol) : null;
     },
-    rate: lookUpRate,
-    cachedRate: readRate,
+    rate: rates.lookUp,
+    cachedRate: rates.cached,
     knownSymbols: () => cache.symbols().catch(() => []),
+    cancelAll() {
+      cancellations += 1;
+      quotes.cancel();
+      rates.cancel();
+    },
   };
 }

@@ -10,3 +10,8 @@ export interface MarketData {
 export class UnknownSymbolError extends Error {
   override name = 'UnknownSymbolError';
 }
+
+/** The backend answered that its sources gave it nothing. */
+export class SourceDownError extends Error {
+  override name = 'SourceDownError';
+}

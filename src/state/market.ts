@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { marketAddress } from '@/device/marketAddress';
 import { isConnected, watchConnection } from '@/device/network';
+import type { Barrier } from '@/logic/lookupFailure';
 import { createHttpMarket } from '@/market/httpMarket';
 import { createLookups, type Lookups } from '@/market/lookups';
 import { createMarketCache } from '@/storage/marketCache';
@@ -23,20 +24,31 @@ const noteRequest = (url: string) =>
 
 const backendAddress = marketAddress();
 
-const mayConnect = () =>
-  backendAddress !== null && !useStoredSettings.getState().stayOffline && isConnected();
+function barrier(): Barrier | null {
+  if (backendAddress === null) return 'noBackend';
+  if (useStoredSettings.getState().stayOffline) return 'stayOffline';
+  return isConnected() ? null : 'offline';
+}
 
 export const lookups: Lookups = createLookups({
   market: createHttpMarket(backendAddress ?? '', noteRequest),
   cache: createMarketCache(deviceStore),
-  mayConnect,
+  barrier,
   now: () => new Date(),
 });
 
-function watchMayConnect(onChange: () => void) {
+/** Comes first when everything is erased, so that no reply under way is stored afterwards. */
+export function forgetLookups(): void {
+  lookups.cancelAll();
+  useSentRequests.setState({ sent: [] });
+}
+
+function watchBarrier(onChange: () => void) {
   const stops = [watchConnection(onChange), useStoredSettings.subscribe(onChange)];
   return () => stops.forEach((stop) => stop());
 }
 
-/** False when offline, with "Stay offline", or in a build that has no backend. */
-export const useMayConnect = (): boolean => useSyncExternalStore(watchMayConnect, mayConnect);
+/** Why no request may leave now, or null when one may. */
+export const useBarrier = (): Barrier | null => useSyncExternalStore(watchBarrier, barrier);
+
+export const useMayConnect = (): boolean => useBarrier() === null;
