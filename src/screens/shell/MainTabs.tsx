@@ -1,5 +1,6 @@
 import { BottomTabBar, Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '@/components/controls/Icon';
@@ -32,6 +33,7 @@ const adAboveTabs = (props: BottomTabBarProps) => (
 
 export function MainTabs() {
   const { text } = usePalette();
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
       tabBar={adAboveTabs}
@@ -43,8 +45,8 @@ export function MainTabs() {
         tabBarInactiveTintColor: text.secondary,
         tabBarLabelStyle: TYPE.tab,
         tabBarAllowFontScaling: false,
-        // The default height cuts off the labels' descenders in a browser.
-        tabBarStyle: Platform.OS === 'web' && { height: SIZE.listRow + SPACE.s },
+        // The default height cuts off the labels' descenders in a browser. A given height includes the safe area.
+        tabBarStyle: Platform.OS === 'web' && { height: SIZE.listRow + SPACE.s + bottom },
       }}>
       {NAMES.map((name) => (
         <Tabs.Screen
