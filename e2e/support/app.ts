@@ -8,7 +8,7 @@ import { launchChromium } from './chromium';
 export const WEB_ROOT = resolve(process.env.WEB_ROOT ?? 'dist/web');
 
 /** Drives one browser profile by the app's test ids. */
-function drive(page: Page, url: string) {
+export function drive(page: Page, url: string) {
   const byId = (id: string) => page.getByTestId(id).filter({ visible: true });
   return {
     page,
@@ -51,6 +51,7 @@ export async function startApp(options: Parameters<typeof startBackend>[0] = {},
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
+        serviceWorkers: 'block',
         ...device,
       });
       context.setDefaultTimeout(20_000);

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-import { BLANK_FEEDBACK, createFeedbackStorage, type Feedback } from '@/storage/feedback';
+import { onStoredElsewhere } from '@/device/otherTabs';
+import { BLANK_FEEDBACK, createFeedbackStorage, FEEDBACK_KEY, type Feedback } from '@/storage/feedback';
 
 import { deviceStore } from './deviceStore';
 
@@ -16,6 +17,15 @@ export async function loadFeedback(): Promise<void> {
   const kept = await storage.read().catch(() => null);
   if (kept && useFeedback.getState().message === '') useFeedback.setState(kept);
 }
+
+// Otherwise a browser tab would write its old message over another's.
+onStoredElsewhere((key) => {
+  if (key !== FEEDBACK_KEY && (key !== null || useFeedbackUnstored.getState())) return;
+  storage.read().then(
+    (kept) => useFeedback.setState(kept ?? { message: '' }),
+    () => {},
+  );
+});
 
 export function editFeedback(changes: Partial<Feedback>): void {
   useFeedback.setState(changes);

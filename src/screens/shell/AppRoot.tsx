@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { ToastHost } from '@/components/feedback/toast';
 import { sweepSharedFiles } from '@/device/files';
 import { KeyboardProvider } from '@/device/keyboard';
+import { takeUpRecords } from '@/state/deviceStore';
 import { launch } from '@/state/launch';
 
 import { QuestionHost } from './QuestionHost';
@@ -23,6 +24,7 @@ export function AppRoot() {
     if (!ready) return;
     SplashScreen.hide();
     sweepSharedFiles();
+    void takeUpRecords();
   }, [ready]);
 
   if (!ready) return null;

@@ -1,0 +1,36 @@
+import { jsonOrNull } from '@/logic/text';
+
+import { KEYS } from '../keys';
+import type { Database, Table } from './database';
+
+export const isRecordKey = (key: string) => key.startsWith(KEYS.record);
+
+/** Ends the id of a version that is kept beside another. */
+const BESIDE = '-kept';
+
+/** A record's text names its own id. Damaged text stays as it is. */
+function underKey(key: string, text: string): string {
+  const wrapped = jsonOrNull(text) as { record?: object } | null;
+  if (!wrapped?.record) return text;
+  return JSON.stringify({ ...wrapped, record: { ...wrapped.record, id: key.slice(KEYS.record.length) } });
+}
+
+async function place(table: Table<'readwrite'>, key: string, text: string): Promise<void> {
+  const present = await table.get(key);
+  if (present === undefined) await table.add(text, key);
+  else if (present !== text) await place(table, key + BESIDE, underKey(key + BESIDE, text));
+}
+
+/**
+ * Moves the records that earlier versions keep in localStorage to the database, overwriting nothing. They leave
+ * localStorage only once all are on the disk, and moving one twice changes nothing, so it can be cut short anywhere.
+ * Answers with the keys that it moved.
+ */
+export async function takeUp(local: Storage, database: Database): Promise<string[]> {
+  const found = Object.entries<string>(local).filter(([key]) => isRecordKey(key));
+  if (found.length === 0) return [];
+  await database.write((table) => Promise.all(found.map(([key, text]) => place(table, key, text))));
+  // A tab that still runs an earlier version may have changed one meanwhile.
+  for (const [key, text] of found) if (local.getItem(key) === text) local.removeItem(key);
+  return found.map(([key]) => key);
+}
