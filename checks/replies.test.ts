@@ -43,6 +43,7 @@ test('every recording has an expected answer', () => {
 test.each(Object.entries(RECORDINGS))('%s', async (file, [call, expected, status = 200]) => {
   const [folder] = file.split('/');
   const { get, sources } = await scenario({
+    date: expected.asOf ?? expected.effectiveDate,
     settings: { QUOTE_SOURCES: folder === 'yahoo' ? 'yahoo' : 'cboe' },
   });
   sources[folder === 'nyfed' ? 'nyFed' : folder].play(replyWith(status, readData(`replies/${file}`)));

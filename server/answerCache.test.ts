@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { createAnswerCache } from './answerCache';
 
 async function loadsOfSpyAround(outcomeOfOthers, others) {
-  const load = vi.fn(async (key) => (key === 'SPY' ? { value: 1 } : outcomeOfOthers));
+  const load = vi.fn(async (key) => (key === 'SPY' ? { is: 'found', value: 1 } : outcomeOfOthers));
   const cache = createAnswerCache(load, 60_000, () => 0);
   await cache.get('SPY');
   for (let n = 0; n < others; n++) await cache.get(`S${n}`);
@@ -12,10 +12,10 @@ async function loadsOfSpyAround(outcomeOfOthers, others) {
 }
 
 test('holds 5,000 values and no more', async () => {
-  expect(await loadsOfSpyAround({ value: 2 }, 4999)).toBe(1);
-  expect(await loadsOfSpyAround({ value: 2 }, 5000)).toBe(2);
+  expect(await loadsOfSpyAround({ is: 'found', value: 2 }, 4999)).toBe(1);
+  expect(await loadsOfSpyAround({ is: 'found', value: 2 }, 5000)).toBe(2);
 });
 
-test.each(['unknown_symbol', 'source_unavailable'])('a flood of %s pushes out no value', async (failure) => {
-  expect(await loadsOfSpyAround({ failure, certain: failure === 'unknown_symbol' }, 10_000)).toBe(1);
+test.each(['unknown', 'held'])('a flood of %s symbols pushes out no value', async (is) => {
+  expect(await loadsOfSpyAround({ is }, 10_000)).toBe(1);
 });

@@ -1,14 +1,11 @@
+import { type Plausible, plausibleFixing, plausibleQuote } from '@contract/plausible';
 import type { RateName } from '@contract/replies';
 
 import { type AnswerCache, createAnswerCache } from './answerCache';
 import type { Settings } from './settings';
-import { cboe } from './sources/cboe';
-import { ecb } from './sources/ecb';
-import { nyFed } from './sources/nyFed';
-import type { Source } from './sources/source';
-import { yahoo } from './sources/yahoo';
+import { type Located, locateSources } from './sources/located';
 import { askInTurn } from './upstream/askInTurn';
-import { createProvider, type Provider, type Surroundings } from './upstream/provider';
+import { createProvider, type Surroundings } from './upstream/provider';
 
 const QUOTE_FRESH_MS = 60_000;
 // A fixing is published once a day, and may be revised once.
@@ -21,27 +18,30 @@ export interface Feeds {
 
 /** Puts each source behind its limits and a cache. Nothing is fetched until someone asks. */
 export function createFeeds(settings: Settings, surroundings: Surroundings): Feeds {
-  const provider = <Value>(source: Source<Value>, baseUrl: string) =>
-    createProvider(source, baseUrl, settings.UPSTREAM_CALLS_PER_MINUTE, surroundings);
-  const cached = <Value>(providers: Provider<Value>[], freshMs: number) =>
-    createAnswerCache(
-      (key) => askInTurn(providers, key, settings.UPSTREAM_TIMEOUT_MS),
-      freshMs,
-      surroundings.now,
-    );
+  const { now } = surroundings;
 
-  const quoteProviders = {
-    cboe: provider(cboe, settings.CBOE_BASE_URL),
-    yahoo: provider(yahoo, settings.YAHOO_BASE_URL),
-  };
+  function feed<Value>(sources: Located<Value>[], plausible: Plausible<Value>, freshMs: number) {
+    const providers = sources.map((each) =>
+      createProvider(each, settings.UPSTREAM_CALLS_PER_MINUTE, surroundings),
+    );
+    return createAnswerCache<Value>(
+      (key, caller, kept) =>
+        askInTurn(
+          providers,
+          { key, caller, accepts: (value) => plausible(value, now(), kept) },
+          settings.UPSTREAM_TIMEOUT_MS,
+        ),
+      freshMs,
+      now,
+    );
+  }
+
+  const { quotes, rates } = locateSources(settings);
   return {
-    quotes: cached(
-      settings.QUOTE_SOURCES.map((name) => quoteProviders[name]),
-      QUOTE_FRESH_MS,
-    ),
+    quotes: feed(quotes, plausibleQuote, QUOTE_FRESH_MS),
     rates: {
-      SOFR: cached([provider(nyFed, settings.NYFED_BASE_URL)], RATE_FRESH_MS),
-      ESTR: cached([provider(ecb, settings.ECB_BASE_URL)], RATE_FRESH_MS),
+      SOFR: feed([rates.SOFR], plausibleFixing, RATE_FRESH_MS),
+      ESTR: feed([rates.ESTR], plausibleFixing, RATE_FRESH_MS),
     },
   };
 }

@@ -91,10 +91,29 @@ test('serves the last good values with their true dates until the sources are ba
   });
 });
 
-test('calls a symbol unknown when Cboe says so and Yahoo refuses', async () => {
-  const { get, sources } = await scenario();
-  sources.yahoo.play(refusals.tooManyRequests);
-  expect((await get('/quote?symbol=ZZZZ')).status).toBe(404);
+test.each([
+  ['refuses', refusals.tooManyRequests, 503],
+  ['fails', faults.htmlError, 502],
+])("Cboe's word alone does not make SPY unknown while Yahoo %s", async (_, play, status) => {
+  const { get, sources, figures } = await scenario({ quotes: {} });
+  sources.yahoo.play(play);
+  expect((await get('/quote?symbol=SPY')).status).toBe(status);
+  figures.quotes.SPY = SPY.price;
+  expect((await get('/quote?symbol=SPY')).body).toEqual(SPY);
+});
+
+test('a 503 says when the first source may be asked again', async () => {
+  const { get, sources, passSeconds } = await scenario();
+  const retryAfter = async () => (await get('/quote?symbol=SPY')).headers.get('retry-after');
+  sources.cboe.play(replyWith(429, '', { 'Retry-After': '300' }));
+  sources.yahoo.play(replyWith(429, '', { 'Retry-After': '120' }));
+  expect(await retryAfter()).toBe('120');
+
+  playEverywhere(sources);
+  passSeconds(119.5);
+  expect(await retryAfter()).toBe('1');
+  passSeconds(0.5);
+  expect(await retryAfter()).toBeNull();
 });
 
 test('drops a known price only when every source disowns the symbol', async () => {

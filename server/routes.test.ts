@@ -56,6 +56,7 @@ describe('GET /quote', () => {
       status: 503,
       body: { error: 'source_unavailable' },
     });
+    expect((await get('/quote?symbol=SPY')).headers.get('retry-after')).toBe('3600');
     expect([...sources.cboe.requests, ...sources.yahoo.requests]).toEqual([]);
     expect((await get('/rate?name=SOFR')).status).toBe(200);
   });

@@ -11,7 +11,7 @@ import type { Surroundings } from './upstream/provider';
 
 export function startServer(settings: Settings, surroundings: Surroundings): Promise<Listening> {
   const feeds = createFeeds(settings, surroundings);
-  const routes = createRoutes(feeds, settings.WEB_ROOT, surroundings.now);
+  const routes = createRoutes(feeds, settings, surroundings.now);
   const listener = withFreshAnswers(feeds, getRequestListener(routes.fetch), surroundings.now);
   return listen(createServer(listener), settings.PORT, settings.HOST);
 }

@@ -18,6 +18,7 @@ test.each([
   ['QUOTE_SOURCES', 'cboe,other'],
   ['ECB_BASE_URL', 'localhost:9000'],
   ['UPSTREAM_CALLS_PER_MINUTE', '0'],
+  ['TRUSTED_PROXIES', 'yes'],
   ['UPSTREAM_TIMEOUT_MS', '8000'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(`Invalid setting: ${name}.`);

@@ -24,6 +24,7 @@ const settings = z.object({
     'yahoo',
   ]),
   UPSTREAM_CALLS_PER_MINUTE: z._default(whole(1, 1_000_000), 60),
+  TRUSTED_PROXIES: z._default(whole(0, 10), 0),
   // The app gives up after 8 seconds, and the reply still has to travel.
   UPSTREAM_TIMEOUT_MS: z._default(whole(100, 7000), 6000),
 });

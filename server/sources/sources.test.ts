@@ -35,6 +35,18 @@ describe('ECB', () => {
     expect(ecb.read(body, 'ESTR')).toEqual({ name: 'ESTR', ratePct: -0.561, effectiveDate: '2021-01-05' });
   });
 
+  test.each(['2.442', '"-0.553"'])('a reply cut anywhere gives all of %s or no rate', (value) => {
+    const body = ecbBody(value, '2025-03-13');
+    const read = (length) => {
+      try {
+        return [ecb.read(body.slice(0, length), 'ESTR').ratePct];
+      } catch {
+        return [];
+      }
+    };
+    expect(new Set([...body].flatMap((_, at) => read(at + 1)))).toEqual(new Set([Number(JSON.parse(value))]));
+  });
+
   test('tells a rate of zero from a blank', () => {
     expect(ecb.read(ecbBody(0, '2022-09-13'), 'ESTR').ratePct).toBe(0);
     for (const blank of ['', ' ', 'NaN']) {

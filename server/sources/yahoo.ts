@@ -3,10 +3,11 @@ import * as z from 'zod/mini';
 import type { Quote } from '@contract/replies';
 import { INDEX_SYMBOLS } from '@contract/symbol';
 
-import { checkedQuote } from './figures';
+import { checkedQuote, checkSymbol } from './figures';
 import type { Source } from './source';
 
 const meta = z.object({
+  symbol: z.optional(z.string()),
   currency: z.string(),
   regularMarketPrice: z.number(),
   regularMarketTime: z.number().check(z.positive()),
@@ -28,6 +29,7 @@ export const yahoo: Source<Quote> = {
   path: (symbol) => `/v8/finance/chart/${encodeURIComponent(spelling(symbol))}?range=10d&interval=1d`,
   read(body, symbol) {
     const [{ meta: found }] = reply.parse(JSON.parse(body)).chart.result;
+    checkSymbol(found.symbol?.replace('^GSPC', 'SPX'), symbol);
     // The app takes every price as dollars, so a listing in pence or euros is not its symbol.
     if (found.currency !== 'USD') return null;
     const asOf = calendarDate(found.regularMarketTime, found.exchangeTimezoneName);

@@ -3,6 +3,8 @@ import { readSettings } from '../settings';
 import type { Figures } from './providers';
 import { startSources } from './sources';
 
+const DAY_MS = 86_400_000;
+
 interface Options extends Partial<Figures> {
   webRoot?: string;
   /** Further settings, as in the environment. */
@@ -13,8 +15,8 @@ interface Options extends Partial<Figures> {
 export async function startBackend({ webRoot, settings, ...chosen }: Options = {}) {
   const { figures, sources, environment, close } = await startSources(chosen);
   const logged: string[] = [];
-  // Stands still until a test moves it, so that cache lifetimes are exact.
-  let clock = Date.now();
+  // Stands still until a test moves it, so that cache lifetimes are exact. The first figures are never in its future.
+  let clock = Math.max(Date.now(), Date.parse(figures.date) + DAY_MS);
   const server = await startServer(readSettings({ ...environment, WEB_ROOT: webRoot, ...settings }), {
     now: () => clock,
     log: (line) => logged.push(line),

@@ -15,18 +15,19 @@ export const nyFedBody = (percentRate: unknown, effectiveDate: string) =>
 export const ecbBody = (value: number | string, date: string) =>
   `KEY,FREQ,TIME_PERIOD,OBS_VALUE\r\nEST.B.EU000A2X2A25.WT,B,${date},${value}\r\n`;
 
-export const cboeBody = (price: unknown, date: string) =>
+export const cboeBody = (price: unknown, date: string, symbol?: string) =>
   JSON.stringify({
     timestamp: '2099-01-01 03:00:00',
-    data: { current_price: price, last_trade_time: `${date}T15:59:59` },
+    data: { symbol, current_price: price, last_trade_time: `${date}T15:59:59` },
   });
 
-export const yahooBody = (price: number, time: string, currency = 'USD') =>
+export const yahooBody = (price: number, time: string, currency = 'USD', symbol?: string) =>
   JSON.stringify({
     chart: {
       result: [
         {
           meta: {
+            symbol,
             currency,
             regularMarketPrice: price,
             regularMarketTime: Date.parse(time) / 1000,
@@ -56,12 +57,14 @@ export const providerPlays = (figures: Figures) => ({
   ecb: at(/^\/service\/data\/EST\/B\.EU000A2X2A25\.WT\?.*format=csvdata/, () =>
     replyWith(200, ecbBody(figures.estr, figures.date)),
   ),
-  cboe: at(/^\/api\/global\/delayed_quotes\/quotes\/_?(.+)\.json$/, (symbol) => {
-    const price = figures.quotes[symbol];
-    return price ? replyWith(200, cboeBody(price, figures.date)) : CBOE_UNKNOWN;
+  cboe: at(/^\/api\/global\/delayed_quotes\/quotes\/(.+)\.json$/, (spelling) => {
+    const price = figures.quotes[spelling.replace('_', '')];
+    return price ? replyWith(200, cboeBody(price, figures.date, spelling.replace('_', '^'))) : CBOE_UNKNOWN;
   }),
-  yahoo: at(/^\/v8\/finance\/chart\/\^?(.+)\?/, (spelling) => {
-    const price = figures.quotes[spelling.replace('GSPC', 'SPX').replace('-', '.')];
-    return price ? replyWith(200, yahooBody(price, `${figures.date}T20:00:00Z`)) : YAHOO_UNKNOWN;
+  yahoo: at(/^\/v8\/finance\/chart\/(.+)\?/, (spelling) => {
+    const price = figures.quotes[spelling.replace('^', '').replace('GSPC', 'SPX').replace('-', '.')];
+    return price
+      ? replyWith(200, yahooBody(price, `${figures.date}T20:00:00Z`, 'USD', spelling))
+      : YAHOO_UNKNOWN;
   }),
 });

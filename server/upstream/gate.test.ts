@@ -8,7 +8,7 @@ function gateWithClock(callsPerMinute = 60) {
   const gate = createGate(callsPerMinute, () => clock.ms);
   function minutesShut() {
     let minutes = 0;
-    for (; !gate.admit(); minutes++) clock.ms += 60_000;
+    for (; gate.admit('one') > 0; minutes++) clock.ms += 60_000;
     return minutes;
   }
   return { gate, clock, minutesShut };
@@ -47,10 +47,18 @@ test('never admits more than the cap for each minute begun', () => {
     fc.property(fc.integer({ min: 1, max: 10 }), gaps, (cap, waits) => {
       const { gate, clock } = gateWithClock(cap);
       const start = clock.ms;
-      const admitted = waits.filter((wait) => ((clock.ms += wait), gate.admit())).length;
+      const admitted = waits.filter(
+        (wait, caller) => ((clock.ms += wait), gate.admit(String(caller)) === 0),
+      ).length;
       expect(admitted).toBeGreaterThanOrEqual(Math.min(cap, waits.length));
       expect(admitted).toBeLessThanOrEqual(cap * (Math.floor((clock.ms - start) / 60_000) + 1));
     }),
     { seed: 1 },
   );
+});
+
+test('callers who take all that they can, one after another, each leave some for the next', () => {
+  const { gate } = gateWithClock(60);
+  const taken = (caller) => Array.from({ length: 100 }).filter(() => gate.admit(caller) === 0).length;
+  expect(['a', 'b', 'c', 'd', 'e'].map(taken)).toEqual([45, 11, 3, 1, 0]);
 });

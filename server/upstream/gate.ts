@@ -1,12 +1,15 @@
 const MINUTE = 60_000;
 const LONGEST_OWN_PAUSE = 60 * MINUTE;
 const LONGEST_ASKED_PAUSE = 24 * 60 * MINUTE;
+/** A caller may take this much of what the others have left of a minute's cap, so some is left for the next. */
+const CALLER_SHARE = 3 / 4;
 
 /** Decides whether one provider may be called now. */
 interface Gate {
-  /** Counts the call when it returns true. */
-  admit(): boolean;
-  refused(retryAfter: string | undefined): void;
+  /** The milliseconds to wait. At 0 the call is admitted, and counted. */
+  admit(caller: string): number;
+  /** The milliseconds for which the provider now rests. */
+  refused(retryAfter: string | undefined): number;
   answered(): void;
 }
 
@@ -19,22 +22,32 @@ function askedPause(retryAfter: string, now: number): number {
 export function createGate(callsPerMinute: number, now: () => number): Gate {
   let minuteEnds = 0;
   let calls = 0;
+  // Only admitted calls are entered, so it never outgrows the cap.
+  const callsBy = new Map<string, number>();
   let pausedUntil = 0;
   let ownPause = 0;
 
   return {
-    admit() {
-      if (now() < pausedUntil) return false;
-      if (now() >= minuteEnds) {
-        minuteEnds = now() + MINUTE;
+    admit(caller) {
+      const time = now();
+      if (time < pausedUntil) return pausedUntil - time;
+      if (time >= minuteEnds) {
+        minuteEnds = time + MINUTE;
         calls = 0;
+        callsBy.clear();
       }
-      return ++calls <= callsPerMinute;
+      const own = callsBy.get(caller) ?? 0;
+      const share = Math.max(Math.floor((callsPerMinute - (calls - own)) * CALLER_SHARE), 1);
+      if (calls >= callsPerMinute || own >= share) return minuteEnds - time;
+      calls += 1;
+      callsBy.set(caller, own + 1);
+      return 0;
     },
     refused(retryAfter = '') {
       // Calls that were already under way when the first was refused do not double the pause again.
       if (now() >= pausedUntil) ownPause = Math.min(ownPause * 2 || MINUTE, LONGEST_OWN_PAUSE);
       pausedUntil = Math.max(pausedUntil, now() + Math.max(ownPause, askedPause(retryAfter, now())));
+      return pausedUntil - now();
     },
     answered() {
       if (now() >= pausedUntil) ownPause = 0;
