@@ -1,4 +1,5 @@
 import { chooseDocument, shareText } from '@/device/files';
+import { newRecordId } from '@/device/recordId';
 import {
   backupText,
   MAX_BACKUP_BYTES,
@@ -8,13 +9,14 @@ import {
 } from '@/logic/export/backup';
 import { datedName } from '@/logic/export/fileName';
 import { preferenceChanges, type Preferences } from '@/logic/preferences';
-import { planMerge, type Merge } from '@/logic/records/merge';
-import { readable } from '@/logic/records/stored';
+import type { Merge } from '@/logic/records/merge';
 import { byteLength } from '@/logic/text';
 
-import { followRecord } from './drafts';
-import { historyStorage } from './history';
+import { desk } from './drafts';
+import { format } from './format';
+import { historyStorage, library } from './history';
 import { changeSettings, useStoredSettings } from './settings';
+import { draftsLacking, draftsToCarry, takeInDrafts } from './unsavedWork';
 
 /** Hands the file over, and says whether it is small enough to be restored. Rejects when that fails. */
 export async function shareBackup(): Promise<{ restorable: boolean }> {
@@ -24,6 +26,7 @@ export async function shareBackup(): Promise<{ restorable: boolean }> {
     createdAt,
     preferences: useStoredSettings.getState(),
     records: await historyStorage.list(),
+    drafts: draftsToCarry(desk, format),
   });
   await shareText(text, datedName('backup', 'json', now), 'application/json');
   // A full device is just when a backup matters, so failing to note its date is no failure.
@@ -35,6 +38,8 @@ export interface RestorePlan {
   fileName: string;
   backup: Backup;
   merge: Merge;
+  /** The pieces of unsaved work that it would add. */
+  unsaved: number;
   preferences: Partial<Preferences>;
 }
 
@@ -49,7 +54,8 @@ export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
     return {
       fileName: file.name,
       backup,
-      merge: planMerge(await historyStorage.list(), backup.records),
+      merge: await historyStorage.planMerge(backup.records),
+      unsaved: draftsLacking(desk, backup.drafts, format).length,
       preferences: preferenceChanges(useStoredSettings.getState(), backup.preferences),
     };
   } finally {
@@ -59,8 +65,8 @@ export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
 
 /** Merges against what is stored now, not what the preview saw. After a failure it can be run again. */
 export async function applyRestore({ backup, preferences }: RestorePlan): Promise<Merge> {
-  const merge = await historyStorage.merge(backup.records);
-  for (const record of readable(merge.writes)) followRecord(record, useStoredSettings.getState());
+  const merge = await library.restore(backup.records);
+  await takeInDrafts(desk, draftsLacking(desk, backup.drafts, format), newRecordId);
   if (Object.keys(preferences).length > 0) await changeSettings(preferences);
   return merge;
 }

@@ -1,9 +1,10 @@
 import { loadFonts } from '@/device/fonts';
 import { onStoredElsewhere } from '@/device/otherTabs';
-import { CALCULATOR_IDS } from '@/logic/records/calculators';
+import { draftIdIn } from '@/storage/drafts';
 import { KEYS } from '@/storage/keys';
 
-import { loadDrafts, reloadDraft } from './drafts';
+import { desk } from './drafts';
+import { library } from './history';
 import { askPurchases } from './purchases';
 import { loadSettings } from './settings';
 
@@ -11,11 +12,13 @@ import { loadSettings } from './settings';
 onStoredElsewhere((changed) => {
   const touches = (key: string) => changed === null || changed === key;
   if (touches(KEYS.settings)) void loadSettings();
-  for (const id of CALCULATOR_IDS) if (touches(KEYS.draft + id)) void reloadDraft(id);
+  if (changed === null || changed.startsWith(KEYS.record)) library.changedElsewhere();
+  const drafts = changed === null ? Object.keys(desk.state.getState().drafts) : [draftIdIn(changed)];
+  for (const id of drafts) if (id !== null) desk.reread(id).catch(() => {});
 });
 
 /** All that the first screen waits for. History is read when its tab opens. Never rejects. */
 export async function launch(): Promise<void> {
   void askPurchases('isAdsRemoved');
-  await Promise.all([loadSettings(), loadDrafts(), loadFonts()]);
+  await Promise.all([loadSettings(), desk.launch().catch(() => {}), loadFonts()]);
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Calculation } from '@/logic/records/calculation';
 import { newestFirst, readable, type Stored } from '@/logic/records/stored';
 
-import { historyStorage } from './history';
+import { historyStorage, library } from './history';
 
 interface SavedList {
   /** While 'loading', `records` may hold just the newest. */
@@ -40,12 +40,12 @@ export async function loadSavedList(): Promise<void> {
 // The rest reject when storage fails, and then change nothing on screen.
 
 export async function renameCalculation(id: string, title: string): Promise<void> {
-  showInPlace(id, await historyStorage.change(id, new Date(), (record) => ({ ...record, title })));
+  showInPlace(id, await library.rename(id, title));
 }
 
 /** Answers with how many deletions Undo now covers: this one, and those whose time had not run out. */
 export async function deleteCalculation(id: string, undoMs: number): Promise<number> {
-  const removed = await historyStorage.remove(id);
+  const removed = await library.remove(id);
   const earlier = performance.now() < undoable.until ? undoable.removed : [];
   undoable = { removed: removed ? [...earlier, removed] : earlier, until: performance.now() + undoMs };
   showInPlace(id, null);
@@ -55,14 +55,14 @@ export async function deleteCalculation(id: string, undoMs: number): Promise<num
 /** After a failure it can be called again for those still missing. */
 export async function undoDeletions(): Promise<void> {
   for (const stored of undoable.removed) {
-    await historyStorage.putBack(stored);
+    const { writes } = await library.restore([stored]);
     undoable.removed = undoable.removed.filter((other) => other !== stored);
-    showInPlace(stored.id, stored.record);
+    for (const { id, record } of writes) showInPlace(id, record);
   }
 }
 
 export async function clearHistory(): Promise<void> {
   undoable = { removed: [], until: 0 };
-  await historyStorage.clear();
+  await library.clear();
   show([], 'ready');
 }

@@ -1,65 +1,45 @@
-import * as z from 'zod/mini';
-
-import { restoreTyped } from '@/logic/forms/schemas';
 import type { Format } from '@/logic/numbers/format';
-import type { CalculatorId } from '@/logic/records/calculation';
-import { CALCULATOR_IDS, CALCULATORS } from '@/logic/records/calculators';
+import type { Draft } from '@/logic/records/draft';
+import { fromStored } from '@/logic/records/stored';
+import { draftText, format1RecordId, fromDraftText, type StoredDraft } from '@/logic/records/storedDraft';
 
-import { KEYS } from './keys';
+import { KEYS, keysUnder } from './keys';
 import type { KeyValueStore } from './keyValueStore';
 
-/** What is typed in one calculator. */
-export interface Draft {
-  values: unknown;
-  /** The record that Save offers to update. */
-  recordId: string | null;
-  /** The inputs as last saved or opened, to tell whether there is unsaved work. */
-  savedInputs: string | null;
-}
+const keyOf = (id: string) => KEYS.draft + id;
 
-export type Drafts = Partial<Record<CalculatorId, Draft>>;
+/** Null for any other key. The feedback message is a draft too, but no calculator's. */
+export const draftIdIn = (key: string): string | null =>
+  key.startsWith(KEYS.draft) && key !== keyOf('feedback') ? key.slice(KEYS.draft.length) : null;
 
-const keyOf = (id: CalculatorId) => KEYS.draft + id;
-
-const storedDraft = z.object({
-  format: z.literal(1),
-  separators: z.object({ decimal: z.enum(['.', ',']), group: z.string() }),
-  values: z.unknown(),
-  recordId: z.nullable(z.string()),
-  savedInputs: z.nullable(z.string()),
-});
-
-function readDraft(id: CalculatorId, text: string, format: Format): Draft | null {
-  try {
-    const { separators, values, recordId, savedInputs } = storedDraft.parse(JSON.parse(text));
-    const typed = restoreTyped(CALCULATORS[id], values, separators, format);
-    return typed === null ? null : { values: typed, recordId, savedInputs };
-  } catch {
-    return null;
-  }
-}
-
+/** One key per piece of work, so that writing one never touches another, read or not. */
 export function createDraftStorage(store: KeyValueStore, format: Format) {
-  let hasRead = false;
+  async function understand(id: string, text: string): Promise<StoredDraft> {
+    const recordId = format1RecordId(text);
+    const source = recordId && (await store.getItem(KEYS.record + recordId));
+    return fromDraftText(id, text, format, source ? fromStored(recordId, source).record : null);
+  }
 
   return {
-    async readAll(): Promise<Drafts> {
-      const texts = new Map(await store.multiGet(CALCULATOR_IDS.map(keyOf)));
-      hasRead = true;
-      const drafts: Drafts = {};
-      for (const id of CALCULATOR_IDS) {
-        const text = texts.get(keyOf(id));
-        const draft = text ? readDraft(id, text, format) : null;
-        if (draft) drafts[id] = draft;
-      }
-      return drafts;
+    async readAll(): Promise<StoredDraft[]> {
+      const pairs = await store.multiGet(await keysUnder(store, KEYS.draft));
+      return Promise.all(
+        pairs.flatMap(([key, text]) => {
+          const id = draftIdIn(key);
+          return id === null || text === null ? [] : understand(id, text);
+        }),
+      );
     },
 
-    /** Rejects until the drafts have been read, so that one that was never seen is not overwritten. */
-    async write(id: CalculatorId, draft: Draft | null): Promise<void> {
-      if (!hasRead) throw new Error('The drafts have not been read.');
-      if (!draft) return store.removeItem(keyOf(id));
-      return store.setItem(keyOf(id), JSON.stringify({ format: 1, separators: format.separators, ...draft }));
+    async read(id: string): Promise<StoredDraft | null> {
+      const text = await store.getItem(keyOf(id));
+      return text === null ? null : understand(id, text);
     },
+
+    write: (draft: Draft) => store.setItem(keyOf(draft.id), draftText(draft, format.separators)),
+    writeText: (id: string, text: string) => store.setItem(keyOf(id), text),
+    remove: (id: string) => store.removeItem(keyOf(id)),
   };
 }
+
+export type DraftStorage = ReturnType<typeof createDraftStorage>;

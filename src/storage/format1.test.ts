@@ -5,7 +5,8 @@ import { createFormat } from '@/logic/numbers/format';
 import { calculatorIdOf } from '@/logic/records/calculation';
 import { CALCULATORS } from '@/logic/records/calculators';
 import { readable } from '@/logic/records/stored';
-import { keyFigure } from '@/wording/keyFigure';
+import { COPYING } from '@/logic/records/testing/samples';
+import { keyFigure } from '@/wording/records';
 
 import { createDraftStorage } from './drafts';
 import { createHistoryStorage } from './history';
@@ -19,7 +20,7 @@ import { memoryStore } from './testing/memoryStore';
 const format = createFormat({ decimal: '.', group: ',' });
 const stored = () =>
   memoryStore(new Map(Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)])));
-const records = async () => readable(await createHistoryStorage(stored()).list()).reverse();
+const records = async () => readable(await createHistoryStorage(stored(), COPYING).list()).reverse();
 
 test('every record opens, with the figure that it was saved with', async () => {
   expect(
@@ -48,11 +49,12 @@ test('every calculator accepts its stored inputs, and the wheel keeps its detail
 });
 
 test('the draft and the settings open', async () => {
-  const drafts = await createDraftStorage(stored(), format).readAll();
-  expect(drafts.roll.values).toMatchObject({ origPremium: '2.35', margin: '1,200' });
+  const [{ draft }] = await createDraftStorage(stored(), format).readAll();
+  expect(draft.values).toMatchObject({ origPremium: '2.35', margin: '1,200' });
   expect(await createSettingsStorage(stored()).read()).toEqual({
     theme: 'dark',
     defaultFees: 1.3,
+    defaultFeeUnit: 'total',
     defaultContracts: 2,
     stayOffline: false,
     lastBackupAt: '2026-06-02T12:00:00.000Z',

@@ -1,6 +1,7 @@
-import type { Calculation } from '@/logic/records/calculation';
-import { planMerge, type Merge } from '@/logic/records/merge';
-import { fromStored, newestFirst, toStored, type Stored } from '@/logic/records/stored';
+import { calculatorIdOf, type Calculation, type CalculatorId } from '@/logic/records/calculation';
+import { planMerge, type Copying } from '@/logic/records/merge';
+import { fromStored, newestFirst, readable, toStored, type Stored } from '@/logic/records/stored';
+import { nextVersion } from '@/logic/records/versions';
 
 import { KEYS, keysUnder, removeUnder } from './keys';
 import type { KeyValueStore } from './keyValueStore';
@@ -17,16 +18,38 @@ const pause = () => new Promise((resume) => setTimeout(resume));
 /** Orders the texts before any is parsed. */
 const createdAtIn = (text: string) => /"createdAt":"([^"]*)"/.exec(text)?.[1] ?? '';
 
-/** One key per record. Every call rejects when the store does, and none writes after a failed read. */
-export function createHistoryStorage(store: KeyValueStore) {
-  const inTurn = createQueue();
-  let validated = new Map<string, Stored>();
+/** A record as it was read and as it should be. One is added without `before`, and removed without `after`. */
+export interface Revision {
+  before: Calculation | null;
+  after: Calculation | null;
+}
 
-  async function readAll(onFirstBatch?: (newest: Stored[]) => void): Promise<Stored[]> {
+/** A record has changed since its revision was worked out. */
+export class OutdatedError extends Error {
+  override name = 'OutdatedError';
+}
+
+/** Throws rather than store what could not be opened again. */
+function checked(record: Calculation) {
+  const { id, text } = toStored(record);
+  const read = fromStored(id, text).record;
+  if (!read) throw new Error('The record could not be read back.');
+  return { id, text, record: read };
+}
+
+/** One key per record. Every call rejects when the store does, and none writes after a failed read. */
+export function createHistoryStorage(store: KeyValueStore, copying: Copying) {
+  const inTurn = createQueue();
+  const validated = new Map<string, Stored>();
+  const newVersion = () => copying.newId().slice(-12);
+
+  async function readAll(onFirstBatch?: (newest: Stored[]) => void, holding = ''): Promise<Stored[]> {
     const pairs = await store.multiGet(await keysUnder(store, KEYS.record));
     const texts = pairs
       .flatMap(([key, text]) =>
-        text === null ? [] : { id: key.slice(KEYS.record.length), text, createdAt: createdAtIn(text) },
+        text?.includes(holding)
+          ? { id: key.slice(KEYS.record.length), text, createdAt: createdAtIn(text) }
+          : [],
       )
       .sort(newestFirst);
 
@@ -43,7 +66,7 @@ export function createHistoryStorage(store: KeyValueStore) {
         await pause();
       }
     }
-    validated = new Map(all.map((stored) => [stored.id, stored]));
+    for (const stored of all) validated.set(stored.id, stored);
     return all;
   }
 
@@ -53,54 +76,98 @@ export function createHistoryStorage(store: KeyValueStore) {
   }
 
   async function write(record: Calculation): Promise<Calculation> {
-    const { id, text } = toStored(record);
-    if (!fromStored(id, text).record) throw new Error('The record could not be read back.');
-    await store.setItem(keyOf(id), text);
-    return record;
+    const stored = checked(record);
+    await store.setItem(keyOf(stored.id), stored.text);
+    return stored.record;
   }
 
-  async function apply(merge: Merge): Promise<Merge> {
-    for (const { id, text } of merge.writes) await store.setItem(keyOf(id), text);
-    return merge;
+  async function setAll(writes: readonly Stored[]) {
+    // The phones' AsyncStorage refuses an empty list.
+    if (writes.length > 0) await store.multiSet(writes.map(({ id, text }) => [keyOf(id), text]));
+  }
+
+  async function removeAll(ids: readonly string[]) {
+    if (ids.length > 0) await store.multiRemove(ids.map(keyOf));
+  }
+
+  async function reviseAll(revisions: readonly Revision[]): Promise<Revision[]> {
+    const now = new Date();
+    const steps = await Promise.all(
+      revisions.map(async ({ before, after }) => {
+        const { id } = (before ?? after)!;
+        const old = await readOne(id);
+        if (old && old.record?.version !== (before?.version ?? null)) throw new OutdatedError();
+        if (!old && before) throw new OutdatedError();
+        return {
+          id,
+          old,
+          next: after && checked(before ? nextVersion(before, after, newVersion(), now) : after),
+        };
+      }),
+    );
+    try {
+      await setAll(steps.flatMap(({ next }) => next ?? []));
+      await removeAll(steps.flatMap(({ id, next }) => (next ? [] : id)));
+    } catch (error) {
+      await removeAll(steps.flatMap(({ id, old }) => (old ? [] : id)));
+      await setAll(steps.flatMap(({ old }) => old ?? []));
+      throw error;
+    }
+    return steps.map(({ old, next }) => ({ before: next?.record ?? null, after: old?.record ?? null }));
   }
 
   return {
+    newVersion,
+
     /** Newest first. A long history reports its first rows early. */
     list: (onFirstBatch?: (newest: Stored[]) => void) => inTurn(() => readAll(onFirstBatch)),
+
+    /** One calculator's records, newest first, without validating the others. */
+    listOf: (id: CalculatorId) =>
+      inTurn(async () =>
+        readable(await readAll(undefined, `"${id}"`)).filter((record) => calculatorIdOf(record) === id),
+      ),
 
     find: (id: string) => inTurn(async () => (await readOne(id))?.record ?? null),
 
     add: (record: Calculation) => inTurn(() => write(record)),
 
-    /** The new `updatedAt` is later than the old even if the clock went back, so the change wins a merge. */
-    change: (id: string, now: Date, edit: (record: Calculation) => Calculation) =>
+    /** Null, with nothing written, when the record is gone or unreadable, or `edit` answers null. */
+    change: (id: string, edit: (record: Calculation) => Calculation | null) =>
       inTurn(async () => {
-        const record = (await readOne(id))?.record;
-        if (!record) throw new Error('The record is gone or cannot be read.');
-        const updatedAt = new Date(Math.max(now.getTime(), Date.parse(record.updatedAt) + 1)).toISOString();
-        return write({ ...edit(record), updatedAt });
+        const before = (await readOne(id))?.record;
+        const after = before && edit(before);
+        return after ? write(nextVersion(before, after, newVersion(), new Date())) : null;
       }),
 
-    /** Answers with what was removed, for `putBack`. */
+    /** Answers with what was removed, for `merge`. */
     remove: (id: string) =>
       inTurn(async () => {
         const stored = await readOne(id);
         await store.removeItem(keyOf(id));
+        validated.delete(id);
         return stored;
       }),
 
-    putBack: (removed: Stored) =>
+    planMerge: (incoming: readonly Stored[]) =>
+      inTurn(async () => planMerge(await readAll(), incoming, copying)),
+
+    merge: (incoming: readonly Stored[]) =>
       inTurn(async () => {
-        const present = await readOne(removed.id);
-        await apply(planMerge(present ? [present] : [], [removed]));
+        const merge = planMerge(await readAll(), incoming, copying);
+        await setAll(merge.writes);
+        return merge;
       }),
 
-    merge: (incoming: readonly Stored[]) => inTurn(async () => apply(planMerge(await readAll(), incoming))),
+    /** Makes all of the revisions or none, and answers with those that undo them. Throws an `OutdatedError` first. */
+    reviseAll: (revisions: readonly Revision[]) => inTurn(() => reviseAll(revisions)),
 
     clear: () =>
       inTurn(async () => {
-        validated = new Map();
+        validated.clear();
         await removeUnder(store, KEYS.record);
       }),
   };
 }
+
+export type HistoryStorage = ReturnType<typeof createHistoryStorage>;

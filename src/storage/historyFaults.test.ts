@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { readable, toStored } from '@/logic/records/stored';
-import { recordOf, roll } from '@/logic/records/testing/samples';
+import { COPYING, recordOf, roll } from '@/logic/records/testing/samples';
 
 import { createHistoryStorage } from './history';
 import { memoryStore } from './testing/memoryStore';
@@ -11,17 +11,15 @@ import { memoryStore } from './testing/memoryStore';
 const FAULTS = ['refused', 'killedBefore', 'killedAfter'];
 
 const content = roll();
-const SEEDED = [0, 1].map((number) => recordOf(content, number));
-/** Holds a later version of record 0, an earlier one of record 1, and one that the phone never had. */
+const SEEDED = [0, 1].map((number) => recordOf(content, number, { supersedes: number ? ['earlier'] : [] }));
+/** Holds a version that record 1 was made from, and two records that the phone never had. */
 const BACKUP = [
-  recordOf(content, 0, { title: 'Later', updatedAt: '2026-07-01T00:00:00.000Z' }),
-  recordOf(content, 1, { title: 'Earlier', updatedAt: '2026-01-01T00:00:00.000Z' }),
+  recordOf(content, 1, { title: 'Earlier', version: 'earlier' }),
   recordOf(content, 2),
+  recordOf(content, 3),
 ];
 
-const brief = ({ title, updatedAt }) => `${updatedAt} ${title}`;
-/** A brief begins with its time, so the later of two sorts last. */
-const later = (mine, theirs) => (mine === undefined || theirs > mine ? theirs : mine);
+const brief = ({ title }) => title;
 
 /** What each action does, and what the user may then expect of the records that it touches. */
 const ACTIONS = {
@@ -30,19 +28,21 @@ const ACTIONS = {
     return { wanted: { [record.id]: brief(record) }, run: () => history.add(record) };
   },
   rename({ history }, turn, id) {
-    const [now, title] = [new Date(Date.UTC(2026, 7, 1 + turn)), `Name ${turn}`];
-    const run = () => history.change(id, now, (record) => ({ ...record, title }));
-    return id && { wanted: { [id]: `${now.toISOString()} ${title}` }, run };
+    const title = `Name ${turn}`;
+    return (
+      id && { wanted: { [id]: title }, run: () => history.change(id, (record) => ({ ...record, title })) }
+    );
   },
   delete: ({ history, undoable }, _, id) =>
     id && { wanted: { [id]: undefined }, run: async () => undoable.push(await history.remove(id)) },
   undo({ history, undoable, model }) {
     const last = undoable.at(-1);
-    const run = () => history.putBack(last).then(() => undoable.pop());
-    return last && { wanted: { [last.id]: later(model[last.id], brief(last.record)) }, run };
+    const run = () => history.merge([last]).then(() => undoable.pop());
+    // Undoing a deletion after a restore has brought the record back is a merge, which has tests of its own.
+    return last && !model[last.id] && { wanted: { [last.id]: brief(last.record) }, run };
   },
   restore: ({ history, model }) => ({
-    wanted: Object.fromEntries(BACKUP.map((record) => [record.id, later(model[record.id], brief(record))])),
+    wanted: Object.fromEntries(BACKUP.map((record) => [record.id, model[record.id] ?? brief(record)])),
     run: () => history.merge(BACKUP.map(toStored)),
   }),
 };
@@ -59,7 +59,7 @@ async function play(script, faultAt = -1, fault = null) {
     dead = fault !== 'refused';
     throw fault;
   });
-  const launch = () => ({ history: createHistoryStorage(store), undoable: [] });
+  const launch = () => ({ history: createHistoryStorage(store, COPYING), undoable: [] });
   const onDisk = () =>
     Object.fromEntries(
       [...data.values()].map((text) => JSON.parse(text).record).map((record) => [record.id, brief(record)]),
@@ -90,7 +90,7 @@ async function play(script, faultAt = -1, fault = null) {
     if (dead) [app, dead] = [launch(), false];
   }
 
-  const listed = readable(await createHistoryStorage(memoryStore(data)).list());
+  const listed = readable(await createHistoryStorage(memoryStore(data), COPYING).list());
   if (listed.length !== data.size || listed.some((record) => model[record.id] !== brief(record))) {
     throw new Error(`With ${fault} at ${faultAt}, the next launch shows another history`);
   }

@@ -10,6 +10,16 @@ test('a field that cannot be read costs no other', async () => {
   expect(await createSettingsStorage(store).read()).toEqual({ ...FIRST_SETTINGS, stayOffline: true });
 });
 
+test.each(['{"format":1,"stayOffl', '', '{"stayOffline":"yes"}'])(
+  'settings that read %j stay offline, also after a change',
+  async (text) => {
+    const settings = createSettingsStorage(memoryStore(new Map([['settings', text]])));
+    expect((await settings.read()).stayOffline).toBe(true);
+    await settings.change({ theme: 'dark' });
+    expect(await settings.read()).toMatchObject({ theme: 'dark', stayOffline: true });
+  },
+);
+
 test('overlapping changes all last, beside the fields of a newer version', async () => {
   const data = holding({ format: 2, accent: 'teal' });
   const settings = createSettingsStorage(memoryStore(data));

@@ -15,10 +15,15 @@ export const FIRST_SETTINGS: StoredSettings = { ...FIRST_PREFERENCES, lastBackup
 
 const FIELDS = { ...preferencesSchema.shape, lastBackupAt: z.nullable(z.iso.datetime()) };
 
-/** A field that cannot be read takes its first value and costs no other. */
+/** What is damaged may have said "Stay offline", so that is what it is taken to say. */
+const IF_DAMAGED: Record<string, unknown> = { ...FIRST_SETTINGS, stayOffline: true };
+
+/** A field that cannot be read costs no other. */
 function understood(stored: Record<string, unknown>): StoredSettings {
-  const valid = Object.entries(FIELDS).filter(([name, schema]) => schema.safeParse(stored[name]).success);
-  return { ...FIRST_SETTINGS, ...Object.fromEntries(valid.map(([name]) => [name, stored[name]])) };
+  const fields = Object.entries(FIELDS)
+    .filter(([name]) => name in stored)
+    .map(([name, schema]) => [name, schema.safeParse(stored[name]).data ?? IF_DAMAGED[name]]);
+  return { ...FIRST_SETTINGS, ...Object.fromEntries(fields) };
 }
 
 export function createSettingsStorage(store: KeyValueStore) {
@@ -26,7 +31,7 @@ export function createSettingsStorage(store: KeyValueStore) {
 
   async function readFields(): Promise<Record<string, unknown>> {
     const text = await store.getItem(KEYS.settings);
-    return z.looseObject({}).safeParse(jsonOrNull(text ?? '')).data ?? {};
+    return text === null ? {} : (z.looseObject({}).safeParse(jsonOrNull(text)).data ?? IF_DAMAGED);
   }
 
   return {

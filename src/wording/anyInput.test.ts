@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 
 import { boxCalculator } from '@/logic/box/calculator';
 import { INDEX_NAMES } from '@/logic/box/indices';
-import { ruleOf } from '@/logic/forms/fields';
 import { riskCurve } from '@/logic/payoff/curve';
+import { CALCULATORS } from '@/logic/records/calculators';
 import { rollCalculator } from '@/logic/roll/calculator';
 import { sizingCalculator } from '@/logic/sizing/calculator';
 import { STRATEGIES } from '@/logic/strategies/catalog';
@@ -23,6 +23,14 @@ import { wheelBreakdown } from './wheel/breakdown';
 import { planLines } from './wheel/plan';
 import { wheelReport, wheelTrade } from './wheel/report';
 import { breakevenSteps } from './wheel/steps';
+
+const LIMITS = Object.values(CALCULATORS).flatMap(({ limits }) => [
+  limits,
+  ...(limits.legs ?? []),
+  ...(limits.cycles ?? []),
+  ...(limits.cycles?.[0].outcomes ?? []),
+]);
+const ruleOf = (name) => LIMITS.findLast((limits) => limits[name])?.[name];
 
 const EXTREMES = [
   -2500, -99, -0.00000001, 0, 0.00000001, 0.004, 0.1, 1, 2, 30, 95, 100, 1095, 2500, 1e6, 1e12,

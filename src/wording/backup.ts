@@ -45,6 +45,10 @@ function cause(fault: BackupFault): string {
       return `This backup is damaged: “${fault.part}” is missing or not valid.`;
     case 'damagedRecord':
       return `This backup is damaged: calculation ${fault.position} is not valid.`;
+    case 'longTitle':
+      return `The title of calculation ${fault.position} in this backup is over ${fault.max} characters.`;
+    case 'manyEntries':
+      return `Calculation ${fault.position} in this backup has more than ${fault.max} entries.`;
   }
 }
 
@@ -72,6 +76,7 @@ export const mergeLines = ({ added, updated, unchanged, unreadable }: Merge, for
 const PREFERENCE_NAMES: Record<keyof Preferences, string> = {
   theme: 'theme',
   defaultFees: 'default fees',
+  defaultFeeUnit: 'how fees are entered',
   defaultContracts: 'default contracts',
   stayOffline: 'Stay offline',
 };
@@ -79,7 +84,7 @@ const PREFERENCE_NAMES: Record<keyof Preferences, string> = {
 export function restoreNote(changes: Partial<Preferences>): string {
   const names = (Object.keys(changes) as (keyof Preferences)[]).map((name) => PREFERENCE_NAMES[name]);
   return present(
-    'Nothing is deleted. Where both have a calculation, the later version stays.',
+    'Nothing is deleted. Where each side has changed a calculation, both versions are kept.',
     names.length && `Also taken from the backup: ${names.join(', ')}.`,
   ).join(' ');
 }

@@ -12,6 +12,8 @@ export const CALCULATOR = {
   trade: 'The trade',
   saved: 'Saved to History',
   updated: 'Updated in History',
+  alreadySaved: 'Already in History',
+  setAside: 'Your unsaved work is kept in History',
   notSaved: 'Not saved: this device’s storage is full or unavailable. Your inputs are still here.',
   notShared: 'The image could not be shared. Try again.',
   fixFirst: 'Fix the field in red first.',

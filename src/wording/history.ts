@@ -5,7 +5,7 @@ import type { ShownKind } from '@/logic/records/filter';
 import { counted } from './counts';
 import { writtenDate } from './dates';
 import type { Question } from './question';
-import { calculatorName, hasOwnTitle } from './records';
+import { calculatorName } from './records';
 
 export const HISTORY = {
   filter: 'Type of calculation',
@@ -53,10 +53,10 @@ export const CLEAR_HISTORY: Question = {
 export const calculationsText = (count: number, format: Format) => counted(count, 'calculation', format);
 
 /** The date, and the calculator where a title of the user's own may not name it. */
-export function rowDetail(record: Calculation, format: Format): string {
+export function rowDetail(record: Calculation): string {
   const date = writtenDate(record.updatedAt);
   const when = date === writtenDate(record.createdAt) ? date : `Updated ${date}`;
-  return hasOwnTitle(record, format) ? `${calculatorName(record)} · ${when}` : when;
+  return record.named ? `${calculatorName(record)} · ${when}` : when;
 }
 
 export const rowActionsLabel = ({ title }: Calculation) => `Rename or delete ${title}`;
@@ -66,11 +66,3 @@ export const deletedText = (count: number, format: Format) =>
 
 export const unreadableText = (count: number, format: Format) =>
   `${counted(count, 'record', format)} cannot be opened: damaged, or saved by a newer version of the app. ${count === 1 ? 'It is' : 'They are'} kept untouched and included in backups.`;
-
-export const replaceUnsaved = (record: Calculation): Question => ({
-  title: 'Replace unsaved work?',
-  message: `The ${calculatorName(record).toLowerCase()} calculator holds inputs that are not saved. Opening “${record.title}” replaces them.`,
-  confirm: 'Replace and open',
-  destructive: true,
-  alternative: 'Go to the unsaved work',
-});

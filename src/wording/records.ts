@@ -1,61 +1,29 @@
-import { sideOf } from '@/logic/box/inputs';
-import { createFormat, type Format } from '@/logic/numbers/format';
-import type { Calculation, Content } from '@/logic/records/calculation';
-import { findStrategy } from '@/logic/strategies/catalog';
+import type { Format } from '@/logic/numbers/format';
+import { MAX_TITLE, type Content } from '@/logic/records/calculation';
 
-import { counted } from './counts';
-import { present } from './report';
+import { BOX_RECORD } from './box/record';
+import type { RecordWords } from './recordWords';
+import { ROLL_RECORD } from './rollRecord';
+import { SIZING_RECORD } from './sizingRecord';
+import { STRATEGY_RECORD } from './strategyRecord';
+import { WHEEL_RECORD } from './wheel/record';
 
-const KIND_NAMES = { roll: 'Roll', box: 'Box spread', sizing: 'Position sizing' };
+type Unsolved = Pick<Content, 'kind' | 'strategy' | 'inputs'>;
 
-export const calculatorName = (content: Content): string =>
-  content.kind === 'strategy' ? (findStrategy(content.strategy)?.name ?? 'Wheel') : KIND_NAMES[content.kind];
+const BY_KIND = { strategy: STRATEGY_RECORD, roll: ROLL_RECORD, box: BOX_RECORD, sizing: SIZING_RECORD };
 
-/** "4000/5000": traders write strikes without thousands marks. */
-function strikesText(strikes: (number | null)[], { separators }: Format): string {
-  const ungrouped = createFormat({ ...separators, group: '' });
-  return present(...strikes)
-    .map((strike) => ungrouped.number(strike))
-    .join('/');
-}
+const wordsFor = ({ kind, strategy }: Unsolved) =>
+  (strategy === 'wheel' ? WHEEL_RECORD : BY_KIND[kind]) as RecordWords<Unsolved>;
 
-/** What the trade is, then the figure that tells it from others like it. */
-function titleParts(content: Content, format: Format): [string[], string | false] {
-  const days = (count: number | null) => count !== null && counted(count, 'day', format);
-  switch (content.kind) {
-    case 'roll': {
-      const { buyback, newPremium, newDte } = content.inputs;
-      return [['Roll', format.exact(buyback), 'to', format.exact(newPremium)], days(newDte)];
-    }
-    case 'box': {
-      const { index, lowK, highK, dte } = content.inputs;
-      const side = sideOf(content.inputs) === 'borrow' ? 'loan' : 'deposit';
-      return [[index, strikesText([lowK, highK], format), side], days(dte)];
-    }
-    case 'sizing': {
-      const { capital, riskPct } = content.inputs;
-      return [['Sizing', format.money(capital, 0)], `${format.number(riskPct)}% risk`];
-    }
-  }
-  const ticker = content.inputs.ticker?.trim() ?? '';
-  const name = ticker ? `${ticker} ${calculatorName(content).toLowerCase()}` : calculatorName(content);
-  if (content.strategy === 'wheel') {
-    const { costBasis, cycles } = content.inputs;
-    const start = costBasis ?? cycles.find(({ strike }) => strike !== null)?.strike;
-    return [present(name, start && `from ${format.exact(start)}`), false];
-  }
-  const strikes = content.inputs.legs.map(({ strike }) => strike);
-  return [present(name, strikesText(strikes, format)), days(content.inputs.dte)];
-}
+export const calculatorName = (content: Unsolved): string => wordsFor(content).name(content);
 
-/** "SPY bull put spread 90/95, 30 days". */
-export function defaultTitle(content: Content, format: Format): string {
-  const [words, detail] = titleParts(content, format);
-  return present(words.join(' '), detail).join(', ');
-}
+export const defaultTitle = (content: Unsolved, format: Format): string =>
+  wordsFor(content).title(content, format).slice(0, MAX_TITLE);
 
-/** What is left is the same in whichever locale the numbers were written. */
-const withoutMarks = (title: string) => title.replace(/[\s.,'’$€]/g, '');
+export const keyFigure = (content: Content, format: Format) => wordsFor(content).keyFigure(content, format);
 
-export const hasOwnTitle = (record: Calculation, format: Format): boolean =>
-  withoutMarks(record.title) !== withoutMarks(defaultTitle(record, format));
+const FROM_BACKUP = ' (from backup)';
+
+/** For the backup's version of a record that was changed on both sides. */
+export const titleOfCopy = (title: string): string =>
+  title.endsWith(FROM_BACKUP) ? title : title.slice(0, MAX_TITLE - FROM_BACKUP.length) + FROM_BACKUP;

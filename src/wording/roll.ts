@@ -1,6 +1,7 @@
-import type { Answer } from '@/logic/forms/schemas';
+import type { Answer } from '@/logic/forms/calculator';
 import { NO_FIGURE, type Format } from '@/logic/numbers/format';
-import type { RollInputs, RollResult } from '@/logic/roll/calculator';
+import type { RollResult } from '@/logic/roll/calculator';
+import type { RollInputs } from '@/logic/roll/inputs';
 
 import { counted } from './counts';
 import {

@@ -1,4 +1,4 @@
-import type { Answer } from '@/logic/forms/schemas';
+import type { Answer } from '@/logic/forms/calculator';
 import { NO_FIGURE, type Format } from '@/logic/numbers/format';
 import type { StrategyResult } from '@/logic/strategies/calculator';
 import type { Leg, StrategyInputs } from '@/logic/strategies/inputs';

@@ -3,7 +3,7 @@ import type { Problem, Problems } from '../forms/problem';
 import { decimal, given, ratio, type Decimal } from '../numbers/decimal';
 import { cashFlows, priceDeal, type Deal, type Terms } from './deal';
 import { INDICES } from './indices';
-import { blankBox, boxShape, boxWork, sideOf, type BoxInputs } from './inputs';
+import { blankBox, BOX_LIMITS, boxWork, sideOf, type BoxInputs } from './inputs';
 import { planOrder, type Order } from './order';
 import { effectiveRate, presentValue } from './rates';
 import { referenceFor, type LatestRates, type Reference } from './reference';
@@ -94,7 +94,7 @@ function solveBox(inputs: BoxInputs, latest: LatestRates): Solved<BoxResult> {
 }
 
 export const boxCalculator = (latest: LatestRates): Calculator<BoxInputs, BoxResult> => ({
-  shape: boxShape,
+  limits: BOX_LIMITS,
   blank: blankBox,
   usersWork: boxWork,
   solve: (inputs) => solveBox(inputs, latest),

@@ -1,38 +1,50 @@
-import * as z from 'zod/mini';
+import type { Rate } from '@contract/replies';
 
-import { rateReply } from '@contract/replies';
+import type { CalendarDate } from '../dates/calendarDate';
+import { startingTrade, type Defaults } from '../forms/calculator';
+import type { FeeUnit } from '../forms/fees';
+import { COUNT, DAYS, PRICE, RATE, ROUND_AMOUNT } from '../forms/fields';
+import type { Limits } from '../forms/limits';
+import { DEFAULT_INDEX, type INDEX_NAMES } from './indices';
 
-import { numberFields, startingTrade, type Defaults, type NumberSchema } from '../forms/calculator';
-import { DEFAULT_INDEX, INDEX_NAMES } from './indices';
+export interface BoxInputs {
+  index: (typeof INDEX_NAMES)[number];
+  mode: 'credit' | 'debit' | 'inverse';
+  premiumUnit: 'currency' | 'points';
+  /** Inverse mode only: the other two modes are a side. */
+  side: 'borrow' | 'lend';
+  targetKind: 'rate' | 'spread';
+  manualRefKind: 'overnight' | 'annual';
+  /** The published fixing that a saved box was compared with. Null follows the latest. */
+  reference: Rate | null;
+  /** The expiry that the days were filled in from. Typing days clears it. */
+  picked: CalendarDate | null;
+  lowK: number | null;
+  highK: number | null;
+  dte: number | null;
+  premium: number | null;
+  targetRate: number | null;
+  targetBps: number | null;
+  contracts: number | null;
+  fees: number | null;
+  feeUnit: FeeUnit;
+  amountWanted: number | null;
+  manualRefRate: number | null;
+}
 
-export const boxShape = (number: NumberSchema) =>
-  z.object({
-    index: z.enum(INDEX_NAMES),
-    mode: z.enum(['credit', 'debit', 'inverse']),
-    premiumUnit: z.enum(['currency', 'points']),
-    /** Inverse mode only: the other two modes are a side. */
-    side: z.enum(['borrow', 'lend']),
-    targetKind: z.enum(['rate', 'spread']),
-    manualRefKind: z.enum(['overnight', 'annual']),
-    /** The published fixing that a saved box was compared with. Null follows the latest. */
-    reference: z.nullable(rateReply),
-    /** The expiry that the days were filled in from. Typing days clears it. */
-    picked: z.optional(z.nullable(z.iso.date())),
-    ...numberFields(number, [
-      'lowK',
-      'highK',
-      'dte',
-      'premium',
-      'targetRate',
-      'targetBps',
-      'contracts',
-      'fees',
-      'amountWanted',
-      'manualRefRate',
-    ]),
-  });
+export const BOX_LIMITS: Limits<BoxInputs> = {
+  lowK: ROUND_AMOUNT,
+  highK: ROUND_AMOUNT,
+  dte: DAYS,
+  premium: PRICE,
+  targetRate: RATE,
+  targetBps: { kind: 'plain', min: -2500, max: 2500, places: 0 },
+  contracts: COUNT,
+  fees: PRICE,
+  amountWanted: ROUND_AMOUNT,
+  manualRefRate: RATE,
+};
 
-export type BoxInputs = z.output<ReturnType<typeof boxShape>>;
 export type Side = BoxInputs['side'];
 
 export const sideOf = ({ mode, side }: Pick<BoxInputs, 'mode' | 'side'>): Side =>
@@ -46,6 +58,7 @@ export const blankBox = (defaults: Defaults): BoxInputs => ({
   targetKind: 'rate',
   manualRefKind: 'overnight',
   reference: null,
+  picked: null,
   lowK: null,
   highK: null,
   dte: null,

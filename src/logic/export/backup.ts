@@ -1,38 +1,45 @@
 import * as z from 'zod/mini';
 
 import { preferencesSchema, type Preferences } from '../preferences';
-import { moment } from '../records/calculation';
+import { calculatorIdOf, MAX_TITLE, type Calculation } from '../records/calculation';
+import { CALCULATORS } from '../records/calculators';
+import { FORMAT, moment } from '../records/shapes';
 import { fromStored, readable, toStored, unwrap, wrap, type Stored } from '../records/stored';
 import { jsonOrNull } from '../text';
 
 const APP = 'options-premium-calculator';
-const FORMAT = 1;
 
 export const MAX_BACKUP_MB = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
 
 const header = z.object({ app: z.literal(APP), format: z.int().check(z.minimum(1)) });
 
+const texts = z.array(z.object({ id: z.string(), text: z.string() }));
+
 const body = z.object({
   createdAt: moment,
   preferences: preferencesSchema,
   records: z.array(z.unknown()),
   /** Records that the app could not open when it made the backup, letter for letter. */
-  unreadable: z.array(z.object({ id: z.string(), text: z.string() })),
+  unreadable: texts,
+  /** Unsaved work, as it is stored. Format 1 carried none. */
+  drafts: z._default(texts, []),
 });
 
 export interface Backup {
   createdAt: string;
   preferences: Preferences;
   records: Stored[];
+  drafts: z.output<typeof texts>;
 }
 
 export type BackupFault =
   | { fault: 'empty' | 'tooLarge' | 'csv' | 'notABackup' | 'cutOff' | 'newer' | 'notOpened' }
   | { fault: 'damagedPart'; part: string }
-  | { fault: 'damagedRecord'; position: number };
+  | { fault: 'damagedRecord'; position: number }
+  | { fault: 'longTitle' | 'manyEntries'; position: number; max: number };
 
-export function backupText({ createdAt, preferences, records }: Backup): string {
+export function backupText({ createdAt, preferences, records, drafts }: Backup): string {
   return JSON.stringify({
     app: APP,
     format: FORMAT,
@@ -41,6 +48,7 @@ export function backupText({ createdAt, preferences, records }: Backup): string 
     preferences: preferencesSchema.parse(preferences),
     records: readable(records).map(wrap),
     unreadable: records.filter(({ record }) => !record).map(({ id, text }) => ({ id, text })),
+    drafts: drafts.map(({ id, text }) => ({ id, text })),
   });
 }
 
@@ -52,6 +60,12 @@ function faultOfText(text: string): BackupFault {
     return { fault: text.includes(APP) || start.startsWith(text) ? 'cutOff' : 'notABackup' };
   }
   return { fault: /^"?\w+"?([,;\t])"?\w+"?\1/.test(text) ? 'csv' : 'notABackup' };
+}
+
+function limitPassed(record: Calculation, position: number): BackupFault | null {
+  if (record.title.length > MAX_TITLE) return { fault: 'longTitle', position, max: MAX_TITLE };
+  const max = CALCULATORS[calculatorIdOf(record)].entryLimitPassed?.(record.inputs);
+  return max ? { fault: 'manyEntries', position, max } : null;
 }
 
 /** Checks the whole file: one bad record refuses all of it. */
@@ -73,6 +87,7 @@ export function readBackup(fileText: string): Backup | BackupFault {
     if (record === 'damaged') return { fault: 'damagedRecord', position: records.length + 1 };
     records.push(toStored(record));
   }
-  const carried = data.unreadable.map((kept) => fromStored(kept.id, kept.text));
-  return { createdAt: data.createdAt, preferences: data.preferences, records: records.concat(carried) };
+  records.push(...data.unreadable.map((kept) => fromStored(kept.id, kept.text)));
+  const [passed] = records.flatMap(({ record }, at) => (record && limitPassed(record, at + 1)) ?? []);
+  return passed ?? { createdAt: data.createdAt, preferences: data.preferences, records, drafts: data.drafts };
 }

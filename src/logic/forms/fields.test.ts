@@ -1,8 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { CALCULATORS } from '../records/calculators';
 import { GERMAN, US } from '../testing/solving';
-import { allowsNegative, readField, ruleOf, tidyField, withSignFlipped } from './fields';
+import { allowsNegative, readField, tidyField, withSignFlipped } from './fields';
+import { ruleAt } from './limits';
 
+const { box, roll, sizing, 'naked-put': put } = CALCULATORS;
+const ruleOf = (path) => ruleAt({ ...box.limits, ...roll.limits, ...sizing.limits, ...put.limits }, path);
 const read = (path, text) => readField(text, ruleOf(path), US.separators);
 
 test.each([
@@ -19,7 +23,7 @@ test.each([
   ['contracts', '0', { code: 'zero' }],
   ['dte', '1', 1],
   ['dte', '1,095', 1095],
-  ['dte', '0', { code: 'outOfRange', min: 1, max: 1095 }],
+  ['dte', '0', { code: 'sameDay', max: 1095 }],
   ['dte', '1096', { code: 'outOfRange', min: 1, max: 1095 }],
   ['dte', '30.5', { code: 'notWhole' }],
   ['origDaysHeld', '0', 0],

@@ -9,58 +9,21 @@ export interface FieldRule {
   min: 'any' | 'positive' | number;
   max: number;
   whole?: true;
+  /** A term in days, where 0 is what a same-day trade would type. */
+  term?: true;
   /** The decimals that the field pads to once it is left. */
   places: number;
 }
 
 export const MAX_DAYS = 1095;
 
-const PRICE: FieldRule = { kind: 'money', min: 'any', max: 1e12, places: 2 };
-const POSITIVE_PRICE: FieldRule = { ...PRICE, min: 'positive' };
-const ROUND_AMOUNT: FieldRule = { ...POSITIVE_PRICE, places: 0 };
-const COUNT: FieldRule = { kind: 'plain', min: 'positive', max: 1e6, whole: true, places: 0 };
-const DAYS: FieldRule = { ...COUNT, min: 1, max: MAX_DAYS };
-const RATE: FieldRule = { kind: 'percent', min: -99, max: 100, places: 2 };
-
-/** A field's name decides its rule, in every form. */
-const RULES = {
-  underlyingPrice: POSITIVE_PRICE,
-  strike: ROUND_AMOUNT,
-  premium: PRICE,
-  contracts: COUNT,
-  dte: DAYS,
-  fees: PRICE,
-  margin: ROUND_AMOUNT,
-  costBasis: POSITIVE_PRICE,
-  buyback: PRICE,
-  price: PRICE,
-  shares: COUNT,
-  nextStrike: ROUND_AMOUNT,
-  nextPremium: PRICE,
-  origPremium: PRICE,
-  origDaysTotal: DAYS,
-  origDaysHeld: { ...DAYS, min: 0 },
-  newPremium: PRICE,
-  newDte: DAYS,
-  lowK: ROUND_AMOUNT,
-  highK: ROUND_AMOUNT,
-  targetRate: RATE,
-  targetBps: { kind: 'plain', min: -2500, max: 2500, places: 0 },
-  manualRefRate: RATE,
-  amountWanted: ROUND_AMOUNT,
-  capital: ROUND_AMOUNT,
-  riskPct: { kind: 'percent', min: 0.1, max: 100, places: 0 },
-  marginPerContract: ROUND_AMOUNT,
-  multiplier: COUNT,
-  defaultFees: PRICE,
-  defaultContracts: COUNT,
-} satisfies Record<string, FieldRule>;
-
-export type FieldName = keyof typeof RULES;
-export type FieldPath = FieldName | `${string}.${FieldName}`;
-
-export const ruleOf = (path: FieldPath): FieldRule =>
-  RULES[path.slice(path.lastIndexOf('.') + 1) as FieldName];
+// The usual rules, from which each calculator's limits are made.
+export const PRICE: FieldRule = { kind: 'money', min: 'any', max: 1e12, places: 2 };
+export const POSITIVE_PRICE: FieldRule = { ...PRICE, min: 'positive' };
+export const ROUND_AMOUNT: FieldRule = { ...POSITIVE_PRICE, places: 0 };
+export const COUNT: FieldRule = { kind: 'plain', min: 'positive', max: 1e6, whole: true, places: 0 };
+export const DAYS: FieldRule = { ...COUNT, min: 1, max: MAX_DAYS, term: true };
+export const RATE: FieldRule = { kind: 'percent', min: -99, max: 100, places: 2 };
 
 export const allowsNegative = ({ min }: FieldRule): boolean => typeof min === 'number' && min < 0;
 
@@ -69,6 +32,7 @@ export function readField(text: string, rule: FieldRule, separators: Separators)
   if (value === null) return null;
   if (typeof value === 'string') return { code: value };
   const { min, max } = rule;
+  if (rule.term && value === 0) return { code: 'sameDay', max };
   if (typeof min === 'number' && (value < min || value > max)) return { code: 'outOfRange', min, max };
   if (typeof min === 'string' && value < 0) return { code: 'negative' };
   if (min === 'positive' && value === 0) return { code: 'zero' };

@@ -1,13 +1,9 @@
 import { BigNumber } from 'bignumber.js';
 
-import { remembered } from '../remembered';
-
 export type Decimal = BigNumber;
 export type Amount = Decimal | number;
 
-const fromNumber = remembered((value: number) => new BigNumber(value));
-
-export const decimal = (value: Amount): Decimal => (typeof value === 'number' ? fromNumber(value) : value);
+export const decimal = (value: Amount): Decimal => (typeof value === 'number' ? new BigNumber(value) : value);
 
 export const ZERO = decimal(0);
 

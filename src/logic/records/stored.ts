@@ -1,16 +1,66 @@
 import * as z from 'zod/mini';
 
-import { findStrategy } from '../strategies/catalog';
-import { LEG_ROLES } from '../strategies/strategy';
+import { isDefaultTitle } from '../format1/title';
 import { jsonOrNull } from '../text';
-import { calculationSchema, type Calculation } from './calculation';
-
-type Migration = (record: unknown) => unknown;
-
-/** The first step turns a record of format 1 into format 2, and so on. Adding one raises the format. */
-const MIGRATIONS: Migration[] = [];
+import { calculatorIdOf, kindOf, type Calculation } from './calculation';
+import { CALCULATORS } from './calculators';
+import { solvedContent } from './content';
+import {
+  calculatorId,
+  FORMAT,
+  inputsFromFormat1,
+  moment,
+  savedInputs,
+  savedOutputs,
+  upgradingNumbers,
+} from './shapes';
 
 const envelope = z.object({ format: z.int().check(z.minimum(1)), record: z.unknown() });
+
+const format1Record = z.object({
+  id: z.string().check(z.minLength(1)),
+  title: z.string(),
+  createdAt: moment,
+  updatedAt: moment,
+  kind: z.enum(['strategy', 'roll', 'box', 'sizing']),
+  strategy: z.nullable(z.string()),
+  inputs: z.unknown(),
+  outputs: z.unknown(),
+});
+
+const format2Record = z.extend(format1Record, {
+  named: z.boolean(),
+  version: z.string(),
+  supersedes: z.array(z.string()),
+});
+
+const calculatorOf = ({ kind, strategy }: z.output<typeof format1Record>) =>
+  calculatorId.parse(strategy ?? kind);
+
+function fromFormat1(stored: unknown): z.output<typeof format2Record> {
+  const record = format1Record.parse(stored);
+  const id = calculatorOf(record);
+  const inputs = savedInputs(id).parse(
+    inputsFromFormat1(id, record.inputs, upgradingNumbers(record.createdAt)),
+  );
+  const solved = CALCULATORS[id].solvesFormat1 && solvedContent(id, inputs);
+  return {
+    ...record,
+    inputs,
+    outputs: solved ? solved.outputs : record.outputs,
+    named: !isDefaultTitle(record.title, id, record.inputs),
+    // The same on every device that holds this state of the record.
+    version: `${record.id}@${record.updatedAt}`,
+    supersedes: [],
+  };
+}
+
+function readRecord(format: number, stored: unknown): Calculation {
+  const record = format === 1 ? fromFormat1(stored) : format2Record.parse(stored);
+  const id = calculatorOf(record);
+  const inputs = savedInputs(id).parse(record.inputs);
+  return { ...record, ...kindOf(id), inputs, outputs: savedOutputs(id).parse(record.outputs) } as Calculation;
+}
 
 /** A record's text in storage, and what this version makes of it. */
 export interface Stored {
@@ -20,27 +70,14 @@ export interface Stored {
   record: Calculation | null;
 }
 
-/** The schema allows any legs, but a calculator can only open its own. */
-function hasItsLegs(record: Calculation): boolean {
-  if (record.kind !== 'strategy' || record.strategy === 'wheel') return true;
-  const roles = findStrategy(record.strategy)?.legs.map(({ role }) => LEG_ROLES[role]);
-  const { legs } = record.inputs;
-  return (
-    roles?.length === legs.length &&
-    legs.every(({ side, type }, at) => side === roles[at]?.side && type === roles[at].type)
-  );
-}
+export const wrap = (record: Calculation) => ({ format: FORMAT, record });
 
-export const wrap = (record: Calculation) => ({ format: MIGRATIONS.length + 1, record });
-
-export function unwrap(wrapped: unknown, migrations = MIGRATIONS): Calculation | 'newer' | 'damaged' {
+export function unwrap(wrapped: unknown): Calculation | 'newer' | 'damaged' {
   const { data } = envelope.safeParse(wrapped);
   if (!data) return 'damaged';
-  if (data.format > migrations.length + 1) return 'newer';
+  if (data.format > FORMAT) return 'newer';
   try {
-    const current = migrations.slice(data.format - 1).reduce((older, step) => step(older), data.record);
-    const record = calculationSchema.parse(current);
-    return hasItsLegs(record) ? record : 'damaged';
+    return readRecord(data.format, data.record);
   } catch {
     return 'damaged';
   }
@@ -56,6 +93,10 @@ export function fromStored(id: string, text: string): Stored {
   const read = unwrap(jsonOrNull(text));
   return { id, text, record: typeof read === 'object' && read.id === id ? read : null };
 }
+
+/** Inputs as they would come back from storage, so that equal ones compare as equal. */
+export const asStored = (content: Pick<Calculation, 'kind' | 'strategy' | 'inputs'>): object =>
+  savedInputs(calculatorIdOf(content)).parse(JSON.parse(JSON.stringify(content.inputs)));
 
 export const readable = (all: readonly Stored[]): Calculation[] => all.flatMap(({ record }) => record ?? []);
 

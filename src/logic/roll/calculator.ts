@@ -1,24 +1,8 @@
-import * as z from 'zod/mini';
-
-import { numberFields, type Calculator, type NumberSchema } from '../forms/calculator';
+import type { Calculator } from '../forms/calculator';
 import { given, ratio, type Decimal } from '../numbers/decimal';
 import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
+import { blankRoll, ROLL_LIMITS, type RollInputs } from './inputs';
 
-const rollShape = (number: NumberSchema) =>
-  z.object(
-    numberFields(number, [
-      'origPremium',
-      'origDaysTotal',
-      'origDaysHeld',
-      'buyback',
-      'newPremium',
-      'newDte',
-      'margin',
-      'contracts',
-    ]),
-  );
-
-export type RollInputs = z.output<ReturnType<typeof rollShape>>;
 export type RollResult = ReturnType<typeof figures>;
 export type Verdict = 'roll' | 'hold';
 
@@ -65,17 +49,8 @@ function figures(inputs: RollInputs) {
 }
 
 export const rollCalculator: Calculator<RollInputs, RollResult> = {
-  shape: rollShape,
-  blank: ({ defaultContracts }) => ({
-    origPremium: null,
-    origDaysTotal: null,
-    origDaysHeld: null,
-    buyback: null,
-    newPremium: null,
-    newDte: null,
-    margin: null,
-    contracts: defaultContracts,
-  }),
+  limits: ROLL_LIMITS,
+  blank: blankRoll,
   solve(inputs) {
     const result = figures(inputs);
     return result.daysLeft?.lt(0) ? { problems: { origDaysHeld: { code: 'heldTooLong' } } } : { result };

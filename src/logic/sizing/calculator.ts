@@ -1,15 +1,18 @@
-import * as z from 'zod/mini';
-
-import { numberFields, type Calculator, type NumberSchema } from '../forms/calculator';
+import type { Calculator } from '../forms/calculator';
+import { COUNT, ROUND_AMOUNT } from '../forms/fields';
 import { given, larger, ratio, type Decimal } from '../numbers/decimal';
 import { SHARES_PER_CONTRACT } from '../numbers/yields';
 
 export const MARGIN_SHOCKS = [-0.25, 0.25, 0.5];
 
-const sizingShape = (number: NumberSchema) =>
-  z.object(numberFields(number, ['capital', 'riskPct', 'marginPerContract', 'strike', 'multiplier']));
+export interface SizingInputs {
+  capital: number | null;
+  riskPct: number | null;
+  marginPerContract: number | null;
+  strike: number | null;
+  multiplier: number | null;
+}
 
-export type SizingInputs = z.output<ReturnType<typeof sizingShape>>;
 export type SizingResult = ReturnType<typeof figures>;
 
 function figures({ capital, riskPct, marginPerContract, strike, multiplier }: SizingInputs) {
@@ -42,7 +45,13 @@ function figures({ capital, riskPct, marginPerContract, strike, multiplier }: Si
 }
 
 export const sizingCalculator: Calculator<SizingInputs, SizingResult> = {
-  shape: sizingShape,
+  limits: {
+    capital: ROUND_AMOUNT,
+    riskPct: { kind: 'percent', min: 0.1, max: 100, places: 0 },
+    marginPerContract: ROUND_AMOUNT,
+    strike: ROUND_AMOUNT,
+    multiplier: COUNT,
+  },
   blank: () => ({
     capital: null,
     riskPct: null,

@@ -4,7 +4,7 @@ import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
 import { payoffLimits, payoffOutline, zeroCrossings, type Limit } from '../payoff/outline';
 import { checkStrategy } from './checks';
-import { blankStrategy, strategyShape, type StrategyInputs } from './inputs';
+import { blankStrategy, STRATEGY_LIMITS, type StrategyInputs } from './inputs';
 import { netCredit, positionOf, shortStrikes, widestWing } from './legs';
 import type { Strategy } from './strategy';
 
@@ -88,7 +88,7 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
 }
 
 export const strategyCalculator = (strategy: Strategy): Calculator<StrategyInputs, StrategyResult> => ({
-  shape: strategyShape,
+  limits: STRATEGY_LIMITS,
   blank: (defaults) => blankStrategy(strategy, defaults),
   solve(inputs) {
     const problems = checkStrategy(strategy, inputs);

@@ -1,28 +1,44 @@
-import * as z from 'zod/mini';
-
-import { numberFields, startingTrade, type Defaults, type NumberSchema } from '../forms/calculator';
+import { startingTrade, type Defaults } from '../forms/calculator';
+import type { FeeUnit } from '../forms/fees';
+import { COUNT, DAYS, POSITIVE_PRICE, PRICE, ROUND_AMOUNT } from '../forms/fields';
+import type { Limits } from '../forms/limits';
+import type { OptionType } from '../payoff/position';
+import type { DatedQuote } from '../quote';
 import { LEG_ROLES, type Strategy } from './strategy';
 
-export const strategyShape = (number: NumberSchema) =>
-  z.object({
-    ticker: z.nullable(z.string()),
-    legs: z.array(
-      z.object({
-        side: z.enum(['sell', 'buy']),
-        type: z.enum(['call', 'put']),
-        ...numberFields(number, ['strike', 'premium']),
-      }),
-    ),
-    ...numberFields(number, ['underlyingPrice', 'contracts', 'dte', 'fees', 'margin']),
-  });
+export interface Leg {
+  side: 'sell' | 'buy';
+  type: OptionType;
+  strike: number | null;
+  premium: number | null;
+}
 
-export type StrategyInputs = z.output<ReturnType<typeof strategyShape>>;
-export type Leg = StrategyInputs['legs'][number];
+export interface StrategyInputs {
+  ticker: string | null;
+  underlyingPrice: number | null;
+  quote: DatedQuote | null;
+  legs: Leg[];
+  contracts: number | null;
+  dte: number | null;
+  fees: number | null;
+  feeUnit: FeeUnit;
+  margin: number | null;
+}
+
+export const STRATEGY_LIMITS: Limits<StrategyInputs> = {
+  underlyingPrice: POSITIVE_PRICE,
+  legs: [{ strike: ROUND_AMOUNT, premium: PRICE }],
+  contracts: COUNT,
+  dte: DAYS,
+  fees: PRICE,
+  margin: ROUND_AMOUNT,
+};
 
 export const blankStrategy = (strategy: Strategy, defaults: Defaults): StrategyInputs => ({
   ticker: null,
-  legs: strategy.legs.map(({ role }) => ({ ...LEG_ROLES[role], strike: null, premium: null })),
   underlyingPrice: null,
+  quote: null,
+  legs: strategy.legs.map(({ role }) => ({ ...LEG_ROLES[role], strike: null, premium: null })),
   dte: null,
   margin: null,
   ...startingTrade(defaults),

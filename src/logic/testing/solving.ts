@@ -1,8 +1,9 @@
 import { BigNumber } from 'bignumber.js';
 
 import { boxCalculator } from '../box/calculator';
-import { formSchema, problemsOf, toTyped } from '../forms/schemas';
+import { evaluate, toTyped } from '../forms/typed';
 import { createFormat } from '../numbers/format';
+import { FIRST_PREFERENCES } from '../preferences';
 import { strategyCalculator } from '../strategies/calculator';
 import { findStrategy } from '../strategies/catalog';
 
@@ -10,7 +11,7 @@ export const US = createFormat({ decimal: '.', group: ',' });
 export const GERMAN = createFormat({ decimal: ',', group: '.' });
 export const SEEDED = { seed: 7, numRuns: 300 };
 
-export const blankOf = (calculator) => calculator.blank({ defaultFees: 0, defaultContracts: 1 });
+export const blankOf = (calculator) => calculator.blank(FIRST_PREFERENCES);
 
 /** The inputs with their `result` or their `problems`. Fields that are not given are as on a fresh install. */
 export function solve(calculator, given = {}) {
@@ -21,8 +22,8 @@ export function solve(calculator, given = {}) {
 /** As `solve`, from text typed into the form. */
 export function type(calculator, typed, format = US) {
   const values = { ...toTyped(calculator, blankOf(calculator), format), ...typed };
-  const { data, error } = formSchema(calculator, format.separators).safeParse(values);
-  return data ?? { problems: problemsOf(error) };
+  const { answer, problems } = evaluate(calculator, values, format.separators);
+  return answer ?? { problems };
 }
 
 /** A copy with every decimal as a number, to compare with `toEqual`. */

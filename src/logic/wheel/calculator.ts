@@ -5,7 +5,7 @@ import { NO_LOT, openingLot, type OpeningLot } from './basis';
 import type { Books } from './books';
 import { checkEntries } from './checks';
 import { wheelFigures, type WheelFigures } from './figures';
-import { blankWheel, isCycle, wheelShape, type WheelInputs } from './inputs';
+import { blankWheel, isCycle, WHEEL_LIMITS, type WheelInputs } from './inputs';
 import { Ledger, type Need } from './ledger';
 import { rowsOf, type Row } from './timeline';
 
@@ -48,7 +48,7 @@ function solveWheel(inputs: WheelInputs): Solved<WheelResult> {
 }
 
 export const wheelCalculator: Calculator<WheelInputs, WheelResult> = {
-  shape: wheelShape,
+  limits: WHEEL_LIMITS,
   blank: blankWheel,
   solve: solveWheel,
 };

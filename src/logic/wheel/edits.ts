@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
-import type { Typed } from '../forms/calculator';
+import type { Typed } from '../forms/limits';
 import { isCycle, type Entry, type Outcome } from './inputs';
 import type { Part } from './parts';
 

@@ -1,54 +1,75 @@
-import * as z from 'zod/mini';
-
-import { numberFields, startingTrade, type Defaults, type NumberSchema } from '../forms/calculator';
+import type { CalendarDate } from '../dates/calendarDate';
+import type { Defaults } from '../forms/calculator';
+import { COUNT, DAYS, POSITIVE_PRICE, PRICE, ROUND_AMOUNT } from '../forms/fields';
+import type { Limits } from '../forms/limits';
+import type { DatedQuote } from '../quote';
 
 export const MAX_CYCLES = 52;
 /** Cycles, dividends and share trades together. */
 export const MAX_ENTRIES = 260;
 
-const optionalDate = z.nullable(z.iso.date());
+export interface Outcome {
+  kind: 'open' | 'expired' | 'boughtBack' | 'assigned';
+  /** When it closed or, for an open option, when it expires. */
+  date: CalendarDate | null;
+  /** Where dates do not settle the order: entries with keys up to this one came first, as did lower marks. */
+  after?: number | null;
+  /** Whether an assigned put's shares are those that the typed basis stands for. */
+  lot: 'same' | 'more' | null;
+  contracts: number | null;
+  buyback: number | null;
+  fees: number | null;
+}
 
-const outcomeShape = (number: NumberSchema) =>
-  z.object({
-    kind: z.enum(['open', 'expired', 'boughtBack', 'assigned']),
-    /** When it closed or, for an open option, when it expires. */
-    date: optionalDate,
-    /** Where dates do not settle the order: entries with keys up to this one came first, as did lower marks. */
-    after: z.nullable(z.number()),
-    /** Whether an assigned put's shares are those that the typed basis stands for. */
-    lot: z.nullable(z.enum(['same', 'more'])),
-    ...numberFields(number, ['contracts', 'buyback', 'fees']),
-  });
-
-export const wheelShape = (number: NumberSchema) =>
-  z.object({
-    ticker: z.nullable(z.string()),
-    basisKind: z.enum(['paid', 'broker']),
-    cycles: z.array(
-      z.object({
-        /** Rises with each entry made, and stays with it when it moves. */
-        key: z.number(),
-        type: z.enum(['put', 'call', 'dividend', 'purchase', 'sale']),
-        date: optionalDate,
-        outcomes: z.array(outcomeShape(number)),
-        ...numberFields(number, ['premium', 'strike', 'contracts', 'price', 'shares', 'fees']),
-      }),
-    ),
-    ...numberFields(number, [
-      'costBasis',
-      'underlyingPrice',
-      'contracts',
-      'dte',
-      'fees',
-      'nextStrike',
-      'nextPremium',
-    ]),
-  });
-
-export type WheelInputs = z.output<ReturnType<typeof wheelShape>>;
 /** An option cycle, a dividend or a share trade. The last two use `price` and `shares`. */
-export type Entry = WheelInputs['cycles'][number];
-export type Outcome = Entry['outcomes'][number];
+export interface Entry {
+  /** Rises with each entry made, and stays with it when it moves. */
+  key: number;
+  type: 'put' | 'call' | 'dividend' | 'purchase' | 'sale';
+  date: CalendarDate | null;
+  outcomes: Outcome[];
+  premium: number | null;
+  strike: number | null;
+  contracts: number | null;
+  price: number | null;
+  shares: number | null;
+  fees: number | null;
+}
+
+export interface WheelInputs {
+  ticker: string | null;
+  underlyingPrice: number | null;
+  quote: DatedQuote | null;
+  costBasis: number | null;
+  basisKind: 'paid' | 'broker';
+  cycles: Entry[];
+  contracts: number | null;
+  dte: number | null;
+  fees: number | null;
+  nextStrike: number | null;
+  nextPremium: number | null;
+}
+
+export const WHEEL_LIMITS: Limits<WheelInputs> = {
+  underlyingPrice: POSITIVE_PRICE,
+  costBasis: POSITIVE_PRICE,
+  cycles: [
+    {
+      premium: PRICE,
+      strike: ROUND_AMOUNT,
+      contracts: COUNT,
+      price: PRICE,
+      shares: COUNT,
+      fees: PRICE,
+      outcomes: [{ contracts: COUNT, buyback: PRICE, fees: PRICE }],
+    },
+  ],
+  contracts: COUNT,
+  dte: DAYS,
+  fees: PRICE,
+  nextStrike: ROUND_AMOUNT,
+  nextPremium: PRICE,
+};
 
 export const isCycle = <E extends Pick<Entry, 'type'>>(entry: E): entry is E & { type: 'put' | 'call' } =>
   entry.type === 'put' || entry.type === 'call';
@@ -62,5 +83,7 @@ export const blankWheel = (defaults: Defaults): WheelInputs => ({
   dte: null,
   nextStrike: null,
   nextPremium: null,
-  ...startingTrade(defaults),
+  quote: null,
+  contracts: defaults.defaultContracts,
+  fees: defaults.defaultFees || null,
 });

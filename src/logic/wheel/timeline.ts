@@ -31,7 +31,7 @@ interface Ahead {
 }
 
 /** Whether an option was still open when `next` was made. */
-function outlasts({ date, after }: Part, next: Entry, { latest, oldestKey }: Ahead): boolean {
+function outlasts({ date, after = null }: Part, next: Entry, { latest, oldestKey }: Ahead): boolean {
   if (date && latest && date > latest) return true;
   if (date && next.date && date < next.date) return false;
   return after !== null && oldestKey <= after;

@@ -1,4 +1,4 @@
-import { readField, ruleOf } from '../forms/fields';
+import { COUNT, readField } from '../forms/fields';
 import type { Separators } from '../numbers/separators';
 import type { TypedEntry } from './edits';
 import { shareOut } from './parts';
@@ -6,7 +6,7 @@ import { shareOut } from './parts';
 /** Shares out an entry's contracts as they are typed, even while other fields cannot be read. */
 export function typedShares(entry: TypedEntry, wheelContracts: string, separators: Separators) {
   const count = (text: string) => {
-    const read = readField(text, ruleOf('contracts'), separators);
+    const read = readField(text, COUNT, separators);
     return typeof read === 'number' ? read : null;
   };
   const usual = count(wheelContracts);

@@ -4,9 +4,8 @@ import { RateScale } from '@/components/charts/RateScale';
 import { boxCalculator } from '@/logic/box/calculator';
 import { DEFAULT_INDEX, INDICES } from '@/logic/box/indices';
 import type { BoxInputs as Inputs } from '@/logic/box/inputs';
-import { boxContent } from '@/logic/records/content';
 import { isStale } from '@/market/staleness';
-import { useDrafts } from '@/state/drafts';
+import { useDesk } from '@/state/drafts';
 import { FORMATS } from '@/state/format';
 import { boxBreakdown } from '@/wording/box/breakdown';
 import { sourceNotice } from '@/wording/box/reference';
@@ -25,8 +24,9 @@ import { useLatestRates } from './useLatestRates';
 
 export function BoxScreen() {
   // The rates feed the calculator, so the index is read ahead of it.
-  const index = useDrafts(
-    ({ drafts }) => (drafts.box?.values as Pick<Inputs, 'index'> | undefined)?.index ?? DEFAULT_INDEX,
+  const index = useDesk(
+    ({ drafts, current }) =>
+      (drafts[current.box]?.values as Pick<Inputs, 'index'> | undefined)?.index ?? DEFAULT_INDEX,
   );
   const { currency, reference: rateName } = INDICES[index];
   const format = FORMATS[currency];
@@ -52,7 +52,6 @@ export function BoxScreen() {
         session={session}
         report={boxReport(shown, answer, format)}
         breakdown={(valid) => boxBreakdown(valid, format)}
-        content={boxContent}
         share={(valid) => {
           const { deal, reference } = valid.result;
           return {

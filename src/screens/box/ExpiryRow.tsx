@@ -7,7 +7,6 @@ import type { BoxResult } from '@/logic/box/calculator';
 import { expiryOf, type Expiry } from '@/logic/box/expiries';
 import { INDICES } from '@/logic/box/indices';
 import type { BoxInputs } from '@/logic/box/inputs';
-import { useDrafts } from '@/state/drafts';
 import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
 import { BOX, daysLeftLabel } from '@/wording/box/screen';
@@ -24,11 +23,11 @@ const counting =
 
 /** The days to expiry. Those of a picked expiry count down, unless they are a saved box's. */
 export function ExpiryRow({
-  session: { values, answer, edit, scope },
+  session: { values, answer, edit, scope, recordId },
 }: {
   session: Session<BoxInputs, BoxResult>;
 }) {
-  const saved = useDrafts(({ drafts }) => Boolean(drafts.box?.recordId));
+  const saved = recordId !== null;
   const today = useToday();
   const expiry = answer && expiryOf(answer.inputs, today);
   const passed = expiry !== null && expiry.days < 1;

@@ -6,9 +6,10 @@ import { toast, withdrawToast } from '@/components/feedback/toast';
 import { Page } from '@/components/layout/Page';
 import { SlideIn } from '@/components/layout/SlideIn';
 import { SlimResult } from '@/components/results/SlimResult';
-import type { Answer } from '@/logic/forms/schemas';
+import type { Answer } from '@/logic/forms/calculator';
 import type { Content } from '@/logic/records/calculation';
-import { discardDraft, useDrafts } from '@/state/drafts';
+import { contentOf } from '@/logic/records/content';
+import { desk, useDesk } from '@/state/drafts';
 import { ask } from '@/state/questions';
 import { CONTAINMENT } from '@/theme/containment';
 import { SIZE } from '@/theme/measures';
@@ -34,8 +35,6 @@ interface Props<Inputs, Result> {
   session: Session<Inputs, Result>;
   report: Report;
   breakdown: (answer: Answer<Inputs, Result>) => Section[];
-  /** Null while there is nothing to save or share. */
-  content: (answer: Answer<Inputs, Result>) => Content | null;
   share?: (answer: Answer<Inputs, Result>) => Shared | Promise<Shared>;
   aboveFigure?: ReactNode;
   belowFigure?: ReactNode;
@@ -43,20 +42,20 @@ interface Props<Inputs, Result> {
 }
 
 /** What every calculator has: the result above its inputs, Save, Share, Reset and help. */
-export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
+export function CalculatorPage<Inputs extends object, Result>(props: Props<Inputs, Result>) {
   const { title, help, session, report, breakdown, share, aboveFigure, belowFigure, children } = props;
-  const { id, scope, answer, problems } = session;
+  const { id, draftId, scope, answer, problems } = session;
   const styles = useStyles();
-  const draftKept = useDrafts((state) => !state.unstored[id]);
+  const draftKept = useDesk(({ unstored }) => !unstored.includes(draftId));
   const [scrolled, setScrolled] = useState(false);
   const [sharing, setSharing] = useState<(Shared & { report: Report }) | null>(null);
   const latest = useLatest(props);
 
   function whenComplete(act: (content: Content, answer: Answer<Inputs, Result>) => unknown) {
-    const { session: now, content } = latest();
+    const { session: now } = latest();
     return now.submit(
       (valid) => {
-        const complete = content(valid);
+        const complete = contentOf(id, valid);
         return complete ? act(complete, valid) : toast({ text: CALCULATOR.fillFirst, failed: true });
       },
       () => {
@@ -66,10 +65,7 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
     );
   }
 
-  function save() {
-    const { values } = latest().session;
-    return whenComplete((content) => saveToHistory(id, values, content));
-  }
+  const save = () => whenComplete((content) => saveToHistory(draftId, content));
 
   const startSharing = () =>
     whenComplete(async (_, valid) => {
@@ -80,11 +76,11 @@ export function CalculatorPage<Inputs, Result>(props: Props<Inputs, Result>) {
   async function reset() {
     if ((await ask(RESET_QUESTION)) !== 'confirm') return;
     withdrawToast(id);
-    discardDraft(id);
+    desk.discard(draftId);
   }
 
   return (
-    <ScopeContext value={scope}>
+    <ScopeContext key={draftId} value={scope}>
       <ProblemsContext value={problems}>
         <TabHeader title={title} help={help} />
         <View style={styles.screen}>

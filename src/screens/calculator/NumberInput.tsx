@@ -1,14 +1,15 @@
 import { useState } from 'react';
 
 import { AmountInput } from '@/components/controls/AmountInput';
-import { ruleOf, tidyField, type FieldPath } from '@/logic/forms/fields';
+import { tidyField } from '@/logic/forms/fields';
+import { ruleAt } from '@/logic/forms/limits';
 import { parseNumber } from '@/logic/numbers/parse';
 import { format } from '@/state/format';
 
 import { inFieldOrder, useField, useScope } from './formScope';
 
 export interface NumberInputProps {
-  path: FieldPath;
+  path: string;
   /** The name in test ids, where it is not the path. */
   name?: string;
   label: string;
@@ -21,7 +22,7 @@ export interface NumberInputProps {
 export function NumberInput({ path, name = path, onType, ...rest }: NumberInputProps) {
   const scope = useScope();
   const { value = '', set, problem } = useField<string>(path);
-  const rule = ruleOf(path);
+  const rule = ruleAt(scope.limits, path);
   const [typed, setTyped] = useState<string | null>(null);
   const tidied = () => tidyField(value, rule, format.separators, format);
   // A restored draft can hold text as it was typed, whose marks are the user's own.

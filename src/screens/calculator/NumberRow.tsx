@@ -2,7 +2,8 @@ import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { InputRow } from '@/components/controls/InputRow';
-import { allowsNegative, ruleOf, withSignFlipped } from '@/logic/forms/fields';
+import { allowsNegative, withSignFlipped } from '@/logic/forms/fields';
+import { ruleAt } from '@/logic/forms/limits';
 import { CALCULATOR, fieldName } from '@/wording/calculator';
 
 import { FieldMessage } from './FieldMessage';
@@ -18,9 +19,9 @@ interface Props extends NumberInputProps {
 
 /** A labelled number field, with its message and any shortcuts underneath. */
 export const NumberRow = memo(function NumberRow({ label, hint, note, children, ...input }: Props) {
-  const { getValues, setValue } = useScope();
+  const { getValues, setValue, limits } = useScope();
   const { path, name = path } = input;
-  const signed = allowsNegative(ruleOf(path));
+  const signed = allowsNegative(ruleAt(limits, path));
   const below = (
     <>
       <FieldMessage path={path} name={name} />

@@ -6,8 +6,10 @@ import type { Problems } from '@/logic/forms/problem';
 import type { Format } from '@/logic/numbers/format';
 import { format } from '@/state/format';
 
-/** What a calculator's fields share. It stays the same object while the user types. */
+/** What a calculator's fields share. It stays the same object for one piece of work. */
 export interface FormScope extends Pick<UseFormReturn<FieldValues>, 'control' | 'getValues' | 'setValue'> {
+  /** The calculator's `limits`. */
+  limits: object;
   /** The mounted text inputs, by field path. */
   inputs: Map<string, TextInput>;
 }

@@ -1,32 +1,26 @@
 import { toast } from '@/components/feedback/toast';
 import { hapticSaved } from '@/device/haptics';
-import type { Calculation, CalculatorId, Content } from '@/logic/records/calculation';
-import { draftOf, hasMovedOn, markSaved } from '@/state/drafts';
-import { findCalculation, saveCalculation, updateCalculation } from '@/state/history';
+import type { Content } from '@/logic/records/calculation';
+import { library } from '@/state/history';
+import type { ChooseTarget } from '@/state/library';
 import { ask } from '@/state/questions';
 import { CALCULATOR, overwriteQuestion, updateQuestion } from '@/wording/calculator';
 
-async function chooseTarget(source: Calculation): Promise<'source' | 'new' | 'none'> {
-  const movedOn = hasMovedOn(source);
+const askForTarget: ChooseTarget = async (source, movedOn) => {
   const reply = await ask((movedOn ? overwriteQuestion : updateQuestion)(source.title));
   if (reply === 'cancel') return 'none';
   return reply === (movedOn ? 'alternative' : 'confirm') ? 'source' : 'new';
-}
+};
+
+const SAID = { new: CALCULATOR.saved, update: CALCULATOR.updated, unchanged: CALCULATOR.alreadySaved };
 
 /** Saves to History. For inputs that came from a record there, asks whether to update it. */
-export async function saveToHistory(id: CalculatorId, values: unknown, content: Content) {
+export async function saveToHistory(draftId: string, content: Content) {
   try {
-    const recordId = draftOf(id)?.recordId;
-    const source = recordId ? await findCalculation(recordId) : null;
-    const target = source ? await chooseTarget(source) : 'new';
-    if (target === 'none') return;
-
-    const updating = source !== null && target === 'source';
-    const record = updating ? await updateCalculation(source.id, content) : await saveCalculation(content);
-    // A wheel is saved again and again as it goes on; another calculator's next Save is a new trade.
-    markSaved(id, values, source || id === 'wheel' ? record.id : null);
+    const { as } = await library.saveDraft(draftId, content, askForTarget);
+    if (as === 'cancelled') return;
     hapticSaved();
-    toast({ text: updating ? CALCULATOR.updated : CALCULATOR.saved });
+    toast({ text: SAID[as] });
   } catch {
     toast({ text: CALCULATOR.notSaved, failed: true });
   }

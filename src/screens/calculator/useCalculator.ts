@@ -1,99 +1,73 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useForm, type FieldValues } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import { useMemo } from 'react';
+import { useForm, useWatch, type FieldValues } from 'react-hook-form';
 
-import type { Calculator, Typed } from '@/logic/forms/calculator';
-import type { Problems } from '@/logic/forms/problem';
-import { formSchema, problemsOf, type Answer } from '@/logic/forms/schemas';
-import { snapshot } from '@/logic/forms/snapshot';
+import type { Answer, Calculator } from '@/logic/forms/calculator';
+import type { Typed } from '@/logic/forms/limits';
+import { formSchema } from '@/logic/forms/schema';
+import { evaluate, type Reading } from '@/logic/forms/typed';
 import type { CalculatorId } from '@/logic/records/calculation';
-import { blankValues, draftOf, keepTyped, useDrafts } from '@/state/drafts';
+import { linkedRecordId } from '@/logic/records/draft';
+import { useDesk } from '@/state/drafts';
 import { format } from '@/state/format';
-import { useStoredSettings } from '@/state/settings';
+import { formOf } from '@/state/forms';
 
 import type { FormScope } from './formScope';
 
-const NO_PROBLEMS: Problems = {};
-
-export interface Session<Inputs, Result> {
+export interface Session<Inputs, Result> extends Reading<Inputs, Result> {
   id: CalculatorId;
+  /** Names the piece of work on show. It changes on Reset, and when other work is opened. */
+  draftId: string;
+  /** The record that this work is the open form of. */
+  recordId: string | null;
   scope: FormScope;
   values: Typed<Inputs>;
-  /** Null while any field is invalid. */
-  answer: Answer<Inputs, Result> | null;
-  problems: Problems;
-  /** Changes several values, or a list, at once. */
+  /** Changes several values, or a list, at once. It stays with its piece of work, so an Undo may keep it. */
   edit(change: (values: Typed<Inputs>) => Partial<Typed<Inputs>>): void;
   submit(onValid: (answer: Answer<Inputs, Result>) => unknown, onInvalid: () => void): Promise<unknown>;
 }
 
-/** A calculator's form, kept as its draft, and the answer for what it holds now. */
+/** The form of the work that a calculator shows, and the answer for what it holds now. */
 export function useCalculator<Inputs, Result>(
   id: CalculatorId,
   calculator: Calculator<Inputs, Result>,
 ): Session<Inputs, Result> {
-  const defaultFees = useStoredSettings((settings) => settings.defaultFees);
-  const defaultContracts = useStoredSettings((settings) => settings.defaultContracts);
-  const blank = useMemo(
-    () => blankValues(id, { defaultFees, defaultContracts }),
-    [id, defaultFees, defaultContracts],
+  const draftId = useDesk(({ current }) => current[id]);
+  const recordId = useDesk(({ drafts }) => linkedRecordId(drafts[draftId]));
+  const form = useMemo(() => formOf(id, draftId), [id, draftId]);
+  const resolver = useMemo(
+    () => standardSchemaResolver(formSchema(calculator, format.separators)),
+    [calculator],
   );
-  const values = (useDrafts((state) => state.drafts[id]?.values) ?? blank) as Typed<Inputs> & FieldValues;
-
-  const schema = useMemo(() => formSchema(calculator, format.separators), [calculator]);
-  const { control, getValues, setValue, subscribe, reset, handleSubmit } = useForm<
-    FieldValues,
-    unknown,
-    Answer<Inputs, Result>
-  >({
-    defaultValues: values as FieldValues,
-    resolver: standardSchemaResolver(schema as z.ZodMiniType<Answer<Inputs, Result>, FieldValues>),
+  const { handleSubmit } = useForm<FieldValues, unknown, Answer<Inputs, Result>>({
+    formControl: form.formControl as never,
+    resolver,
   });
-  const [scope] = useState<FormScope>(() => ({
-    control: control as FormScope['control'],
-    getValues,
-    setValue,
-    inputs: new Map(),
-  }));
+  const values = useWatch({ control: form.control }) as Typed<Inputs>;
 
-  // Typing flows from the form to the draft. Any other change (a reopened record, Reset) flows back.
-  const inForm = useRef(values);
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values: typed }) => {
-          const next = snapshot(inForm.current, typed as typeof values);
-          if (next === inForm.current) return;
-          inForm.current = next;
-          keepTyped(id, next);
-        },
-      }),
-    [id, subscribe],
+  const { limits } = calculator;
+  const scope = useMemo<FormScope>(
+    () => ({
+      control: form.control,
+      getValues: form.getValues,
+      setValue: form.setValue,
+      limits,
+      inputs: new Map(),
+    }),
+    [form, limits],
   );
-  useLayoutEffect(() => {
-    if (inForm.current === values) return;
-    inForm.current = values;
-    reset(values);
-  }, [reset, values]);
-
-  const parsed = useMemo(() => schema.safeParse(values), [schema, values]);
-  // An edit goes to the draft, which outlives the form: an Undo can come after the screen has closed.
   const edit = useMemo<Session<Inputs, Result>['edit']>(
-    () => (change) => {
-      const now = (draftOf(id)?.values ?? inForm.current) as typeof inForm.current;
-      keepTyped(id, { ...now, ...change(now) });
-    },
-    [id],
+    () => (change) => form.setValues((now) => ({ ...now, ...change(now as Typed<Inputs>) })),
+    [form],
   );
 
   return {
+    ...useMemo(() => evaluate(calculator, values, format.separators), [calculator, values]),
     id,
+    draftId,
+    recordId,
     scope,
     values,
-    answer: parsed.data ?? null,
-    problems: parsed.error ? problemsOf(parsed.error) : NO_PROBLEMS,
     edit,
     submit: (onValid, onInvalid) => handleSubmit(onValid, onInvalid)(),
   };

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ruleOf, writeField } from '@/logic/forms/fields';
+import { POSITIVE_PRICE, writeField } from '@/logic/forms/fields';
 import type { Cached } from '@/market/lookups';
 import { isStale } from '@/market/staleness';
 import { format } from '@/state/format';
@@ -16,7 +16,7 @@ export type QuoteStatus = { symbol: string; price: string } & (
 
 const filledFrom = (quote: Cached<Quote>): QuoteStatus => ({
   symbol: quote.symbol,
-  price: writeField(quote.price, ruleOf('underlyingPrice'), format),
+  price: writeField(quote.price, POSITIVE_PRICE, format),
   state: 'filled',
   asOf: quote.asOf,
   stale: isStale(quote.fetchedAt, quote.asOf, new Date()),

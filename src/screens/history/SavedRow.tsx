@@ -15,7 +15,7 @@ import { RADIUS, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 import { ACTIONS } from '@/wording/actions';
 import { HISTORY, rowActionsLabel, rowDetail } from '@/wording/history';
-import { keyFigure } from '@/wording/keyFigure';
+import { keyFigure } from '@/wording/records';
 import type { KeyFigure } from '@/wording/report';
 
 import { deleteWithUndo, reopen } from './actions';
@@ -50,7 +50,7 @@ export function SavedRow({ record, first, last, onRename }: Props) {
             </Text>
             <View style={styles.line}>
               <Text variant="note" tone="secondary" style={styles.detail}>
-                {rowDetail(record, format)}
+                {rowDetail(record)}
               </Text>
               <View style={styles.line}>
                 <Text variant="note" tone="secondary">

@@ -3,7 +3,6 @@ import { useEffect, useRef } from 'react';
 import { Card } from '@/components/layout/Card';
 import { LineItem } from '@/components/results/LineItem';
 import { hapticChanged } from '@/device/haptics';
-import { rollContent } from '@/logic/records/content';
 import { rollCalculator, type Verdict } from '@/logic/roll/calculator';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
@@ -43,7 +42,6 @@ export function RollScreen() {
       session={session}
       report={rollReport(answer, format)}
       breakdown={(valid) => rollBreakdown(valid, format)}
-      content={rollContent}
       share={(valid) => ({
         title: ROLL.title,
         trade: [...rollTrade(valid.inputs, format), ...rollContext(valid, format)],

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { AmountInput } from '@/components/controls/AmountInput';
 import { InputRow } from '@/components/controls/InputRow';
 import { FieldError } from '@/components/feedback/FieldError';
-import type { Defaults } from '@/logic/forms/calculator';
-import { readField, ruleOf, writeField } from '@/logic/forms/fields';
+import { COUNT, PRICE, readField, writeField } from '@/logic/forms/fields';
 import { FIRST_PREFERENCES } from '@/logic/preferences';
 import { format } from '@/state/format';
 import { useStoredSettings } from '@/state/settings';
@@ -13,9 +12,11 @@ import { DEFAULT_FIELDS } from '@/wording/settings';
 
 import { keepSetting } from './keepSetting';
 
+const RULES = { defaultFees: PRICE, defaultContracts: COUNT };
+
 /** Keeps each valid value as it is typed. Text that is refused stays on screen and changes nothing. */
-export function DefaultField({ name }: { name: keyof Defaults }) {
-  const rule = ruleOf(name);
+export function DefaultField({ name }: { name: keyof typeof RULES }) {
+  const rule = RULES[name];
   const kept = useStoredSettings((settings) => settings[name]);
   const [typed, setTyped] = useState<string | null>(null);
   const [before, setBefore] = useState(kept);

@@ -3,8 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Placard } from '@/components/feedback/Placard';
-import { CALCULATOR_IDS } from '@/logic/records/calculators';
-import { discardDraft } from '@/state/drafts';
+import { desk } from '@/state/drafts';
 import { ask } from '@/state/questions';
 import { themedStyles } from '@/theme/scheme';
 import { DROP_DRAFTS, SHELL } from '@/wording/shell';
@@ -19,7 +18,7 @@ function Recovery({ retry }: Props) {
 
   async function dropDrafts() {
     if ((await ask(DROP_DRAFTS)) !== 'confirm') return;
-    CALCULATOR_IDS.forEach(discardDraft);
+    desk.discardAll();
     await retry();
   }
 

@@ -3,7 +3,6 @@ import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/useCardWidth';
 import { LineItem } from '@/components/results/LineItem';
 import { Table } from '@/components/results/Table';
-import { sizingContent } from '@/logic/records/content';
 import { sizingCalculator } from '@/logic/sizing/calculator';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
@@ -34,7 +33,6 @@ export function SizingScreen() {
       session={session}
       report={sizingReport(session.answer, format)}
       breakdown={(valid) => sizingBreakdown(valid, format)}
-      content={sizingContent}
       belowFigure={<SplitBar {...capitalSplit(result, format)} width={width} />}>
       <Card rows>
         <NumberRow path="capital" {...SIZING_FIELDS.capital} />

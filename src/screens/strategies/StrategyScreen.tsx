@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import { RiskChart } from '@/components/charts/RiskChart';
 import { Card } from '@/components/layout/Card';
-import { strategyContent } from '@/logic/records/content';
 import { strategyCalculator } from '@/logic/strategies/calculator';
 import type { StrategyId } from '@/logic/strategies/catalog';
 import type { Strategy } from '@/logic/strategies/strategy';
@@ -41,7 +40,6 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
       session={session}
       report={strategyReport(strategy, answer, format)}
       breakdown={(valid) => strategyBreakdown(strategy, valid, format)}
-      content={(valid) => strategyContent(strategy.id, valid)}
       share={async ({ inputs, result }) => ({
         title: withTicker(strategy.name, inputs.ticker),
         trade: strategyTrade(strategy, inputs, format),

@@ -1,7 +1,6 @@
 import { RiskChart } from '@/components/charts/RiskChart';
 import { StepChart } from '@/components/charts/StepChart';
 import { Card } from '@/components/layout/Card';
-import { wheelContent } from '@/logic/records/content';
 import { wheelCalculator } from '@/logic/wheel/calculator';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
@@ -65,7 +64,6 @@ export function WheelScreen() {
       session={session}
       report={report}
       breakdown={(valid) => wheelBreakdown(valid, format)}
-      content={wheelContent}
       share={shared}>
       <Card rows>
         <NumberRow path="costBasis" {...WHEEL_FIELDS.costBasis} placeholder={WHEEL.basisPlaceholder}>

@@ -16,7 +16,7 @@ import {
 } from '@/logic/wheel/edits';
 import type { Entry, WheelInputs } from '@/logic/wheel/inputs';
 import { countText, nextSteps, prefill } from '@/logic/wheel/nextSteps';
-import { onDraftReloaded } from '@/state/drafts';
+import { desk } from '@/state/drafts';
 import { entryDeletedText, STEPS } from '@/wording/wheel/entries';
 
 import type { Session } from '../calculator/useCalculator';
@@ -40,7 +40,7 @@ export function useTimeline(session: Session<WheelInputs, WheelResult>) {
   const [addedKey, setAddedKey] = useState<number | null>(null);
 
   // Cancel would put back the entries of before over another browser tab's work.
-  useEffect(() => onDraftReloaded('wheel', () => setEditing(null)), []);
+  useEffect(() => desk.onLoaded((id) => id === session.draftId && setEditing(null)), [session.draftId]);
 
   const [actions] = useState(() => {
     const entries = () => latest().values.cycles;

@@ -10,6 +10,7 @@ export function memoryStore(data = new Map<string, string>(), step: Step = (_, a
     multiGet: async (keys) => step('read', () => keys.map((key) => [key, data.get(key) ?? null] as const)),
     setItem: async (key, value) => void step('write', () => data.set(key, value)),
     removeItem: async (key) => void step('write', () => data.delete(key)),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => step('write', () => data.set(key, value))),
     multiRemove: async (keys) => keys.forEach((key) => step('write', () => data.delete(key))),
   };
 }

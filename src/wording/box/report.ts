@@ -2,7 +2,7 @@ import type { BoxResult } from '@/logic/box/calculator';
 import type { Deal } from '@/logic/box/deal';
 import { sideOf, type BoxInputs, type Side } from '@/logic/box/inputs';
 import type { Reference } from '@/logic/box/reference';
-import type { Answer } from '@/logic/forms/schemas';
+import type { Answer } from '@/logic/forms/calculator';
 import { roundHalfUp, type Amount } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
 

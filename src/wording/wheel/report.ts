@@ -1,4 +1,4 @@
-import type { Answer } from '@/logic/forms/schemas';
+import type { Answer } from '@/logic/forms/calculator';
 import type { Decimal } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
 import type { WheelResult } from '@/logic/wheel/calculator';

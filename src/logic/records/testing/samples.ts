@@ -4,26 +4,28 @@ import { outcome, workedWheel } from '../../testing/campaigns';
 import { BOXES, ROLL, solve, box as solveBox, trade } from '../../testing/solving';
 import type { Calculation, Content } from '../calculation';
 import { CALCULATORS } from '../calculators';
-import { boxContent, rollContent, sizingContent, strategyContent, wheelContent } from '../content';
+import { contentOf } from '../content';
 
 // Records made by the real calculators, for tests and benchmarks.
 
 /** Legs are [strike, premium], in rising strike order. */
 export const strategy = (id, legs: number[][], changes = {}): Content =>
-  strategyContent(id, trade(id, legs, { underlyingPrice: 100, dte: 30, ...changes }));
+  contentOf(id, trade(id, legs, { underlyingPrice: 100, dte: 30, ...changes }));
 
 /** Adjusted breakeven (9,600 − 1,240 + 520) ÷ 200 = 44.40; all-in, with 7.80 of fees and 80 of dividends, 44.04. */
 export const detailedWheel = (): Content =>
-  wheelContent(workedWheel([outcome('open', { date: '2026-07-02' })], { ticker: 'KO' }));
+  contentOf('wheel', workedWheel([outcome('open', { date: '2026-07-02' })], { ticker: 'KO' }));
 
 export const ROLL_INPUTS = ROLL;
 
-export const roll = (changes = {}): Content => rollContent(solve(CALCULATORS.roll, { ...ROLL, ...changes }));
+export const roll = (changes = {}): Content =>
+  contentOf('roll', solve(CALCULATORS.roll, { ...ROLL, ...changes }));
 
-export const box = (changes = {}): Content => boxContent(solveBox({ ...BOXES.year, ...changes }));
+export const box = (changes = {}): Content => contentOf('box', solveBox({ ...BOXES.year, ...changes }));
 
 export const sizing = (changes = {}): Content =>
-  sizingContent(
+  contentOf(
+    'sizing',
     solve(CALCULATORS.sizing, {
       capital: 100_000,
       riskPct: 20,
@@ -69,10 +71,28 @@ export const everyKind = (): Record<string, Content> => ({
 export function recordOf(content: Content, number: number, changes = {}): Calculation {
   const at = new Date(Date.UTC(2026, 5, 1, 12, number)).toISOString();
   const id = `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
-  return { id, title: `Trade ${number}`, createdAt: at, updatedAt: at, ...content, ...changes };
+  const versions = { version: `first-${number}`, supersedes: [] };
+  return {
+    id,
+    title: `Trade ${number}`,
+    named: true,
+    createdAt: at,
+    updatedAt: at,
+    ...versions,
+    ...content,
+    ...changes,
+  };
 }
 
 export function manyRecords(count: number, seed: number): Calculation[] {
   const contents = fc.sample(fc.constantFrom(...Object.values(everyKind())), { numRuns: count, seed });
   return contents.map((content, number) => recordOf(content, number));
 }
+
+let made = 0;
+
+/** What a merge needs, with ids that count up. */
+export const COPYING = {
+  newId: () => `00000000-0000-4000-9000-${String((made += 1)).padStart(12, '0')}`,
+  titleOfCopy: (title) => title,
+};

@@ -1,6 +1,6 @@
 import { Sheet } from '@/components/layout/Sheet';
 import { SlimResult } from '@/components/results/SlimResult';
-import type { Typed } from '@/logic/forms/calculator';
+import type { Typed } from '@/logic/forms/limits';
 import type { WheelInputs } from '@/logic/wheel/inputs';
 import type { Figure } from '@/wording/report';
 import { entryTitle, stepTitle } from '@/wording/wheel/entries';

@@ -75,7 +75,7 @@ export function OutcomeFields({ heading, kindChoice, dateRow, ...place }: Props)
             name={field('after').name}
             {...OVERLAP}
             value={
-              after !== null && values.cycles.slice(index + 1).some(({ key }) => key <= after)
+              after != null && values.cycles.slice(index + 1).some(({ key }) => key <= after)
                 ? 'after'
                 : 'before'
             }

@@ -1,4 +1,4 @@
-import type { Typed } from '@/logic/forms/calculator';
+import type { Typed } from '@/logic/forms/limits';
 import type { WheelInputs } from '@/logic/wheel/inputs';
 
 export interface EntryPlace {

@@ -1,0 +1,25 @@
+import type { StrategyContent } from '@/logic/records/calculation';
+import { findStrategy } from '@/logic/strategies/catalog';
+
+import { counted } from './counts';
+import { gainFigure, strikesText, tickerAnd, titleOf, type RecordWords } from './recordWords';
+
+const name = ({ strategy }: Pick<StrategyContent, 'strategy'>) => findStrategy(strategy)!.name;
+
+export const STRATEGY_RECORD: RecordWords<StrategyContent> = {
+  name,
+  title(content, format) {
+    const { ticker, legs, dte } = content.inputs;
+    const strikes = legs.map(({ strike }) => strike);
+    return titleOf(
+      [tickerAnd(ticker, name(content)), strikesText(strikes, format)],
+      dte !== null && counted(dte, 'day', format),
+    );
+  },
+  keyFigure: ({ strategy, outputs }, format) =>
+    gainFigure(
+      findStrategy(strategy)?.capital === 'shares' ? 'If assigned' : 'Net profit',
+      outputs.netProfit,
+      format,
+    ),
+};
