@@ -51,8 +51,17 @@ test('history stays out of both systems’ cloud backups', () => {
   expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
 });
 
-test('iOS prompts for nothing and declares nothing collected', () => {
-  expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+test('iOS uses the scene life cycle, without which a build made with Xcode 27 does not launch', () => {
+  const { UIWindowSceneSessionRoleApplication } = infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+  expect(UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test('iOS can prompt only for the share sheet’s Save Image, and declares nothing collected', () => {
+  expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
   expect(config.ios.privacyManifests).toMatchObject({
     NSPrivacyTracking: false,
     NSPrivacyCollectedDataTypes: [],
