@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { makeRoom } from './storage';
+
 const mockStores = [];
 
 // Notes every store that the app makes, so that no test inherits another's state.
@@ -15,6 +17,7 @@ jest.mock('zustand', () => {
 
 beforeEach(async () => {
   mockStores.forEach((store) => store.setState(store.getInitialState(), true));
+  makeRoom();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

@@ -36,12 +36,10 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({
-  captureRef: jest.fn(async () => {
-    const { File, Paths } = require('expo-file-system');
-    const capture = new File(Paths.cache, 'capture.png');
-    capture.write('pixels');
-    return capture.uri;
-  }),
+  captureRef: jest.fn(async (_view, { result }) =>
+    // A file would be in the app-wide cache, which Expo Go on Android keeps from the file system module.
+    result === 'data-uri' ? `data:image/png;base64,${btoa('pixels')}` : 'file:///out-of-reach/capture.png',
+  ),
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-document-picker', () => ({

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { toStored } from '@/logic/records/stored';
 
@@ -25,10 +26,32 @@ export function receiveShare() {
   return received;
 }
 
-/** Has the next document picker answer with a copy of a file, as the real one does. */
-export function offerFile(name, text) {
-  const copy = new File(Paths.cache, 'picked');
-  copy.write(text);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: copy.uri }] });
+/** The file that `offerFile` last offered, where the user keeps it. */
+export const usersFile = () =>
+  new File(
+    Platform.OS === 'android'
+      ? 'content://com.android.providers.downloads.documents/document/42'
+      : 'file:///private/var/mobile/Library/Documents/picked',
+  );
+
+/**
+ * Has the user pick a file, of text or bytes, in the next document picker. Answers with the place of the app's copy.
+ * As in Expo Go, a copy on Android is out of the app's reach, and some providers there report no size.
+ */
+export function offerFile(name, content) {
+  const [original, copy] = [usersFile(), new File(Paths.cache, 'picked')];
+  original.create({ intermediates: true, overwrite: true });
+  original.write(content);
+  getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory = true } = {}) => {
+    const picked = (uri, size) => ({ canceled: false, assets: [{ name, uri, size }] });
+    if (!copyToCacheDirectory) return picked(original.uri, null);
+    if (Platform.OS === 'android') return picked('file:///out-of-reach/DocumentPicker/picked', original.size);
+    copy.write(content);
+    return picked(copy.uri, copy.size);
+  });
   return copy;
 }
+
+/** Has the next document picker fail, as when a file in the cloud cannot be fetched. */
+export const failToPick = () =>
+  getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the document.'));

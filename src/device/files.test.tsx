@@ -1,25 +1,33 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 
-import { receiveShare } from '../../jest/phone';
-import { shareFileAt, sweepSharedFiles } from './files';
+import { offerFile, receiveShare, usersFile } from '../../jest/phone';
+import { captureImage } from './capture';
+import { chooseDocument, shareFileAt, sweepSharedFiles } from './files';
 
 jest.useFakeTimers();
 
-test.each([
-  ['a file URL', (uri) => uri],
-  ['a bare path', (uri) => uri.replace('file://', '')],
-])('shares %s under the given name, and leaves no copy behind', async (_, spell) => {
-  const capture = new File(Paths.cache, 'capture.png');
-  capture.write('pixels');
+test('shares a capture’s bytes under the given name, and leaves no copy behind', async () => {
   const received = receiveShare();
-  await shareFileAt(spell(capture.uri), 'trade.png', 'image/png');
+  await shareFileAt(await captureImage({}), 'trade.png', 'image/png');
   expect([received.file.name, received.mimeType, received.text]).toEqual([
     'trade.png',
     'image/png',
     'pixels',
   ]);
   jest.runAllTimers();
-  expect([capture.exists, received.file.exists]).toEqual([false, false]);
+  expect(received.file.exists).toBe(false);
+});
+
+test('a picked file is read, no copy of it stays, and the user’s own is untouched', async () => {
+  const copy = offerFile('trades.csv', 'Date,Amount\n€');
+  const picked = await chooseDocument();
+  expect([picked.name, picked.size, await picked.text()]).toEqual(['trades.csv', 15, 'Date,Amount\n€']);
+  picked.release();
+  expect([copy.exists, usersFile().exists]).toEqual([false, true]);
+});
+
+test('backing out of the picker is no failure', async () => {
+  expect(await chooseDocument()).toBeNull();
 });
 
 test('a launch deletes what an earlier one left, unless another app may still be reading it', () => {

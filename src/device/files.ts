@@ -31,12 +31,12 @@ export function sweepSharedFiles(which: 'finished' | 'all' = 'finished'): void {
   );
 }
 
-async function share(name: string, mimeType: string, fill: (file: File) => void | Promise<void>) {
+async function share(name: string, mimeType: string, fill: (file: File) => void) {
   const folder = new Directory(outbox(), String(Date.now()));
   folder.create({ intermediates: true, idempotent: true });
   try {
     const file = new File(folder, name);
-    await fill(file);
+    fill(file);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   } catch (error) {
     discard(folder);
@@ -48,17 +48,27 @@ async function share(name: string, mimeType: string, fill: (file: File) => void 
 
 // The share sheet does not say whether the user went through with it, so these resolve either way.
 
-/** Takes over the temporary file at `uri`. iOS captures give a bare path for one. */
+/** Shares the content of a base64 data: URL. */
 export const shareFileAt = (uri: string, name: string, mimeType: string): Promise<void> =>
-  share(name, mimeType, (file) => new File(uri.startsWith('/') ? `file://${uri}` : uri).move(file));
+  share(name, mimeType, (file) => file.write(uri.slice(uri.indexOf(',') + 1), { encoding: 'base64' }));
 
 export const shareText = (text: string, name: string, mimeType: string): Promise<void> =>
   share(name, mimeType, (file) => file.write(text));
 
 /** Null when the user backs out. Any type may be picked, since mail and chat apps rename files. */
 export async function chooseDocument(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync()).assets?.[0];
+  // Android's picker would copy into the app-wide cache, which Expo Go keeps from the file system module.
+  const copied = Platform.OS === 'ios';
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: copied })).assets?.[0];
   if (!asset) return null;
-  const copy = new File(asset.uri);
-  return { name: asset.name, size: copy.size, text: () => copy.text(), release: () => discard(copy) };
+  const file = new File(asset.uri);
+  return {
+    name: asset.name,
+    size: asset.size ?? file.size,
+    text: () => file.text(),
+    release() {
+      // Anything but a copy is the user's own file.
+      if (copied) discard(file);
+    },
+  };
 }

@@ -3,6 +3,6 @@ export interface PickedFile {
   /** In bytes, known before the file is read. */
   size: number;
   text(): Promise<string>;
-  /** Lets go of the app's temporary copy. */
+  /** Deletes the app's temporary copy, if it has one. Call it whatever came of reading. */
   release(): void;
 }
