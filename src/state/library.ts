@@ -2,9 +2,14 @@ import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 
 import type { Format } from '@/logic/numbers/format';
-import { calculatorIdOf, type Calculation, type Content } from '@/logic/records/calculation';
+import {
+  calculatorIdOf,
+  type Calculation,
+  type CalculatorId,
+  type Content,
+} from '@/logic/records/calculation';
 import { CALCULATORS } from '@/logic/records/calculators';
-import { sameWork } from '@/logic/records/draft';
+import { sameWork, type Source } from '@/logic/records/draft';
 import { asStored, readable, type Stored } from '@/logic/records/stored';
 import type { HistoryStorage, Revision } from '@/storage/history';
 import { defaultTitle } from '@/wording/records';
@@ -76,11 +81,16 @@ export function createLibrary({ storage, desk, format, newId }: Dependencies) {
     return record;
   }
 
+  async function findSource(calculator: CalculatorId, { recordId, inputs }: Source) {
+    if (recordId !== null) return storage.find(recordId);
+    return (await storage.listOf(calculator)).find((record) => sameWork(calculator, record.inputs, inputs));
+  }
+
   /** Saves one piece of work, whatever its calculator shows by the time that `choose` is answered. */
   async function saveDraft(draftId: string, content: Content, choose: ChooseTarget): Promise<SaveOutcome> {
     const calculator = calculatorIdOf(content);
     const from = desk.state.getState().drafts[draftId]?.source;
-    const source = from?.recordId ? await storage.find(from.recordId) : null;
+    const source = from ? await findSource(calculator, from) : null;
     const linked = Boolean(source && from?.linked);
     const done = (as: 'new' | 'update' | 'unchanged', record: Calculation) => {
       desk.markSaved(draftId, record, linked || CALCULATORS[calculator].livesOn === true);

@@ -3,7 +3,8 @@ export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  getAllKeys(): Promise<readonly string[]>;
+  /** The prefixes are a hint: other keys may be listed too. */
+  getAllKeys(prefixes?: readonly string[]): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(pairs: readonly [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;

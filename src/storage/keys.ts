@@ -11,7 +11,7 @@ export const KEYS = {
 };
 
 export const keysUnder = async (store: KeyValueStore, ...prefixes: string[]): Promise<string[]> =>
-  (await store.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+  (await store.getAllKeys(prefixes)).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 
 export async function removeUnder(store: KeyValueStore, ...prefixes: string[]): Promise<void> {
   const keys = await keysUnder(store, ...prefixes);
