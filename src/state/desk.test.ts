@@ -53,7 +53,8 @@ test.each([
   expect([...app.data]).toEqual([[key, text]]);
 
   const other = await launched();
-  for (const _time of [1, 2]) await other.restore(await app.backup());
+  await other.restore(await app.backup());
+  await other.restore(await app.backup());
   expect([...other.data.values()]).toEqual([text]);
 });
 

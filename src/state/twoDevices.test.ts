@@ -43,7 +43,8 @@ test('a backup carries unsaved work, which comes back once and replaces nothing'
   a.type('roll', { buyback: '1.' });
   a.type('sizing', { capital: '5' });
   b.type('roll', { buyback: '2' });
-  for (const _time of [1, 2]) await b.restore(await a.backup());
+  await b.restore(await a.backup());
+  await b.restore(await a.backup());
 
   const later = await launched(b.data);
   expect([later.shown('roll').buyback, later.shown('sizing').capital]).toEqual(['2', '5']);
