@@ -22,10 +22,12 @@ export async function holdBack({ page }: Screen, path: string) {
   return release;
 }
 
-/** Waits until a reply is in the device's cache, and the screen has had two frames to act on it. */
+/** Time for the page to act on what it has received. */
+export const twoFrames = ({ page }: Screen) =>
+  page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+
+/** Waits until a reply is in the device's cache, and the screen has acted on it. */
 export async function replyTaken(screen: Screen, key: string) {
   await expect.poll(() => everythingStored(screen)).toHaveProperty([key]);
-  await screen.page.evaluate(
-    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
-  );
+  await twoFrames(screen);
 }

@@ -5,15 +5,17 @@ import { Input } from '@/components/controls/Input';
 import { InputRow } from '@/components/controls/InputRow';
 import { useAnnouncement } from '@/device/announce';
 import { matchSymbols, symbolMeant, type SymbolMatch } from '@/market/symbols/matchSymbols';
-import { lookups, useMayConnect } from '@/state/market';
-import type { Tone } from '@/theme/palette';
-import { lookingUpText, quoteDateText, TICKER, unknownSymbolText } from '@/wording/ticker';
+import { format } from '@/state/format';
+import { lookups, useBarrier } from '@/state/market';
+import { priceNote, searchWarning, TICKER } from '@/wording/ticker';
 import { normalizeSymbol } from '@contract/symbol';
 
 import { FieldNote } from './FieldNote';
-import { inFieldOrder, useField, useScope } from './formScope';
+import { inFieldOrder, useScope } from './formScope';
+import { isStaleQuote } from './priceSource';
 import { SymbolMatches } from './SymbolMatches';
-import { useQuoteLookup, type QuoteStatus } from './useQuoteLookup';
+import { TickerStatus } from './TickerStatus';
+import { useQuoteLookup } from './useQuoteLookup';
 
 const LONGEST_SEARCH = 40;
 
@@ -26,41 +28,26 @@ function offers(typed: string, known: readonly string[]): SymbolMatch[] {
     : [...matches, { symbol, name: null }];
 }
 
-function statusNote(status: QuoteStatus): { text: string; tone: Tone } {
-  if (status.state === 'filled') {
-    return {
-      text: quoteDateText(status.symbol, status.asOf, status.stale),
-      tone: status.stale ? 'orange' : 'secondary',
-    };
-  }
-  if (status.state === 'waiting') return { text: lookingUpText(status.symbol), tone: 'secondary' };
-  return {
-    text: status.state === 'unknown' ? unknownSymbolText(status.symbol) : TICKER.offline,
-    tone: 'orange',
-  };
-}
-
+/** For a form with `ticker`, `underlyingPrice` and `quote`. */
 export function TickerRow() {
   const scope = useScope();
-  const { value: ticker, set } = useField<string | null>('ticker');
-  const price = useField<string>('underlyingPrice').value;
-  const mayConnect = useMayConnect();
+  const { priced, attempt, setTicker, lookUp, take } = useQuoteLookup();
+  const { ticker } = priced;
+  const barrier = useBarrier();
   const [known, setKnown] = useState<string[]>([]);
   const [query, setQuery] = useState<string | null>(null);
 
   const searching = query !== null && query === ticker && query.trim() !== '';
-  const { status, lookUp } = useQuoteLookup(searching ? null : (ticker ?? null));
   const matches = searching ? offers(query, known) : [];
   const pick = (symbol: string) => {
     setQuery(null);
     void lookUp(symbol);
   };
 
-  const searchNote = !mayConnect ? TICKER.offline : matches.length === 0 ? TICKER.noMatch : null;
-  const note = searching
-    ? searchNote && { text: searchNote, tone: 'orange' as const }
-    : status && status.symbol === ticker && status.price === price && statusNote(status);
-  useAnnouncement(note ? note.text : '');
+  const warning = searching && searchWarning(barrier, matches.length);
+  const standing = searching ? null : normalizeSymbol(ticker ?? '');
+  const note = standing && priceNote(priced, attempt, isStaleQuote, format);
+  useAnnouncement(warning || (attempt && note ? note.text : ''));
   const order = inFieldOrder(scope, 'ticker');
 
   return (
@@ -70,7 +57,15 @@ export function TickerRow() {
       below={
         <>
           {matches.length > 0 && <SymbolMatches matches={matches} onPick={pick} />}
-          {note && <FieldNote {...note} testID="result-quoteStatus" />}
+          {warning && <FieldNote text={warning} tone="orange" testID="result-quoteStatus" />}
+          {note && (
+            <TickerStatus
+              note={note}
+              waiting={attempt?.state === 'waiting'}
+              onRefresh={() => pick(standing)}
+              onTake={take}
+            />
+          )}
         </>
       }>
       <Input
@@ -86,7 +81,7 @@ export function TickerRow() {
         returnKeyType="search"
         onFocus={() => void lookups.knownSymbols().then(setKnown)}
         onChangeText={(text) => {
-          set(text || null);
+          setTicker(text || null);
           setQuery(text);
         }}
         onSubmitEditing={() => {

@@ -1,73 +1,86 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { POSITIVE_PRICE, writeField } from '@/logic/forms/fields';
-import type { Cached } from '@/market/lookups';
-import { isStale } from '@/market/staleness';
+import { writeField } from '@/logic/forms/fields';
+import { ruleAt } from '@/logic/forms/limits';
+import { parseNumber } from '@/logic/numbers/parse';
+import { type DatedQuote, isQuoteFor, type Priced, takesQuote, withTickerChanged } from '@/logic/quote';
 import { format } from '@/state/format';
 import { lookups } from '@/state/market';
-import type { Quote } from '@contract/replies';
+import type { QuoteAttempt } from '@/wording/ticker';
 
-import { useScope } from './formScope';
+import { useField, useScope } from './formScope';
+import { isStaleQuote } from './priceSource';
 
-/** How a lookup stands. It describes the fields only while they still hold `symbol` and `price`. */
-export type QuoteStatus = { symbol: string; price: string } & (
-  { state: 'waiting' | 'unknown' | 'unavailable' } | { state: 'filled'; asOf: string; stale: boolean }
-);
+const PRICE = 'underlyingPrice';
 
-const filledFrom = (quote: Cached<Quote>): QuoteStatus => ({
-  symbol: quote.symbol,
-  price: writeField(quote.price, POSITIVE_PRICE, format),
-  state: 'filled',
-  asOf: quote.asOf,
-  stale: isStale(quote.fetchedAt, quote.asOf, new Date()),
-});
+/** Text that is no number is still something that the user typed, so it is NaN and not blank. */
+function pricedFrom(ticker: string | null = null, text = '', quote: DatedQuote | null = null): Priced {
+  const price = parseNumber(text, format.separators, 'money');
+  return { ticker, underlyingPrice: typeof price === 'string' ? NaN : price, quote };
+}
 
-/**
- * Fills the underlying price from the cache at once, and from the backend when it answers.
- * `standing` is the symbol in the field, or null during a search.
- */
-export function useQuoteLookup(standing: string | null) {
-  const { getValues, setValue } = useScope();
-  const [status, setStatus] = useState<QuoteStatus | null>(null);
-  const latest = useRef(0);
+/** The form's ticker, price and quote, and the ways to change them that keep the three true to each other. */
+export function useQuoteLookup() {
+  const { getValues, setValue, limits } = useScope();
+  const priceText = useField<string>(PRICE).value;
+  const priced = pricedFrom(
+    useField<string | null>('ticker').value,
+    priceText,
+    useField<DatedQuote | null>('quote').value,
+  );
+  const [last, setLast] = useState<(QuoteAttempt & { priceText?: string }) | null>(null);
+  const turns = useRef(0);
+  const pricedNow = () => pricedFrom(getValues('ticker'), getValues(PRICE), getValues('quote'));
 
-  // A draft or a record can bring back a price that was looked up days ago, which needs its date again.
-  const unexplained = standing === status?.symbol ? null : standing;
-  useEffect(() => {
-    if (!unexplained) return;
-    const turn = latest.current;
-    void lookups.cachedQuote(unexplained).then((quote) => {
-      if (quote && turn === latest.current) setStatus(filledFrom(quote));
-    });
-  }, [unexplained]);
-
-  async function lookUp(symbol: string) {
-    latest.current += 1;
-    const turn = latest.current;
-    let price: string = getValues('underlyingPrice');
-    const stillWanted = () =>
-      turn === latest.current && getValues('ticker') === symbol && getValues('underlyingPrice') === price;
-    const fill = (quote: Cached<Quote>) => {
-      const filled = filledFrom(quote);
-      price = filled.price;
-      setValue('underlyingPrice', price);
-      setStatus(filled);
-    };
-
-    // Another symbol's quote would pass for this one's if the lookup failed.
-    if (status?.state === 'filled' && status.symbol !== symbol && status.price === price) {
-      price = '';
-      setValue('underlyingPrice', price);
-    }
-    setValue('ticker', symbol);
-    setStatus({ symbol, price, state: 'waiting' });
-    const cached = await lookups.cachedQuote(symbol);
-    if (cached && stillWanted()) fill(cached);
-    const reply = await lookups.quote(symbol);
-    if (!stillWanted()) return;
-    if ('value' in reply) fill(reply.value);
-    else setStatus({ symbol, price, state: reply.status });
+  function setTicker(ticker: string | null) {
+    const before = pricedNow();
+    const after = withTickerChanged(before, ticker);
+    // The price goes first, so that no stored draft has it under the new ticker.
+    if (after.underlyingPrice === null && before.underlyingPrice !== null) setValue(PRICE, '');
+    if (after.quote !== before.quote) setValue('quote', after.quote);
+    setValue('ticker', ticker);
+    turns.current += 1;
+    setLast(null);
   }
 
-  return { status, lookUp };
+  function take(quote: DatedQuote) {
+    setValue('quote', quote);
+    setValue(PRICE, writeField(quote.price, ruleAt(limits, PRICE), format));
+  }
+
+  /** Fills the price from the cache at once, and from the backend when it answers. */
+  async function lookUp(symbol: string) {
+    setTicker(symbol);
+    setLast({ symbol, state: 'waiting' });
+    const turn = turns.current;
+    let expected = pricedNow().underlyingPrice;
+    function offer(quote: DatedQuote | null, live: boolean) {
+      const now = pricedNow();
+      // A price typed since the tap is the later wish.
+      if (!quote || turn !== turns.current || !Object.is(now.underlyingPrice, expected)) return;
+      if (!takesQuote(now, quote, live && !isStaleQuote(quote))) return;
+      take(quote);
+      expected = quote.price;
+    }
+
+    // Both start now, so that whatever cancels lookups finds this one under way.
+    const asking = lookups.quote(symbol);
+    offer(await lookups.cachedQuote(symbol), false);
+    const reply = await asking;
+    const found = 'value' in reply ? reply.value : null;
+    offer(found, reply.status === 'live');
+    if (turn !== turns.current) return;
+    const failure = 'failure' in reply ? reply.failure : null;
+    const ended = { symbol, priceText: getValues(PRICE) };
+    setLast(
+      reply.status === 'unknown'
+        ? { ...ended, state: 'unknown' }
+        : { ...ended, state: 'ended', found, failure },
+    );
+  }
+
+  // What a lookup said is about the ticker and the price as it left them.
+  const stands =
+    last && isQuoteFor(last, priced.ticker) && (last.state === 'waiting' || last.priceText === priceText);
+  return { priced, attempt: stands ? last : null, setTicker, lookUp, take };
 }
