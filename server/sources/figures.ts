@@ -15,7 +15,7 @@ export function checkSymbol(named: string | undefined, asked: string): void {
 export function latestRate(name: RateName, rows: { ratePct: unknown; effectiveDate: unknown }[]): Rate {
   const [latest] = rows
     .flatMap((row) => rateReply.safeParse({ name, ...row }).data ?? [])
-    .sort((a, b) => b.effectiveDate.localeCompare(a.effectiveDate));
+    .sort((a, b) => (a.effectiveDate < b.effectiveDate ? 1 : -1));
   if (!latest) throw new Error(`The reply holds no ${name} fixing.`);
   return latest;
 }
