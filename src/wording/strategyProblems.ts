@@ -15,6 +15,8 @@ export const STRATEGY_PROBLEMS: ProblemWords<StrategyProblem> = {
     `Must be above ${LOWER_STRIKES[below]}, ${format.number(strike)}.`,
   premiumAboveStrike: () => 'A put’s premium must be below its strike. Enter it per share.',
   premiumAbovePrice: () => 'A call’s premium must be below the share price. Enter it per share.',
+  premiumNeedsPrice: () =>
+    'This is too high for a call’s premium. Enter it per share, or add the underlying price if it is right.',
   noCredit: () => 'No credit: the premium received must be more than the premium paid.',
   creditAboveWidth: ({ credit, width }, format) =>
     `The credit, ${format.exact(credit)}, must be less than the width between the strikes, ${format.exact(width)}.`,

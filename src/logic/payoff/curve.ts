@@ -20,9 +20,10 @@ export interface Risk {
 /** Expiry P&L at each price, in floats: it is only drawn, and every figure comes from the outline. */
 export function payoffAt({ options, shares, cash }: Position, prices: readonly number[]): number[] {
   const base = cash.toNumber();
+  const held = typeof shares === 'number' ? shares : shares.toNumber();
   // Filled in place, since `map` would box each float on its way through the callback.
   const profits = prices.slice();
-  for (let index = 0; index < prices.length; index += 1) profits[index] = base + shares * prices[index]!;
+  for (let index = 0; index < prices.length; index += 1) profits[index] = base + held * prices[index]!;
   for (const { type, strike, units } of options) {
     const direction = type === 'call' ? 1 : -1;
     for (let index = 0; index < prices.length; index += 1) {

@@ -7,7 +7,7 @@ interface Vertex {
   price: Decimal;
   profit: Decimal;
   /** Profit per unit of price from here to the next vertex. */
-  slope: number;
+  slope: Decimal;
 }
 
 /** The expiry payoff in exact decimals: it is straight between a price of zero and each strike. */
@@ -16,7 +16,7 @@ export function payoffOutline({ options, shares, cash }: Position): Vertex[] {
   let last: Vertex = {
     price: decimal(0),
     profit: puts.reduce((total, put) => total.plus(decimal(put.strike).times(put.units)), cash),
-    slope: puts.reduce((slope, put) => slope - put.units, shares),
+    slope: puts.reduce((slope, put) => slope.minus(put.units), decimal(shares)),
   };
   const vertices = [last];
   for (const { strike, units } of [...options].sort((a, b) => a.strike - b.strike)) {
@@ -30,7 +30,7 @@ export function payoffOutline({ options, shares, cash }: Position): Vertex[] {
       vertices.push(last);
     }
     // Past its strike a call starts to count and a put stops, which turn the slope the same way.
-    last.slope += units;
+    last.slope = last.slope.plus(units);
   }
   return vertices;
 }
@@ -43,7 +43,8 @@ export function profitAt(outline: readonly Vertex[], price: number): Decimal {
 /** The prices at which the payoff reaches zero. A flat stretch at zero gives only its ends. */
 export function zeroCrossings(outline: readonly Vertex[]): Decimal[] {
   return outline.flatMap(({ price, profit, slope }, index) => {
-    if (profit.isZero()) return index > 0 && (slope !== 0 || outline[index - 1]?.slope !== 0) ? [price] : [];
+    if (profit.isZero())
+      return index > 0 && !(slope.isZero() && outline[index - 1]!.slope.isZero()) ? [price] : [];
     const next = outline[index + 1];
     const crosses = next ? profit.times(next.profit).lt(0) : profit.times(slope).lt(0);
     return crosses ? [price.minus(profit.div(slope))] : [];
@@ -52,9 +53,9 @@ export function zeroCrossings(outline: readonly Vertex[]): Decimal[] {
 
 /** The best result, and the worst as a loss: negative when even the worst is a gain. */
 export function payoffLimits(outline: readonly Vertex[]): { maxProfit: Limit; maxLoss: Limit } {
-  const finalSlope = outline[outline.length - 1]?.slope ?? 0;
+  const finalSlope = outline[outline.length - 1]!.slope;
   return {
-    maxProfit: finalSlope > 0 ? 'unlimited' : outline.map(({ profit }) => profit).reduce(larger),
-    maxLoss: finalSlope < 0 ? 'unlimited' : outline.map(({ profit }) => profit.negated()).reduce(larger),
+    maxProfit: finalSlope.gt(0) ? 'unlimited' : outline.map(({ profit }) => profit).reduce(larger),
+    maxLoss: finalSlope.lt(0) ? 'unlimited' : outline.map(({ profit }) => profit.negated()).reduce(larger),
   };
 }

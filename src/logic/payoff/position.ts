@@ -1,4 +1,4 @@
-import type { Decimal } from '../numbers/decimal';
+import type { Amount, Decimal } from '../numbers/decimal';
 
 export type OptionType = 'call' | 'put';
 
@@ -12,6 +12,7 @@ export interface HeldOption {
 /** What is held at expiry, and the net cash that it took to get there. */
 export interface Position {
   options: readonly HeldOption[];
-  shares: number;
+  /** May be fractional. */
+  shares: Amount;
   cash: Decimal;
 }

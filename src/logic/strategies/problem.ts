@@ -1,7 +1,9 @@
 import type { Amount } from '../numbers/decimal';
+import type { PremiumProblem } from './premium';
 import type { LegRole } from './strategy';
 
 export type StrategyProblem =
   | { code: 'strikeOrder'; below: LegRole | 'lowK'; strike: number }
-  | { code: 'premiumAboveStrike' | 'premiumAbovePrice' | 'noCredit' }
+  | PremiumProblem
+  | { code: 'noCredit' }
   | { code: 'creditAboveWidth'; credit: Amount; width: Amount };

@@ -8,7 +8,7 @@ import type { Risk } from '@/logic/payoff/curve';
 import { format } from '@/state/format';
 import { RISK_CHART } from '@/wording/charts';
 
-export function RiskCard({ risk }: { risk: Risk | null }) {
+export function RiskCard({ risk, waitsFor }: { risk: Risk | null; waitsFor?: string }) {
   const width = useCardWidth();
   // The figures are painted first; the chart follows, unless another key arrives.
   const drawn = useDeferredValue(risk);
@@ -18,7 +18,7 @@ export function RiskCard({ risk }: { risk: Risk | null }) {
         <RiskChart risk={drawn} format={format} width={width} />
       ) : (
         <Text variant="detail" tone="secondary" align="center">
-          {RISK_CHART.empty}
+          {waitsFor ? `Needs ${waitsFor}` : RISK_CHART.empty}
         </Text>
       )}
     </Card>
