@@ -51,6 +51,11 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-properties': [
+        'error',
+        { property: 'localeCompare', message: 'It can stall Hermes for seconds. Compare with < instead.' },
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes lacks it.' })),
+      ],
     },
   },
   {
