@@ -4,6 +4,10 @@ import { IDBFactory, forceCloseDatabase } from 'fake-indexeddb';
 import * as fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { fromStored, toStored } from '@/logic/records/stored';
+import { nextVersion } from '@/logic/records/versions';
+
+import format1 from '../testing/format1.json';
 import { createBrowserStore } from './browserStore';
 
 /** Like the real one, it lists its entries as its own properties. */
@@ -148,4 +152,13 @@ test('another version of a stored record is kept beside it, once', async () => {
       'record:c-kept': '{"cut',
     });
   }
+});
+
+test('a record that comes back to localStorage after it was edited makes no twin', async () => {
+  const key = Object.keys(format1).find((name) => name.startsWith('record:'));
+  const text = JSON.stringify(format1[key]);
+  const { record: released } = fromStored(key.slice('record:'.length), text);
+  const edited = toStored(nextVersion(released, { ...released, title: 'Edited' }, 'next', new Date())).text;
+  await launch(localStorageOf({ [key]: text })).setItem(key, edited);
+  expect(await contents(launch(localStorageOf({ [key]: text })))).toEqual({ [key]: edited });
 });

@@ -1,4 +1,5 @@
 import { KEYS } from '../keys';
+import type { KeyValueStore } from '../keyValueStore';
 import { createDatabase } from './database';
 import { isRecordKey, takeUp } from './takeUp';
 
@@ -77,14 +78,14 @@ export function createBrowserStore(local: () => Storage, onRecordsChanged: (keys
     }
   }
 
-  const store = {
+  const store: KeyValueStore = {
     getAllKeys,
     multiGet,
-    getItem: async (key: string) => (await multiGet([key]))[0]?.[1] ?? null,
-    setItem: (key: string, text: string) => change([[key, text]]),
-    multiSet: (pairs: readonly (readonly [string, string])[]) => change(pairs),
-    removeItem: (key: string) => change([[key, null]]),
-    multiRemove: (keys: readonly string[]) => change(keys.map((key) => [key, null])),
+    getItem: async (key) => (await multiGet([key]))[0]?.[1] ?? null,
+    setItem: (key, text) => change([[key, text]]),
+    multiSet: (pairs) => change(pairs),
+    removeItem: (key) => change([[key, null]]),
+    multiRemove: (keys) => change(keys.map((key) => [key, null])),
   };
   return { store, takeUpRecords };
 }

@@ -8,9 +8,19 @@ export const isRecordKey = (key: string) => key.startsWith(KEYS.record);
 /** Ends the id of a version that is kept beside another. */
 const BESIDE = '-kept';
 
+/** Enough of a stored record to place it. The real reader is too large for the first download. */
+const peek = (text: string) =>
+  jsonOrNull(text) as { record?: { id?: string; updatedAt?: string; supersedes?: unknown } } | null;
+
+/** Whether `later` is an edit of the format 1 record `earlier`, which localStorage can bring back after a crash. */
+function isMadeFrom(later: string, earlier: string): boolean {
+  const [supersedes, record] = [peek(later)?.record?.supersedes, peek(earlier)?.record];
+  return Array.isArray(supersedes) && supersedes.includes(`${record?.id}@${record?.updatedAt}`);
+}
+
 /** A record's text names its own id. Damaged text stays as it is. */
 function underKey(key: string, text: string): string {
-  const wrapped = jsonOrNull(text) as { record?: object } | null;
+  const wrapped = peek(text);
   if (!wrapped?.record) return text;
   return JSON.stringify({ ...wrapped, record: { ...wrapped.record, id: key.slice(KEYS.record.length) } });
 }
@@ -18,7 +28,8 @@ function underKey(key: string, text: string): string {
 async function place(table: Table<'readwrite'>, key: string, text: string): Promise<void> {
   const present = await table.get(key);
   if (present === undefined) await table.add(text, key);
-  else if (present !== text) await place(table, key + BESIDE, underKey(key + BESIDE, text));
+  else if (present !== text && !isMadeFrom(present, text))
+    await place(table, key + BESIDE, underKey(key + BESIDE, text));
 }
 
 /**
