@@ -1,1 +1,3 @@
-export { YourDataScreen as default } from '@/screens/settings/YourDataScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('YourDataScreen');

@@ -1,1 +1,3 @@
-export { FeedbackScreen as default } from '@/screens/settings/FeedbackScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('FeedbackScreen');

@@ -1,1 +1,3 @@
-export { SettingsHome as default } from '@/screens/settings/SettingsHome';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('SettingsHome');

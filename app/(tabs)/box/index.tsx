@@ -1,1 +1,3 @@
-export { BoxScreen as default } from '@/screens/box/BoxScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('BoxScreen');

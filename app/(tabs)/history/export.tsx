@@ -1,1 +1,3 @@
-export { CsvScreen as default } from '@/screens/history/CsvScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('CsvScreen');

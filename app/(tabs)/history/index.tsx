@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/screens/history/HistoryScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { RollScreen as default } from '@/screens/roll/RollScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('RollScreen');

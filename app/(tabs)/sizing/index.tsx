@@ -1,1 +1,3 @@
-export { SizingScreen as default } from '@/screens/sizing/SizingScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('SizingScreen');

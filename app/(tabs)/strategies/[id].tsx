@@ -1,1 +1,3 @@
-export { StrategyRoute as default } from '@/screens/strategies/StrategyRoute';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('StrategyRoute');

@@ -1,1 +1,3 @@
-export { WheelScreen as default } from '@/screens/wheel/WheelScreen';
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('WheelScreen');

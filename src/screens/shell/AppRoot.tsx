@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 import { ToastHost } from '@/components/feedback/toast';
 import { sweepSharedFiles } from '@/device/files';
 import { KeyboardProvider } from '@/device/keyboard';
-import { takeUpRecords } from '@/state/deviceStore';
 import { launch } from '@/state/launch';
 
+import { loadLater, prepareScreens } from './laterScreen';
 import { QuestionHost } from './QuestionHost';
 import { STACK_OPTIONS } from './stackOptions';
 import { Themed } from './Themed';
@@ -17,14 +17,17 @@ export function AppRoot() {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void launch().then(() => setReady(true));
+    void launch()
+      .then(prepareScreens)
+      .then(() => setReady(true));
   }, []);
 
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
     sweepSharedFiles();
-    void takeUpRecords();
+    // Once the first screen is painted.
+    requestAnimationFrame(() => setTimeout(loadLater));
   }, [ready]);
 
   if (!ready) return null;

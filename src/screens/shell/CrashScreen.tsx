@@ -3,11 +3,11 @@ import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Placard } from '@/components/feedback/Placard';
-import { desk } from '@/state/drafts';
 import { ask } from '@/state/questions';
 import { themedStyles } from '@/theme/scheme';
 import { DROP_DRAFTS, SHELL } from '@/wording/shell';
 
+import { loadLater } from './laterScreen';
 import { QuestionHost } from './QuestionHost';
 import { Themed } from './Themed';
 
@@ -18,7 +18,7 @@ function Recovery({ retry }: Props) {
 
   async function dropDrafts() {
     if ((await ask(DROP_DRAFTS)) !== 'confirm') return;
-    desk.discardAll();
+    (await loadLater())?.desk.discardAll();
     await retry();
   }
 

@@ -1,0 +1,15 @@
+// Every screen but the first. In a browser this file and all that only it imports are a second download.
+
+export { desk } from '@/state/drafts';
+export { loadWork } from '@/state/loadWork';
+
+export { BoxScreen } from './box/BoxScreen';
+export { CsvScreen } from './history/CsvScreen';
+export { HistoryScreen } from './history/HistoryScreen';
+export { RollScreen } from './roll/RollScreen';
+export { FeedbackScreen } from './settings/FeedbackScreen';
+export { SettingsHome } from './settings/SettingsHome';
+export { YourDataScreen } from './settings/YourDataScreen';
+export { SizingScreen } from './sizing/SizingScreen';
+export { StrategyRoute } from './strategies/StrategyRoute';
+export { WheelScreen } from './wheel/WheelScreen';
