@@ -31,6 +31,9 @@ async function checkServing(url: string): Promise<void> {
   assert.equal((await (await get('/rate?name=SOFR')).json()).ratePct, 4.31);
   assert.match(await (await get('/strategies/wheel')).text(), /<script src="\/_expo\/.+\.js"/);
 
+  for (const path of ['/', '/sw.js', '/manifest.webmanifest'])
+    assert.equal((await get(path)).headers.get('cache-control'), 'no-cache', path);
+
   // Every file of the build, since packing can silently drop those under assets/node_modules.
   const built = join(clone, 'dist/web');
   for (const file of readdirSync(built, { recursive: true, encoding: 'utf8' })) {

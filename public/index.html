@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="referrer" content="no-referrer" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/maskable.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,
@@ -33,6 +35,8 @@
       const dark =
         theme === 'dark' || (theme !== 'light' && matchMedia('(prefers-color-scheme: dark)').matches);
       document.body.style.backgroundColor = dark ? '#000000' : '#F2F2F7';
+      // Spares the router a redirect, which would draw the navigators twice.
+      if (location.pathname === '/') history.replaceState(null, '', '/strategies');
       // Has the browser load its number formats during that wait, and not after it.
       (0).toLocaleString(navigator.language);
     </script>

@@ -1,4 +1,4 @@
-// Draws the app's icons, a condor's payoff, into assets/. Run with `npx tsx scripts/drawIcons.mjs`.
+// Draws the app's icons, a condor's payoff, into assets/ and public/. Run with `npx tsx scripts/drawIcons.mjs`.
 import { launchChromium } from '../e2e/support/chromium.ts';
 
 const GROUND = '#0B1F3A';
@@ -11,10 +11,13 @@ const MARK = `
   </g>`;
 
 const ICONS = [
-  { name: 'icon', size: 1024, scale: 0.92, corner: 0 },
-  { name: 'adaptive-icon', size: 1024, scale: 0.62 },
-  { name: 'splash-icon', size: 512, scale: 0.7 },
-  { name: 'favicon', size: 64, scale: 1, corner: 22 },
+  { name: 'assets/icon', size: 1024, scale: 0.92, corner: 0 },
+  { name: 'assets/adaptive-icon', size: 1024, scale: 0.62 },
+  { name: 'assets/splash-icon', size: 512, scale: 0.7 },
+  { name: 'assets/favicon', size: 64, scale: 1, corner: 22 },
+  { name: 'public/icons/192', size: 192, scale: 1, corner: 22 },
+  { name: 'public/icons/512', size: 512, scale: 1, corner: 22 },
+  { name: 'public/icons/maskable', size: 512, scale: 0.8, corner: 0 },
 ];
 
 const browser = await launchChromium();
@@ -24,6 +27,6 @@ for (const { name, size, scale, corner } of ICONS) {
     corner === undefined ? '' : `<rect width="100" height="100" rx="${corner}" fill="${GROUND}"/>`;
   await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${ground}
     <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">${MARK}</g></svg>`);
-  await page.screenshot({ path: `assets/${name}.png`, omitBackground: corner !== 0 });
+  await page.screenshot({ path: `${name}.png`, omitBackground: corner !== 0 });
 }
 await browser.close();

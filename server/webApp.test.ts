@@ -14,6 +14,8 @@ const FILES = {
   '/index.html': '<p>app</p>',
   [BUNDLE]: 'run();'.repeat(1000),
   [FONT]: 'font',
+  '/sw.js': 'keep();',
+  '/manifest.webmanifest': '{}',
   '/../outside.txt': 'x',
 };
 
@@ -45,6 +47,15 @@ test.each(['/', '/box', '/strategies/iron-condor', '/settings/data?x=1.5'])(
     expect(reply.headers.get('cache-control')).toBe('no-cache');
   },
 );
+
+test.each([
+  ['/sw.js', 'text/javascript'],
+  ['/manifest.webmanifest', 'application/manifest+json'],
+])('%s is checked for a new version at every load', async (path, type) => {
+  const { headers } = await fetch(backend.url + path);
+  expect(headers.get('content-type')).toContain(type);
+  expect(headers.get('cache-control')).toBe('no-cache');
+});
 
 test.each([BUNDLE, FONT])('%s may be kept for a year', async (path) => {
   const reply = await fetch(backend.url + path);

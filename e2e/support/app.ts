@@ -18,6 +18,8 @@ export function drive(page: Page, url: string) {
       await page.goto(url + route);
       await page.getByRole('heading').first().waitFor();
     },
+    /** Waits until the service worker holds the whole build. It needs `serviceWorkers: 'allow'` in `open`. */
+    keptOffline: () => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated'),
     /** Opens a route in a second tab of the same profile. */
     async otherTab(route: string) {
       const other = drive(await page.context().newPage(), url);
