@@ -101,6 +101,7 @@ test('8. Position sizing', async () => {
 
 test('9. Offline ticker search', async () => {
   const screen = await app.open('/');
+  await screen.page.waitForLoadState('networkidle');
   await screen.page.context().setOffline(true);
   await screen.press('covered-call');
   const offline = { quoteStatus: 'Price lookup needs a connection; enter the price by hand' };
