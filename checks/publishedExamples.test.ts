@@ -60,9 +60,16 @@ const FIGURES = {
     const { books, breakeven } = plain(wheel(rolled, { contracts: shares / 100 }).result);
     return { netCredit: books.premiumsKept, adjustedBreakeven: cents(breakeven) };
   },
-  roll(inputs) {
-    const { netCredit, closedLegProfit, totalIfExpires } = plain(solve(rollCalculator, inputs).result);
-    return { netCredit, closedLegPnlPerShare: closedLegProfit / 100, totalIfNewExpires: totalIfExpires };
+  roll({ price, ...inputs }) {
+    const result = plain(solve(rollCalculator, { ...inputs, underlyingPrice: price }).result);
+    return {
+      netCredit: result.netCredit,
+      closedLegPnlPerShare: result.closedLegProfit / 100,
+      totalIfNewExpires: result.totalIfExpires,
+      buybackIntrinsic: result.oldIntrinsic,
+      timeValueCreditPerShare: cents(result.timeValueGained / 100),
+      timeValueCreditPct: cents((result.timeValueGained / result.origObligation) * 100),
+    };
   },
   // The post gives no days. Its rate is that of 31.
   box({ pricePoints, ...inputs }) {
@@ -71,13 +78,6 @@ const FIGURES = {
   },
 };
 
-test.for(JSON.parse(readData('published-examples.json')))(
-  '$kind: $credit',
-  ({ kind, inputs, expected }, { skip }) => {
-    skip(
-      'timeValueCreditPerShare' in expected,
-      'The roll analyzer takes no strikes or price, so it does not split a buyback into intrinsic and time value.',
-    );
-    expect(FIGURES[kind](inputs)).toMatchObject(expected);
-  },
-);
+test.for(JSON.parse(readData('published-examples.json')))('$kind: $credit', ({ kind, inputs, expected }) => {
+  expect(FIGURES[kind](inputs)).toMatchObject(expected);
+});

@@ -4,8 +4,8 @@ import { MAX_DIGITS, MAX_PLACES } from '@/logic/numbers/parse';
 
 import { BOX_PROBLEMS } from './box/problems';
 import type { ProblemWords } from './problemWords';
-import { ROLL_PROBLEMS } from './rollProblems';
-import { STRATEGY_PROBLEMS } from './strategyProblems';
+import { ROLL_PROBLEMS } from './roll/problems';
+import { STRATEGY_PROBLEMS } from './strategies/problems';
 import { WHEEL_PROBLEMS } from './wheel/problems';
 
 const example = (format: Format) => format.number(1234.5, 2);

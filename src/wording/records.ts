@@ -3,9 +3,9 @@ import { MAX_TITLE, type Content } from '@/logic/records/calculation';
 
 import { BOX_RECORD } from './box/record';
 import type { RecordWords } from './recordWords';
-import { ROLL_RECORD } from './rollRecord';
-import { SIZING_RECORD } from './sizingRecord';
-import { STRATEGY_RECORD } from './strategyRecord';
+import { ROLL_RECORD } from './roll/record';
+import { SIZING_RECORD } from './sizing/record';
+import { STRATEGY_RECORD } from './strategies/record';
 import { WHEEL_RECORD } from './wheel/record';
 
 type Unsolved = Pick<Content, 'kind' | 'strategy' | 'inputs'>;

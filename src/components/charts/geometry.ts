@@ -1,12 +1,13 @@
 import { ticks } from 'd3-array';
 
+import type { Span } from '@/logic/payoff/curve';
+
 import { figureWidth } from '../results/fit';
 
 export const LABEL_SIZE = 11;
 const LABEL_GAP = 6;
 
 type Scale = (value: number) => number;
-type Span = readonly [number, number];
 
 export const linearScale =
   ([low, high]: Span, [from, to]: Span): Scale =>

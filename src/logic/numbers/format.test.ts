@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { GERMAN, US } from '../testing/solving';
 import { decimal, given, ratio } from './decimal';
 import { createFormat } from './format';
+import { separatorsFor } from './separators';
 
 test('halves round up, also where a float lies just below the half', () => {
   expect([1.005, 2.675, 0.125, -1.005].map((value) => US.money(value))).toEqual([
@@ -46,4 +47,14 @@ test('a zero divisor or a blank gives no figure', () => {
     null,
     null,
   ]);
+});
+
+test('where amounts are read in lakhs, they are shown in lakhs', () => {
+  const india = createFormat(separatorsFor('.', ',', 'IN'));
+  expect([india.money(12_345_678.5), india.number(100_000), india.number(99_999)]).toEqual([
+    '$1,23,45,678.50',
+    '1,00,000',
+    '99,999',
+  ]);
+  expect(createFormat(separatorsFor('.', ',', 'GB')).number(100_000)).toBe('100,000');
 });

@@ -10,7 +10,12 @@ type Blank<Value> = Value | null | undefined;
 export const NO_FIGURE = '—';
 
 export function createFormat(separators: Separators, currency: Currency = '$') {
-  const marks = { decimalSeparator: separators.decimal, groupSeparator: separators.group, groupSize: 3 };
+  const marks = {
+    decimalSeparator: separators.decimal,
+    groupSeparator: separators.group,
+    groupSize: 3,
+    secondaryGroupSize: separators.lakhs ? 2 : 0,
+  };
   const withCurrency = (digits: string) =>
     separators.decimal === ',' ? `${digits}\u00a0${currency}` : currency + digits;
 

@@ -1,13 +1,14 @@
-import type { CalendarDate } from '../dates/calendarDate';
+import { daysApart, type CalendarDate } from '../dates/calendarDate';
+import type { Answer } from '../forms/calculator';
+import { given, roundHalfUp } from '../numbers/decimal';
+import { SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { OptionType } from '../payoff/position';
 import type { SoldOption, Underlying } from '../strategies/handOff';
+import { termEnd, termStart } from '../strategies/term';
+import type { RollResult } from './calculator';
+import { strikesOf, type RollInputs, type WheelLink } from './inputs';
 
-/** Where in which wheel an option is. The wheel may have changed or gone by the time that this is used. */
-export interface WheelLink {
-  draftId: string;
-  recordId: string | null;
-  entryKey: number;
-}
+export type { WheelLink };
 
 /** A wheel's open option, with the contracts that are still open. */
 export interface OpenOption extends Omit<SoldOption, 'fees' | 'date'> {
@@ -29,4 +30,49 @@ export interface DoneRoll extends Omit<Underlying, 'ticker'> {
   fees: number | null;
   date: CalendarDate;
   newExpiry: CalendarDate | null;
+}
+
+/** An option's term, and how much of it has passed. One sold on its last day has a term of one day. */
+export function daysFromDates(sold: CalendarDate | null, expiry: CalendarDate | null, today: CalendarDate) {
+  const total = sold && expiry ? daysApart(sold, expiry) || 1 : null;
+  const held = sold ? Math.max(0, Math.min(daysApart(sold, today), total ?? Infinity)) : null;
+  return { origDaysTotal: total, origDaysHeld: held };
+}
+
+/** A wheel's put is secured by its strike, and its call by the shares. */
+export function rollOf(option: OpenOption, today: CalendarDate): Partial<RollInputs> {
+  const { link, ticker, underlyingPrice, quote, type, strike, premium, contracts, date, expiry } = option;
+  const cover = type === 'put' ? strike : (underlyingPrice ?? option.costBasis ?? strike);
+  return {
+    ...{ ticker, underlyingPrice, quote, type, contracts },
+    ...daysFromDates(date, expiry, today),
+    origStrike: strike,
+    origPremium: premium,
+    margin: given([cover], (each) => roundHalfUp(each.times(SHARES_PER_CONTRACT), 2).toNumber() || null),
+    wheel: link,
+  };
+}
+
+/** Whether nothing was typed about the roll itself since a wheel handed its option over. */
+export const isUntouchedHandOff = ({ wheel, buyback, newStrike, newPremium, newDte }: RollInputs): boolean =>
+  wheel !== null && [buyback, newStrike, newPremium, newDte].every((typed) => typed === null);
+
+/** Null until the net credit is known. */
+export function doneRoll(
+  { inputs, result }: Answer<RollInputs, RollResult>,
+  today: CalendarDate,
+): DoneRoll | null {
+  const { type, underlyingPrice, quote, origStrike, origPremium, contracts, buyback, newPremium } = inputs;
+  if (contracts === null || buyback === null || newPremium === null) return null;
+  const term = { days: inputs.newDte, expiry: inputs.newExpiry };
+  return {
+    ...{ type, underlyingPrice, quote, contracts, buyback, newPremium },
+    strike: origStrike,
+    premium: origPremium,
+    newStrike: strikesOf(inputs).newStrike,
+    newContracts: inputs.newContracts ?? contracts,
+    fees: inputs.fees === null ? null : result.fees!.toNumber(),
+    date: termStart(term, today),
+    newExpiry: termEnd(term, today),
+  };
 }

@@ -1,1 +1,2 @@
-export type RollProblem = { code: 'heldTooLong' };
+export type RollProblem =
+  { code: 'heldTooLong' } | { code: 'premiumOutOfLine'; times: number; hasStrike: boolean };

@@ -1,17 +1,8 @@
 import type { Calculator } from '../forms/calculator';
-import { COUNT, ROUND_AMOUNT } from '../forms/fields';
 import { given, larger, ratio, type Decimal } from '../numbers/decimal';
-import { SHARES_PER_CONTRACT } from '../numbers/yields';
+import { blankSizing, SIZING_LIMITS, type SizingInputs } from './inputs';
 
 export const MARGIN_SHOCKS = [-0.25, 0.25, 0.5];
-
-export interface SizingInputs {
-  capital: number | null;
-  riskPct: number | null;
-  marginPerContract: number | null;
-  strike: number | null;
-  multiplier: number | null;
-}
 
 export type SizingResult = ReturnType<typeof figures>;
 
@@ -45,19 +36,8 @@ function figures({ capital, riskPct, marginPerContract, strike, multiplier }: Si
 }
 
 export const sizingCalculator: Calculator<SizingInputs, SizingResult> = {
-  limits: {
-    capital: ROUND_AMOUNT,
-    riskPct: { kind: 'percent', min: 0.1, max: 100, places: 0 },
-    marginPerContract: ROUND_AMOUNT,
-    strike: ROUND_AMOUNT,
-    multiplier: COUNT,
-  },
-  blank: () => ({
-    capital: null,
-    riskPct: null,
-    marginPerContract: null,
-    strike: null,
-    multiplier: SHARES_PER_CONTRACT,
-  }),
+  limits: SIZING_LIMITS,
+  blank: blankSizing,
   solve: (inputs) => ({ result: figures(inputs) }),
+  usersWork: ({ trade: _, ...work }) => work,
 };

@@ -46,6 +46,13 @@ describe('covered call', () => {
     });
   });
 
+  test('a cost basis gives the result against it, and changes no other figure', () => {
+    const sold = { underlyingPrice: 21.5, contracts: 3 };
+    const { againstBasis, basisBreakeven, ...rest } = covered(24, 0.25, { ...sold, costBasis: 29 });
+    expect([rest.netProfit, againstBasis, basisBreakeven]).toEqual([825, -1425, 28.75]);
+    expect(covered(24, 0.25, sold)).toEqual({ ...rest, againstBasis: null, basisBreakeven: null });
+  });
+
   test('the breakeven and max loss do not need the strike', () => {
     expect(covered(null, 2)).toMatchObject({ breakevens: [98], maxLoss: 9800, netProfit: null, risk: null });
   });
@@ -73,6 +80,19 @@ describe('single options', () => {
       breakevens: [48.5],
       maxLoss: 14_552,
     });
+  });
+
+  test('in the money, a put’s yield counts only time value', () => {
+    const put = (id, underlyingPrice) =>
+      figures(id, [[90, 19.5]], { underlyingPrice, dte: 44, margin: 9000 });
+    for (const id of ['cash-secured-put', 'naked-put']) {
+      expect(put(id, 71)).toMatchObject({
+        annualized: expect.closeTo(0.0461, 4),
+        netProfit: 1950,
+        atPrice: 50,
+      });
+      for (const price of [null, 90]) expect(put(id, price).annualized).toBeCloseTo(1.7973, 4);
+    }
   });
 
   test('a naked call has no limit to its loss', () => {
@@ -135,6 +155,11 @@ describe('spreads', () => {
     });
   });
 
+  test('fees per contract are charged on every leg', () => {
+    const { result } = condor([90, 95, 105, 110], 2, { contracts: 2, fees: 0.65, feeUnit: 'perContract' });
+    expect(plain(result)).toMatchObject({ fees: 5.2, netProfit: 394.8, maxLoss: 605.2 });
+  });
+
   test('a wing is not safe once fees take what the credit left', () => {
     expect(condor([94, 95, 105, 110], 1.01, { fees: 2 }).result.safeSide).toBeNull();
   });
@@ -190,6 +215,33 @@ describe('refused trades', () => {
     ['bull-put-spread', spread([90, 0.1], [90.2, 0.3]), 'legs.1.premium', 'creditAboveWidth'],
     ['cash-secured-put', [[50, 50]], 'legs.0.premium', 'premiumAboveStrike'],
     ['naked-put', [[50, 150]], 'legs.0.premium', 'premiumAboveStrike'],
+    ['naked-call', [[140, 192]], 'legs.0.premium', 'premiumAbovePrice'],
+    ['naked-call', [[null, 192]], 'legs.0.premium', 'premiumAbovePrice'],
+    ['bear-call-spread', spread([105, 150], [110, 50]), 'legs.0.premium', 'premiumAbovePrice'],
+    [
+      'iron-condor',
+      [
+        [90, 1.5],
+        [95, 0.5],
+        [105, 2.5],
+        [110, 0.5],
+      ],
+      'legs.1.premium',
+      'noCredit',
+    ],
+    [
+      'iron-condor',
+      [
+        [90, 0.5],
+        [95, 2.5],
+        [105, 0.5],
+        [110, 1.5],
+      ],
+      'legs.2.premium',
+      'noCredit',
+    ],
+    ['iron-condor', [[90], [95], [105, 0.5], [110, 1.5]], 'legs.2.premium', 'noCredit'],
+    ['covered-call', [[105, 100]], 'legs.0.premium', 'premiumAbovePrice'],
     ['covered-call', [[105, 200]], 'legs.0.premium', 'premiumAbovePrice'],
   ])('%s %j: %s has %s', (id, legs, path, code) => {
     expect(trade(id, legs, { underlyingPrice: 100 }).problems).toEqual({

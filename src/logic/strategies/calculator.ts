@@ -1,31 +1,45 @@
 import { hasProblems, type Calculator } from '../forms/calculator';
-import { given, larger, ratio, sum, type Decimal } from '../numbers/decimal';
+import { totalFees } from '../forms/fees';
+import { given, ratio, sum, type Decimal } from '../numbers/decimal';
 import { annualYield, SHARES_PER_CONTRACT } from '../numbers/yields';
 import type { Risk } from '../payoff/curve';
+import { intrinsicValue } from '../payoff/moneyness';
 import { payoffLimits, payoffOutline, zeroCrossings, type Limit } from '../payoff/outline';
 import { checkStrategy } from './checks';
 import { blankStrategy, STRATEGY_LIMITS, type StrategyInputs } from './inputs';
 import { netCredit, positionOf, shortStrikes, widestWing } from './legs';
-import type { Strategy } from './strategy';
+import { isWheelTrade, type Strategy } from './strategy';
 
 export type StrategyResult = ReturnType<typeof figures>;
 
+/** What the legs would settle for at today's price: money that was received and would be paid back. */
+const intrinsicCredit = ({ legs, underlyingPrice }: StrategyInputs) =>
+  netCredit(
+    legs.map(({ side, type, strike }) => ({
+      side,
+      premium: given([strike, underlyingPrice], (k, price) => intrinsicValue(type, k, price)),
+    })),
+  );
+
 function figures(strategy: Strategy, inputs: StrategyInputs) {
-  const { legs, underlyingPrice: price, contracts, dte, margin } = inputs;
-  const fees = inputs.fees ?? 0;
+  const { legs, underlyingPrice: price, costBasis, contracts, dte, margin } = inputs;
   const covered = strategy.capital === 'shares';
   const units = contracts === null ? null : contracts * SHARES_PER_CONTRACT;
+  const traded = contracts === null ? null : contracts * legs.length;
+  const fees = traded === null ? null : totalFees(inputs, traded);
   const afterFees = (perShare: Decimal | null) =>
-    given([perShare, units], (each, all) => each.times(all).minus(fees));
+    given([perShare, units, fees], (each, all, paid) => each.times(all).minus(paid));
 
   const credit = netCredit(legs);
   const [strike = null] = shortStrikes(legs);
-  const gainIfCalled = covered ? given([strike, price], (k, p) => k.minus(p)) : 0;
-  const netProfit = afterFees(given([credit, gainIfCalled], (premium, gain) => premium.plus(gain)));
-  // An in-the-money call hands its intrinsic value back at assignment, so only time value is income.
-  const incomePerShare = given([credit, gainIfCalled], (premium, gain) =>
-    premium.minus(larger(0, gain.negated())),
-  );
+  const ifCalled = (cost: number | null) =>
+    afterFees(given([credit, strike, cost], (premium, k, paid) => premium.plus(k).minus(paid)));
+  const netProfit = covered ? ifCalled(price) : afterFees(credit);
+
+  // Assignment hands the intrinsic value back, so a wheel's put or call earns only its time value.
+  const intrinsic = intrinsicCredit(inputs);
+  const handedBack = covered ? intrinsic : isWheelTrade(strategy) ? (intrinsic ?? 0) : 0;
+  const incomePerShare = given([credit, handedBack], (premium, returned) => premium.minus(returned));
   const income = afterFees(incomePerShare);
 
   // Breakevens need only the strikes at which losses begin, so a leg that caps the result may be blank.
@@ -41,7 +55,7 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
   const maxLoss: Limit | null =
     lossPerShare === 'unlimited'
       ? lossPerShare
-      : given([lossPerShare, units], (loss, all) => loss.times(all).plus(fees));
+      : given([lossPerShare, units, fees], (loss, all, paid) => loss.times(all).plus(paid));
 
   // A condor's credit can cover its narrower wing, fees included.
   const wings = legs.length > 2 && allStrikes && outline ? outline : [];
@@ -55,6 +69,7 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
     maxLoss: () => (maxLoss === 'unlimited' ? null : maxLoss),
   }[strategy.capital]();
 
+  const losesEverywhere = netProfit?.lt(0) ?? false;
   const totalCash = afterFees(cash);
   const centre = price ?? given(shortStrikes(legs), (...all) => sum(all).div(all.length).toNumber());
   const risk: Risk | null =
@@ -63,18 +78,27 @@ function figures(strategy: Strategy, inputs: StrategyInputs) {
           position: positionOf(legs, units, covered ? units : 0, totalCash),
           centre,
           currentPrice: price,
-          breakevens: breakevens.map((breakeven) => breakeven.toNumber()),
+          // The curve is after fees, which can keep it below zero.
+          breakevens: losesEverywhere ? [] : breakevens.map((breakeven) => breakeven.toNumber()),
           kind: inputs.fees ? 'beforeFees' : 'breakeven',
         }
       : null;
 
   return {
     units,
+    traded,
+    fees,
     credit,
+    intrinsic,
+    /** The result if the price ends where it is. */
+    atPrice: afterFees(given([credit, intrinsic], (premium, returned) => premium.minus(returned))),
     width: widestWing(legs),
     incomePerShare,
     income,
     netProfit,
+    losesEverywhere,
+    againstBasis: covered ? ifCalled(costBasis) : null,
+    basisBreakeven: covered ? given([costBasis, credit], (basis, premium) => basis.minus(premium)) : null,
     capital,
     periodReturn: ratio(income, capital),
     annualized: annualYield(income, capital, dte),
@@ -94,4 +118,5 @@ export const strategyCalculator = (strategy: Strategy): Calculator<StrategyInput
     const problems = checkStrategy(strategy, inputs);
     return hasProblems(problems) ? { problems } : { result: figures(strategy, inputs) };
   },
+  usersWork: ({ marginWasFor: _, ...work }) => work,
 });

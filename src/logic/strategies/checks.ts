@@ -2,32 +2,53 @@ import { hasProblems } from '../forms/calculator';
 import type { Problems } from '../forms/problem';
 import type { StrategyInputs } from './inputs';
 import { netCredit, widestWing } from './legs';
-import type { LegRole, Strategy } from './strategy';
+import { premiumProblem } from './premium';
+import type { Strategy } from './strategy';
 
-export function checkStrategy(strategy: Strategy, { legs, underlyingPrice }: StrategyInputs): Problems {
+function checkStrikes(strategy: Strategy, { legs }: StrategyInputs): Problems {
   const problems: Problems = {};
-  let lower: { below: LegRole; strike: number } | null = null;
+  const typed = strategy.legs.flatMap(({ role, sketch: [sketched] }, index) => {
+    const strike = legs[index]?.strike ?? null;
+    return strike === null ? [] : [{ role, sketched, index, strike }];
+  });
+  typed.slice(1).forEach(({ sketched, index, strike }, at) => {
+    const lower = typed[at]!;
+    const mayShare = sketched === lower.sketched;
+    if (strike > lower.strike || (mayShare && strike === lower.strike)) return;
+    const code = mayShare ? 'strikeBelow' : 'strikeOrder';
+    problems[`legs.${index}.strike`] = { code, below: lower.role, strike: lower.strike };
+  });
+  return problems;
+}
 
-  for (const [index, { role }] of strategy.legs.entries()) {
-    const { type, strike = null, premium = null } = legs[index] ?? {};
-    if (strike !== null) {
-      if (lower && strike <= lower.strike)
-        problems[`legs.${index}.strike`] = { code: 'strikeOrder', ...lower };
-      lower = { below: role, strike };
-    }
-    if (premium === null) continue;
-    if (type === 'put' && strike !== null && premium >= strike) {
-      problems[`legs.${index}.premium`] = { code: 'premiumAboveStrike' };
-    }
-    if (strategy.capital === 'shares' && underlyingPrice !== null && premium >= underlyingPrice) {
-      problems[`legs.${index}.premium`] = { code: 'premiumAbovePrice' };
-    }
-  }
+function checkPremiums({ capital }: Strategy, inputs: StrategyInputs): Problems {
+  const { legs, underlyingPrice: price, costBasis: basis } = inputs;
+  const problems: Problems = {};
+  legs.forEach(({ type, strike, premium }, index) => {
+    // Shares that cost less than the premium would leave no capital to measure a return on.
+    const known = capital === 'shares' && price !== null ? { price } : { strike, price, basis };
+    const problem = premiumProblem(type, premium, known);
+    if (problem) problems[`legs.${index}.premium`] = problem;
+  });
+  return problems;
+}
 
-  const credit = netCredit(legs);
-  if (hasProblems(problems) || credit === null || !legs.some((leg) => leg.side === 'buy')) return problems;
-  const shortPremium = `legs.${legs.findIndex((leg) => leg.side === 'sell')}.premium`;
-  const width = widestWing(legs);
-  if (credit.lte(0)) return { [shortPremium]: { code: 'noCredit' } };
-  return width?.lte(credit) ? { [shortPremium]: { code: 'creditAboveWidth', credit, width } } : {};
+function checkCredit({ legs }: StrategyInputs): Problems {
+  const shortPremium = (type?: string) =>
+    `legs.${legs.findIndex((leg) => leg.side === 'sell' && leg.type === (type ?? leg.type))}.premium`;
+  const longs = legs.filter((leg) => leg.side === 'buy');
+  // A wing may be at zero, as when a condor's whole credit is typed on one leg.
+  const swapped = longs.filter(({ type }) => netCredit(legs.filter((leg) => leg.type === type))?.lt(0));
+  if (swapped.length > 0)
+    return Object.fromEntries(swapped.map(({ type }) => [shortPremium(type), { code: 'noCredit' }]));
+
+  const [credit, width] = [netCredit(legs), widestWing(legs)];
+  if (credit === null || longs.length === 0) return {};
+  if (credit.lte(0)) return { [shortPremium()]: { code: 'noCredit' } };
+  return width?.lte(credit) ? { [shortPremium()]: { code: 'creditAboveWidth', credit, width } } : {};
+}
+
+export function checkStrategy(strategy: Strategy, inputs: StrategyInputs): Problems {
+  const problems = { ...checkStrikes(strategy, inputs), ...checkPremiums(strategy, inputs) };
+  return hasProblems(problems) ? problems : checkCredit(inputs);
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { totalFees } from '../forms/fees';
 import { define } from '../records/definition';
 import { outputsOf, plain } from '../records/outputs';
 import { strategyCalculator, type StrategyResult } from './calculator';
@@ -14,6 +15,7 @@ const outputs = {
   breakevens: list(z.optional(z.array(z.number())), ({ result }) => result.breakevens?.map(plain)),
   maxProfit: limit(({ result }) => result.netProfit),
   maxLoss: limit(({ result }) => result.maxLoss),
+  ...figures('againstBasis'),
 };
 
 const legColumns = ({ legs }: Strategy) =>
@@ -28,11 +30,15 @@ export const strategyDefinition = (strategy: Strategy) =>
   define(strategyCalculator(strategy), {
     stored: (number) => storedStrategy(strategy, number),
     fromFormat1: (inputs) => inputs,
+    // Format 1 counted an in-the-money put's whole premium as yield.
+    solvesFormat1: true,
     isComplete: ({ result }) => result.netProfit !== null,
     outputs,
-    inputColumns: ['ticker', 'underlyingPrice', 'contracts', 'dte', 'fees', 'margin'],
+    inputColumns: ['ticker', 'underlyingPrice', 'costBasis', 'contracts', 'dte', 'expiry', 'margin'],
     columns: {
       ...legColumns(strategy),
+      fees: ({ inputs, inputs: { fees, contracts, legs } }) =>
+        fees === null || contracts === null ? null : totalFees(inputs, contracts * legs.length),
       breakeven: (saved) => saved.outputs.breakevens?.[0],
       upperBreakeven: (saved) => saved.outputs.breakevens?.[1],
     },

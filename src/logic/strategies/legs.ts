@@ -2,7 +2,7 @@ import { given, larger, ZERO, type Amount, type Decimal } from '../numbers/decim
 import type { Position } from '../payoff/position';
 import type { Leg } from './inputs';
 
-export const netCredit = (legs: readonly Leg[]): Decimal | null =>
+export const netCredit = (legs: readonly { side: Leg['side']; premium: Amount | null }[]): Decimal | null =>
   legs.reduce<Decimal | null>(
     (total, { side, premium }) =>
       total === null || premium === null
@@ -32,5 +32,5 @@ export function positionOf(legs: readonly Leg[], units: number, shares: number, 
   return { options, shares, cash };
 }
 
-export const shortStrikes = (legs: readonly Leg[]): (Amount | null)[] =>
+export const shortStrikes = (legs: readonly Leg[]): (number | null)[] =>
   legs.filter((leg) => leg.side === 'sell').map((leg) => leg.strike);

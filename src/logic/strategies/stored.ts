@@ -23,6 +23,8 @@ export function storedStrategy({ legs }: Strategy, number: StoredNumber) {
       ),
     ),
     feeUnit: storedFeeUnit,
-    ...storedNumbers(number, 'underlyingPrice', 'contracts', 'dte', 'fees', 'margin'),
+    expiry: z._default(z.nullable(z.iso.date()), null),
+    marginWasFor: z._default(z.int().check(z.gte(0)), 0),
+    ...storedNumbers(number, 'underlyingPrice', 'costBasis', 'contracts', 'dte', 'fees', 'margin'),
   });
 }

@@ -15,8 +15,15 @@ export interface Strategy<Id extends string = string> {
   name: string;
   whenUsed: string;
   help: string;
-  /** In rising strike order. The sketch's strikes and premiums, at a price of 100, draw the picker's icon. */
+  /**
+   * In rising strike order. The sketch's strikes and premiums, at a price of 100, draw the picker's icon.
+   * Two legs that are sketched at one strike may share it, as a straddle's do.
+   */
   legs: readonly { role: LegRole; sketch: [strike: number, premium: number] }[];
   /** What the return is measured on. With 'shares', 100 shares a contract are bought at the underlying price. */
   capital: 'shares' | 'strike' | 'margin' | 'maxLoss';
 }
+
+/** A lone put or a covered call. */
+export const isWheelTrade = ({ legs, capital }: Strategy): boolean =>
+  capital === 'shares' || (legs.length === 1 && legs[0]?.role === 'shortPut');

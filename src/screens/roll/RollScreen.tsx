@@ -4,21 +4,18 @@ import { Card } from '@/components/layout/Card';
 import { LineItem } from '@/components/results/LineItem';
 import { hapticChanged } from '@/device/haptics';
 import { rollCalculator, type Verdict } from '@/logic/roll/calculator';
+import { daysLeftOf } from '@/logic/roll/inputs';
 import { format } from '@/state/format';
-import { CALCULATOR, FIELDS } from '@/wording/calculator';
-import {
-  ROLL,
-  ROLL_FIELDS,
-  ROLL_HELP,
-  rollBreakdown,
-  rollContext,
-  rollReport,
-  rollTrade,
-} from '@/wording/roll';
+import { withTicker } from '@/wording/calculator';
+import { rollBreakdown } from '@/wording/roll/breakdown';
+import { rollPosition } from '@/wording/roll/position';
+import { rollReport, rollTrade } from '@/wording/roll/report';
+import { ROLL, ROLL_HELP } from '@/wording/roll/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
-import { NumberRow } from '../calculator/NumberRow';
+import { priceSource } from '../calculator/priceSource';
 import { useCalculator } from '../calculator/useCalculator';
+import { CostsCard, NewOptionCard, OldOptionCard } from './InputCards';
 
 /** A field that is empty for a moment on the way to its next value does not count as a change. */
 function useVerdictHaptic(verdict: Verdict | null) {
@@ -32,7 +29,7 @@ function useVerdictHaptic(verdict: Verdict | null) {
 
 export function RollScreen() {
   const session = useCalculator('roll', rollCalculator);
-  const { answer } = session;
+  const { inputs, answer } = session;
   useVerdictHaptic(answer?.result.verdict ?? null);
 
   return (
@@ -43,25 +40,15 @@ export function RollScreen() {
       report={rollReport(answer, format)}
       breakdown={(valid) => rollBreakdown(valid, format)}
       share={(valid) => ({
-        title: ROLL.title,
-        trade: [...rollTrade(valid.inputs, format), ...rollContext(valid, format)],
+        title: withTicker(ROLL.title, valid.inputs.ticker),
+        trade: [...rollTrade(valid, format), ...rollPosition(valid, format)],
+        source: priceSource(valid.inputs),
       })}>
-      <Card rows heading={ROLL.original}>
-        <NumberRow path="origPremium" {...ROLL_FIELDS.origPremium} />
-        <NumberRow path="origDaysTotal" {...ROLL_FIELDS.origDaysTotal} />
-        <NumberRow path="origDaysHeld" {...ROLL_FIELDS.origDaysHeld} placeholder={CALCULATOR.optional} />
-        <NumberRow path="buyback" {...ROLL_FIELDS.buyback} />
-      </Card>
-      <Card rows heading={ROLL.next}>
-        <NumberRow path="newPremium" {...ROLL_FIELDS.newPremium} />
-        <NumberRow path="newDte" {...ROLL_FIELDS.newDte} />
-      </Card>
-      <Card rows heading={ROLL.position}>
-        <NumberRow path="margin" {...ROLL_FIELDS.margin} />
-        <NumberRow path="contracts" {...FIELDS.contracts} />
-      </Card>
-      <Card heading={ROLL.context}>
-        {rollContext(answer, format).map((line) => (
+      <OldOptionCard />
+      <NewOptionCard days={inputs.newDte} daysLeft={daysLeftOf(inputs)} />
+      <CostsCard />
+      <Card heading={ROLL.position}>
+        {rollPosition(answer, format).map((line) => (
           <LineItem key={line.id} {...line} />
         ))}
       </Card>

@@ -6,16 +6,9 @@ import { Table } from '@/components/results/Table';
 import { sizingCalculator } from '@/logic/sizing/calculator';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
-import {
-  assignmentFigures,
-  capitalSplit,
-  SIZING,
-  SIZING_FIELDS,
-  SIZING_HELP,
-  sizingBreakdown,
-  sizingReport,
-  stressRows,
-} from '@/wording/sizing';
+import { sizingBreakdown } from '@/wording/sizing/breakdown';
+import { assignmentFigures, capitalSplit, sizingReport, stressRows } from '@/wording/sizing/report';
+import { SIZING, SIZING_FIELDS, SIZING_HELP } from '@/wording/sizing/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
 import { NumberRow } from '../calculator/NumberRow';
@@ -42,7 +35,7 @@ export function SizingScreen() {
         <NumberRow path="multiplier" {...SIZING_FIELDS.multiplier} />
       </Card>
       <Card heading={SIZING.assignment}>
-        {assignmentFigures(result, format).map((figure) => (
+        {assignmentFigures(session.answer, format).map((figure) => (
           <LineItem key={figure.id} {...figure} />
         ))}
       </Card>

@@ -5,7 +5,7 @@ import { Card } from '@/components/layout/Card';
 import { useLargeText } from '@/components/layout/useLargeText';
 import type { LegRole, Strategy } from '@/logic/strategies/strategy';
 import { SIZE, SPACE } from '@/theme/measures';
-import { LEG_COLUMNS, LEG_NAMES, legFieldName } from '@/wording/strategies';
+import { LEG_COLUMNS, LEG_NAMES, legFieldName } from '@/wording/strategies/screen';
 
 import { FieldMessage } from '../calculator/FieldMessage';
 import { NumberInput } from '../calculator/NumberInput';

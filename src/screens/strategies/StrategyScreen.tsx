@@ -4,47 +4,53 @@ import { RiskChart } from '@/components/charts/RiskChart';
 import { Card } from '@/components/layout/Card';
 import { strategyCalculator } from '@/logic/strategies/calculator';
 import type { StrategyId } from '@/logic/strategies/catalog';
+import { countBehindMargin, marginMismatch } from '@/logic/strategies/margin';
 import type { Strategy } from '@/logic/strategies/strategy';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
-import {
-  marginField,
-  strategyBreakdown,
-  strategyHelp,
-  strategyReport,
-  strategyTrade,
-} from '@/wording/strategies';
+import { strategyBreakdown } from '@/wording/strategies/breakdown';
+import { strategyNeeds } from '@/wording/strategies/needs';
+import { strategyReport, strategyTrade } from '@/wording/strategies/report';
+import { COST_BASIS_FIELD, marginField, strategyHelp } from '@/wording/strategies/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
 import { NumberRow } from '../calculator/NumberRow';
 import { priceSource } from '../calculator/priceSource';
 import { RiskCard } from '../calculator/RiskCard';
 import { SHARED_CHART_WIDTH } from '../calculator/ShareCard';
+import { DaysRow, ExpiryRow } from '../calculator/TermRows';
 import { TickerRow } from '../calculator/TickerRow';
 import { useCalculator } from '../calculator/useCalculator';
 import { LegRows } from './LegRows';
+import { MarginQuestion } from './MarginQuestion';
+
+const TERM = { daysPath: 'dte', expiryPath: 'expiry' };
 
 /** One screen for every single-expiry strategy. */
 export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> }) {
   const calculator = useMemo(() => strategyCalculator(strategy), [strategy]);
   const help = useMemo(() => strategyHelp(strategy), [strategy]);
   const session = useCalculator(strategy.id, calculator);
-  const { answer } = session;
+  const { inputs, answer, scope } = session;
   const { legs, capital } = strategy;
   const only = legs.length === 1 ? legs[0]?.role : undefined;
+  const needs = strategyNeeds(strategy, inputs);
+  const [countBefore, mismatch] = [countBehindMargin(inputs), marginMismatch(inputs)];
 
   return (
     <CalculatorPage
       title={strategy.name}
       help={help}
       session={session}
-      report={strategyReport(strategy, answer, format)}
+      report={strategyReport(strategy, session, format)}
       breakdown={(valid) => strategyBreakdown(strategy, valid, format)}
-      share={async ({ inputs, result }) => ({
-        title: withTicker(strategy.name, inputs.ticker),
-        trade: strategyTrade(strategy, inputs, format),
-        chart: result.risk && <RiskChart risk={result.risk} format={format} width={SHARED_CHART_WIDTH} />,
-        source: await priceSource(inputs),
+      share={(valid) => ({
+        title: withTicker(strategy.name, valid.inputs.ticker),
+        trade: strategyTrade(strategy, valid, format),
+        chart: valid.result.risk && (
+          <RiskChart risk={valid.result.risk} format={format} width={SHARED_CHART_WIDTH} />
+        ),
+        source: priceSource(valid.inputs),
       })}>
       <Card rows>
         <TickerRow />
@@ -58,12 +64,27 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
       </Card>
       {!only && <LegRows legs={legs} />}
       <Card rows>
-        <NumberRow path="dte" {...FIELDS.dte} />
-        <NumberRow path="contracts" {...FIELDS.contracts} />
-        {capital === 'margin' && <NumberRow path="margin" {...marginField(answer?.result, format)} />}
+        <DaysRow {...TERM} />
+        <ExpiryRow {...TERM} days={inputs.dte} />
+        <NumberRow
+          path="contracts"
+          {...FIELDS.contracts}
+          onType={capital === 'margin' ? () => scope.setValue('marginWasFor', countBefore) : undefined}
+        />
+        {capital === 'margin' && (
+          <NumberRow
+            path="margin"
+            {...marginField(answer?.result, format)}
+            onType={() => scope.getValues('marginWasFor') && scope.setValue('marginWasFor', 0)}>
+            {mismatch && <MarginQuestion mismatch={mismatch} />}
+          </NumberRow>
+        )}
+        {capital === 'shares' && (
+          <NumberRow path="costBasis" {...COST_BASIS_FIELD} placeholder={CALCULATOR.optional} />
+        )}
         <NumberRow path="fees" {...FIELDS.fees} placeholder={CALCULATOR.none} />
       </Card>
-      <RiskCard risk={answer?.result.risk ?? null} />
+      <RiskCard risk={answer?.result.risk ?? null} waitsFor={needs.chart} />
     </CalculatorPage>
   );
 }

@@ -1,13 +1,19 @@
 import { expect, test } from 'vitest';
 
+import { contentOf } from '@/logic/records/content';
 import { STRATEGIES } from '@/logic/strategies/catalog';
 import { condor, trade, US } from '@/logic/testing/solving';
 
-import { problemText } from './problems';
-import { marginField, strategyBreakdown, strategyReport } from './strategies';
-import { answerOf, shown, worked } from './testing/shown';
+import { problemText } from '../problems';
+import { keyFigure } from '../records';
+import { answerOf, shown, worked } from '../testing/shown';
+import { strategyBreakdown } from './breakdown';
+import { strategyNeeds } from './needs';
+import { strategyReport } from './report';
+import { marginField } from './screen';
 
-const report = (solved) => strategyReport(solved.strategy, answerOf(solved), US);
+const report = (solved) =>
+  strategyReport(solved.strategy, { inputs: solved.inputs, answer: answerOf(solved) }, US);
 const covered = (strike, premium, more = {}) =>
   trade('covered-call', [[strike, premium]], { underlyingPrice: 100, dte: 30, ...more });
 const bullPut = (more) =>
@@ -66,6 +72,18 @@ test.each([
   ['fees', bullPut({ fees: 1.3 }), /before fees/, '$94.00'],
   ['a call in the money', covered(90, 10.5), /only time value/, '$89.50'],
   ['a call that cannot profit', covered(90, 9), /only time value/, 'None'],
+  [
+    'a put in the money',
+    trade('naked-put', [[90, 19.5]], { underlyingPrice: 71 }),
+    /only time value.* \$50\.00/,
+    '$70.50',
+  ],
+  [
+    'a spread in the money',
+    bullPut({ underlyingPrice: 93 }),
+    /needs the price to move.* −\$200\.00/,
+    '$94.00',
+  ],
   ['a covered wing', condor([94, 95, 105, 110], 2), /No downside risk/, '$107.00'],
 ])('a note explains %s', (_, solved, note, breakevens) => {
   expect(report(solved).footnote.text).toMatch(note);
@@ -75,11 +93,54 @@ test.each([
 test('the breakdown works with the user’s numbers, and leaves out what is not known', () => {
   const solved = bullPut({ fees: 2.6 });
   expect(worked(strategyBreakdown(solved.strategy, solved, US))).toEqual({
-    'Credit a share': ['$1.00', '$1.50 − $0.50'],
+    'Net credit per share': ['$1.00', '$1.50 − $0.50'],
     'Net profit': ['$197.40', '$1.00 × 200 shares − $2.60 fees'],
     Capital: ['$802.60', 'The max loss'],
     'Period return': ['24.60%', '$197.40 ÷ $802.60'],
     'Breakeven, before fees': ['$94.00', '$95.00 − $1.00'],
     'Max loss': ['$802.60', '($5.00 width − $1.00) × 200 shares + $2.60 fees'],
   });
+});
+
+test('a gain from today is not green while the shares lose against their basis, in History too', () => {
+  const solved = covered(24, 0.25, { underlyingPrice: 21.5, contracts: 3, costBasis: 29 });
+  const figure = { value: '$825.00', tone: 'primary', second: { label: 'Annualized', value: '14.15%' } };
+  expect(report(solved).headline).toMatchObject(figure);
+  expect(keyFigure(contentOf('covered-call', solved), US)).toMatchObject(figure);
+  expect(report(solved).figures).toContainEqual(
+    expect.objectContaining({ id: 'againstBasis', value: '−$1,425.00', tone: 'red' }),
+  );
+});
+
+test.each([
+  [bullPut({ fees: 250 }), /loses money at every price/],
+  [trade('naked-call', [[200, 150]], { underlyingPrice: 131.05 }), /per share/],
+  [
+    trade('naked-put', [[90, 1]], { contracts: 5, margin: 2016, marginWasFor: 1 }),
+    /entered for 1 contract\./,
+  ],
+])('a remark warns of $1', (solved, text) => {
+  expect(report(solved).remarks.map((remark) => remark.text)).toEqual([expect.stringMatching(text)]);
+});
+
+test.each(STRATEGIES)('each dash of a $id names a blank input, and so does its chart', (strategy) => {
+  const legs = strategy.legs.map(({ sketch }) => sketch);
+  const full = { underlyingPrice: 100, costBasis: 90, contracts: 2, dte: 30, margin: 4000 };
+  const without = (at, part) => legs.map((leg, index) => (index === at ? leg.with(part, null) : leg));
+  const cases = [
+    ...Object.entries({
+      underlyingPrice: 'price',
+      contracts: 'contracts',
+      dte: 'days',
+      margin: 'margin',
+    }).map(([field, name]) => [legs, { ...full, [field]: null }, name]),
+    ...legs.flatMap((_, at) => ['strike', 'premium'].map((name, part) => [without(at, part), full, name])),
+  ];
+  for (const [someLegs, more, name] of cases) {
+    const solved = trade(strategy.id, someLegs, more);
+    const { headline, figures } = report(solved);
+    for (const { value, waitsFor } of [headline, ...figures])
+      if (value === '—') expect(waitsFor).toMatch(name);
+    if (!solved.result.risk) expect(strategyNeeds(strategy, solved.inputs).chart).toMatch(name);
+  }
 });

@@ -1,6 +1,6 @@
 import type { SizingContent } from '@/logic/records/calculation';
 
-import { titleOf, type RecordWords } from './recordWords';
+import { titleOf, type RecordWords } from '../recordWords';
 
 export const SIZING_RECORD: RecordWords<SizingContent> = {
   name: () => 'Position sizing',

@@ -1,6 +1,6 @@
 import type { StrategyProblem } from '@/logic/strategies/problem';
 
-import type { ProblemWords } from './problemWords';
+import type { ProblemWords } from '../problemWords';
 
 const LOWER_STRIKES = {
   longPut: 'the long put’s strike',
@@ -13,6 +13,8 @@ const LOWER_STRIKES = {
 export const STRATEGY_PROBLEMS: ProblemWords<StrategyProblem> = {
   strikeOrder: ({ below, strike }, format) =>
     `Must be above ${LOWER_STRIKES[below]}, ${format.number(strike)}.`,
+  strikeBelow: ({ below, strike }, format) =>
+    `Cannot be below ${LOWER_STRIKES[below]}, ${format.number(strike)}.`,
   premiumAboveStrike: () => 'A put’s premium must be below its strike. Enter it per share.',
   premiumAbovePrice: () => 'A call’s premium must be below the share price. Enter it per share.',
   premiumNeedsPrice: () =>

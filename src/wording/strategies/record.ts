@@ -1,8 +1,9 @@
 import type { StrategyContent } from '@/logic/records/calculation';
 import { findStrategy } from '@/logic/strategies/catalog';
 
-import { counted } from './counts';
-import { gainFigure, strikesText, tickerAnd, titleOf, type RecordWords } from './recordWords';
+import { counted } from '../counts';
+import { strikesText, tickerAnd, titleOf, type RecordWords } from '../recordWords';
+import { partTone } from '../tones';
 
 const name = ({ strategy }: Pick<StrategyContent, 'strategy'>) => findStrategy(strategy)!.name;
 
@@ -16,10 +17,10 @@ export const STRATEGY_RECORD: RecordWords<StrategyContent> = {
       dte !== null && counted(dte, 'day', format),
     );
   },
-  keyFigure: ({ strategy, outputs }, format) =>
-    gainFigure(
-      findStrategy(strategy)?.capital === 'shares' ? 'If assigned' : 'Net profit',
-      outputs.netProfit,
-      format,
-    ),
+  keyFigure: ({ strategy, outputs: { netProfit, againstBasis, annualized } }, format) => ({
+    label: findStrategy(strategy)?.capital === 'shares' ? 'If assigned' : 'Net profit',
+    value: format.money(netProfit),
+    tone: partTone(netProfit, againstBasis),
+    second: { label: 'Annualized', value: format.percent(annualized) },
+  }),
 };

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sizingCalculator } from '@/logic/sizing/calculator';
 import { solve, US } from '@/logic/testing/solving';
 
-import { assignmentFigures, capitalSplit, sizingReport, stressRows } from './sizing';
+import { assignmentFigures, capitalSplit, sizingReport, stressRows } from './report';
 
 const size = (more = {}) =>
   solve(sizingCalculator, { capital: 100_000, riskPct: 20, marginPerContract: 3000, ...more });
@@ -21,7 +21,7 @@ test('the split of capital, and the stress rows with their shortfalls in red', (
 });
 
 test('notional and leverage wait for the strike', () => {
-  const values = (strike) => assignmentFigures(size({ strike }).result, US).map(({ value }) => value);
+  const values = (strike) => assignmentFigures(size({ strike }), US).map(({ value }) => value);
   expect([values(null), values(250)]).toEqual([
     ['—', '—'],
     ['$150,000.00', '1.50×'],
