@@ -1,5 +1,6 @@
-// Every screen but the first. In a browser this file and all that only it imports are a second download.
+// All that the first screen can do without. In a browser this file and all that only it imports are a second download.
 
+export { ToastHost } from '@/components/feedback/toast';
 export { desk } from '@/state/drafts';
 export { loadWork } from '@/state/loadWork';
 
@@ -10,6 +11,7 @@ export { RollScreen } from './roll/RollScreen';
 export { FeedbackScreen } from './settings/FeedbackScreen';
 export { SettingsHome } from './settings/SettingsHome';
 export { YourDataScreen } from './settings/YourDataScreen';
+export { AdArea } from './shell/AdArea';
 export { SizingScreen } from './sizing/SizingScreen';
 export { StrategyRoute } from './strategies/StrategyRoute';
 export { WheelScreen } from './wheel/WheelScreen';

@@ -1,25 +1,28 @@
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { ToastHost } from '@/components/feedback/toast';
 import { sweepSharedFiles } from '@/device/files';
+import { loadFonts } from '@/device/fonts';
 import { KeyboardProvider } from '@/device/keyboard';
-import { launch } from '@/state/launch';
+import { loadTheme } from '@/state/theme';
 
-import { loadLater, prepareScreens } from './laterScreen';
+import { loadLater, prepareScreens, useLater } from './laterScreen';
 import { QuestionHost } from './QuestionHost';
 import { STACK_OPTIONS } from './stackOptions';
 import { Themed } from './Themed';
 
 void SplashScreen.preventAutoHideAsync();
 
+function Toasts() {
+  const later = useLater();
+  return later && <later.ToastHost />;
+}
+
 export function AppRoot() {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    void launch()
-      .then(prepareScreens)
-      .then(() => setReady(true));
+    void Promise.all([loadTheme(), loadFonts(), prepareScreens()]).then(() => setReady(true));
   }, []);
 
   useEffect(() => {
@@ -39,7 +42,7 @@ export function AppRoot() {
           <Stack.Screen name="(tabs)" options={{ headerShown: false, animation: 'none' }} />
         </Stack>
         <QuestionHost />
-        <ToastHost />
+        <Toasts />
       </KeyboardProvider>
     </Themed>
   );

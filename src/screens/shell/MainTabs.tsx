@@ -9,7 +9,7 @@ import { usePalette } from '@/theme/scheme';
 import { TYPE } from '@/theme/type';
 import { TABS } from '@/wording/navigation';
 
-import { AdArea } from './AdArea';
+import { useLater } from './laterScreen';
 
 // Off by default on the web, where a hidden tab would then stay within reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
@@ -24,9 +24,14 @@ const ICONS = {
 
 const NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
 
+function Ads() {
+  const later = useLater();
+  return later && <later.AdArea />;
+}
+
 const adAboveTabs = (props: BottomTabBarProps) => (
   <>
-    <AdArea />
+    <Ads />
     <BottomTabBar {...props} />
   </>
 );

@@ -4,7 +4,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { setSystemColors } from '@/device/systemColors';
-import { useStoredSettings } from '@/state/settings';
+import { useTheme } from '@/state/theme';
 import { PALETTES, type Scheme } from '@/theme/palette';
 import { SchemeContext } from '@/theme/scheme';
 
@@ -17,7 +17,7 @@ function barColors(scheme: Scheme): Theme {
 
 /** Takes the chosen theme to the screens, the navigation bars, the status bar and the root background. */
 export function Themed({ children }: { children: ReactNode }) {
-  const theme = useStoredSettings((settings) => settings.theme);
+  const theme = useTheme((settings) => settings.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? system : theme;
   useLayoutEffect(() => setSystemColors(theme, PALETTES[scheme].page), [theme, scheme]);
