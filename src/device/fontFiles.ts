@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
@@ -11,3 +12,5 @@ export const FONT_FILES = {
   [FONT_NAMES.bold]: Inter_700Bold,
   [FONT_NAMES.heavy]: Inter_800ExtraBold,
 };
+
+export const ICON_FONT = Ionicons.font;
