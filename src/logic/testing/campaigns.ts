@@ -1,36 +1,26 @@
 import { wheelCalculator } from '../wheel/calculator';
+import { blankEntry, blankOutcome } from '../wheel/inputs';
 import { solve } from './solving';
 
-const NONE = { date: null, contracts: null, fees: null };
+export const outcome = (kind, more = {}) => ({ ...blankOutcome(kind, null), ...more });
 
-export const outcome = (kind, more = {}) => ({
-  ...NONE,
-  kind,
-  after: null,
-  lot: null,
-  buyback: null,
-  ...more,
-});
+export const entry = (type, more = {}) => ({ ...blankEntry(0, type, null), ...more });
 
-export const entry = (type, more = {}) => ({
-  ...NONE,
-  type,
-  outcomes: [],
-  premium: null,
-  strike: null,
-  price: null,
-  shares: null,
-  ...more,
-});
-
-/** `ends` is an outcome's kind, or a list of outcomes. */
+/** `ends` is an outcome's kind, or a list of outcomes. The date of an open one is the option's expiry. */
 const option =
   (type) =>
-  (strike, premium, ends = [], more = {}) =>
-    entry(type, { strike, premium, outcomes: typeof ends === 'string' ? [outcome(ends)] : ends, ...more });
+  (strike, premium, ends = [], more = {}) => {
+    const given = typeof ends === 'string' ? [outcome(ends)] : ends;
+    const expiry = given.find(({ kind }) => kind === 'open')?.date ?? null;
+    const outcomes = given.map((each) => (each.kind === 'open' ? { ...each, date: null } : each));
+    return entry(type, { strike, premium, outcomes, expiry, ...more });
+  };
 
 export const put = option('put');
 export const call = option('call');
+export const boughtPut = option('boughtPut');
+export const boughtCall = option('boughtCall');
+export const split = (splitFrom, splitTo, more = {}) => entry('split', { splitFrom, splitTo, ...more });
 
 /** Solves a wheel. Its entries get the keys 1, 2, 3 and so on. */
 export const wheel = (entries, inputs = {}) =>

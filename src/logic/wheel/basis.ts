@@ -1,7 +1,8 @@
 import { decimal, given, ZERO, type Decimal } from '../numbers/decimal';
 import { SHARES_PER_CONTRACT } from '../numbers/yields';
-import type { Entry, Outcome, WheelInputs } from './inputs';
-import type { Closing, Row } from './timeline';
+import { contractsAsOpened, count, partsInUse } from './counts';
+import type { WheelInputs } from './inputs';
+import type { Closing, Row } from './rows';
 
 /** What the typed basis contributes, once the shares that a listed put bought are taken out of it. */
 export interface OpeningLot {
@@ -36,41 +37,43 @@ function unmarkedAssignment(rows: readonly Row[]): Closing[] {
     .slice(0, firstCall < 0 ? undefined : firstCall)
     .filter(({ entry }) => entry.type === 'put' && entry.outcomes.length === 0)
     .pop();
-  return row ? row.parts.map((part) => ({ row, part })) : [];
+  return row ? partsInUse(row).map((part) => ({ row, part })) : [];
 }
 
 /** When shares go out before any have come in, they were the typed ones, and no later put bought those. */
-export function heldFromTheStart(
-  entries: readonly {
-    type: Entry['type'];
-    strike: number | string | null;
-    outcomes: readonly Pick<Outcome, 'kind'>[];
-  }[],
-): boolean {
-  const firstMove = entries.find(
-    ({ type, strike, outcomes }) =>
+export function heldFromTheStart(rows: readonly Row[]): boolean {
+  const firstMove = rows.find(
+    ({ entry: { type, strike, outcomes } }) =>
       type === 'purchase' || type === 'sale' || (strike && outcomes.some(({ kind }) => kind === 'assigned')),
-  );
-  return firstMove?.type === 'sale' || firstMove?.type === 'call';
+  )?.entry.type;
+  return firstMove === 'sale' || firstMove === 'call' || firstMove === 'boughtPut';
 }
 
+/** `contracts` is the wheel's own count, each of which stands for a hundred shares at the basis. */
 export function openingLot(
   basis: number,
   kind: WheelInputs['basisKind'],
-  shares: number,
+  contracts: number,
   rows: Row[],
 ): OpeningLot {
-  const settled = heldFromTheStart(rows.map(({ entry }) => entry));
-  const assignments = rows
-    .filter(({ entry }) => entry.type === 'put')
-    .flatMap((row) => row.parts.filter((part) => part.kind === 'assigned').map((part) => ({ row, part })))
-    .filter(({ row, part }) => part.lot !== 'more' && !(settled && row.entry.strike !== null));
+  const shares = contracts * SHARES_PER_CONTRACT;
+  const settled = heldFromTheStart(rows);
+  const puts = rows.filter(({ entry }) => entry.type === 'put');
+  // A put's count never depends on the shares held, so it is known before the ledger is played.
+  for (const row of puts) count(row, contracts, 0);
+  const assignments = puts
+    .flatMap((row) =>
+      partsInUse(row)
+        .filter((part) => part.kind === 'assigned')
+        .map((part) => ({ row, part })),
+    )
+    .filter(({ row, part }) => part.outcome.lot !== 'more' && !(settled && row.entry.strike !== null));
 
   let unexplained = shares;
   let premiumInBasis: Decimal | null = ZERO;
   const putsInBasis = new Set<Row>();
   const explain = ({ row, part }: Closing) => {
-    const covered = Math.min(unexplained, part.contracts * SHARES_PER_CONTRACT);
+    const covered = Math.min(unexplained, contractsAsOpened(part) * SHARES_PER_CONTRACT);
     unexplained -= covered;
     if (kind === 'broker' && covered > 0) {
       putsInBasis.add(row);
@@ -82,14 +85,14 @@ export function openingLot(
   };
 
   const priced = assignments.filter(({ row }) => row.entry.strike !== null);
-  const same = priced.filter(({ part }) => part.lot === 'same');
+  const same = priced.filter(({ part }) => part.outcome.lot === 'same');
   let paidByPuts = ZERO;
   for (const closing of same) {
     paidByPuts = paidByPuts.plus(decimal(closing.row.entry.strike!).times(explain(closing)));
   }
   const own = unexplained;
   // Where the wheel's contracts are the put's size, those that were not assigned stand for no shares.
-  if (own === 0 || same.some(({ row }) => row.sold * SHARES_PER_CONTRACT === shares)) {
+  if (own === 0 || same.some(({ row }) => row.contracts === contracts)) {
     return { ...NO_LOT, putsInBasis: [...putsInBasis], sharesFromPuts: shares - own };
   }
   // Shares held now come from the latest assignments.
@@ -104,6 +107,6 @@ export function openingLot(
     putsInBasis: [...putsInBasis],
     sharesFromPuts: shares - own,
     unmarkedPut: unmarked[0]?.row ?? null,
-    questions: priced.filter(({ part }) => part.lot === null),
+    questions: priced.filter(({ part }) => part.outcome.lot === null),
   };
 }

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { call, CALLED_AWAY, entry, outcome, put, wheel, workedWheel } from '../testing/campaigns';
 import { plain } from '../testing/solving';
-import { lastBreakeven, standingAfter } from './standing';
+import { breakevenSeries, eventsOf, ownCash, standingAfter } from './trades';
 
 const figuresOf = ({ result }) => plain(result.figures);
 const figures = (...given) => figuresOf(wheel(...given));
@@ -78,18 +78,24 @@ describe('the worked wheel', () => {
     });
   });
 
-  test('each row has where the campaign stood after it', () => {
-    const { steps } = workedWheel(CALLED_AWAY).result.figures;
-    const history = plain(steps.map(standingAfter));
-    expect(plain(steps.map(lastBreakeven))).toEqual([48.5, 46.2, 45.5, 45.5, 44.4]);
-    expect(history.map(({ value }) => value)).toEqual([-182.6, 46.2, 45.5, 45.5, 992.2]);
-    expect(history.map(({ hasBreakeven }) => hasBreakeven)).toEqual([false, true, true, true, false]);
+  test('each row has its own cash, and the breakeven that it left', () => {
+    const { result } = workedWheel(CALLED_AWAY);
+    const own = result.rows.map((row) => eventsOf(row, result.events));
+    expect(plain(own.map(ownCash))).toEqual([-182.6, 538.7, 137.4, 80, 218.7]);
+    expect(plain(own.map((events) => standingAfter(events).breakeven))).toEqual([
+      null,
+      46.2,
+      45.5,
+      45.5,
+      null,
+    ]);
+    expect(plain(breakevenSeries(result))).toEqual([48.5, 46.2, 46.2, 45.3, 45.5, 45.5, 44.4]);
   });
 
   test('a price adds the unrealized gain, the total and the distance', () => {
     expect(figuresOf(workedWheel('open', { underlyingPrice: 42 }))).toMatchObject({
       unrealized: -1200,
-      totalProfit: -407.8,
+      total: -407.8,
       distance: -2.4,
     });
   });
@@ -149,7 +155,7 @@ describe('shares', () => {
     ];
     expect(figures(entries)).toMatchObject({
       pricePaid: 45,
-      shareGains: 100,
+      books: { shareGains: 100 },
       netProfit: 400,
       breakeven: near((9000 - 2350 - 300) / 150),
       capital: 9000,
@@ -172,7 +178,7 @@ describe('shares', () => {
 
   test('selling the shares from under an open call leaves no limit to the loss', () => {
     const entries = [call(52, 1, 'open'), entry('sale', { price: 51 })];
-    expect(figures(entries, { costBasis: 50 })).toMatchObject({ stage: 'callOpen', maxLoss: 'unlimited' });
+    expect(figures(entries, { costBasis: 50 })).toMatchObject({ stage: 'optionOpen', maxLoss: 'unlimited' });
   });
 });
 

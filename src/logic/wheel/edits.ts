@@ -1,137 +1,114 @@
 import type { CalendarDate } from '../dates/calendarDate';
-import type { Typed } from '../forms/limits';
-import { isCycle, type Entry, type Outcome } from './inputs';
-import type { Part } from './parts';
+import { blankEntry, isOption, type Entry, type EntryType, type Outcome } from './inputs';
+import type { Row } from './rows';
 
-/** Changes to the list of entries as it is typed. None of them alters its argument. */
-export type TypedEntry = Typed<Entry>;
-export type TypedOutcome = Typed<Outcome>;
+// Each edit takes the list of entries and answers with a new one. They serve a form's text and a record's numbers alike.
 
-export const newOutcome = (kind: Outcome['kind']): TypedOutcome => ({
-  kind,
-  date: null,
-  after: null,
-  lot: null,
-  contracts: '',
-  buyback: '',
-  fees: '',
-});
+export type TypedEntry = Entry<string>;
+export type TypedOutcome = Outcome<string>;
 
-/** Counts `after` marks too, so that a deleted entry's key is not handed out again. */
-const latestKey = (entries: readonly TypedEntry[]): number =>
-  Math.max(
-    0,
-    ...entries.flatMap((entry) => [entry.key, ...entry.outcomes.map((outcome) => outcome.after ?? 0)]),
-  );
-
-export const withEntry = (
-  entries: readonly TypedEntry[],
-  type: Entry['type'],
-  filled: Partial<TypedEntry> = {},
-): TypedEntry[] => [
-  ...entries,
-  {
-    key: latestKey(entries) + 1,
-    type,
-    date: null,
-    outcomes: [],
-    premium: '',
-    strike: '',
-    contracts: '',
-    price: '',
-    shares: '',
-    fees: '',
-    ...filled,
-  },
-];
-
-export const withOutcomes = (
-  entries: readonly TypedEntry[],
-  index: number,
-  outcomes: TypedOutcome[],
-): TypedEntry[] => entries.map((entry, at) => (at === index ? { ...entry, outcomes } : entry));
-
-export function withEntryAt(entries: readonly TypedEntry[], entry: TypedEntry, index: number): TypedEntry[] {
-  const others = entries.filter((other) => other.key !== entry.key);
-  return [...others.slice(0, index), entry, ...others.slice(index)];
+/** What an edit is told besides the entries. */
+export interface EditContext<Figure> {
+  blank: Figure;
+  write(count: number): Figure;
+  /** The same entries as the ledger played them, which gives the counts and dates that they follow. */
+  rows: readonly Row[];
+  today: CalendarDate;
 }
 
-/** Puts a deleted entry back, under a new key if one made since has taken its own. */
-export const withEntryRestored = (
-  entries: readonly TypedEntry[],
-  entry: TypedEntry,
+export const AS_NUMBERS = { blank: null as number | null, write: (count: number): number | null => count };
+export const AS_TEXT = { blank: '', write: (count: number): string => String(count) };
+
+/** Counts the outcomes' marks too: after entries 1 and 2 and a closing marked 3, the next entry is 4. */
+export const latestKey = <Figure>(entries: readonly Entry<Figure>[]): number =>
+  entries.reduce(
+    (latest, { key, outcomes }) => Math.max(latest, key, ...outcomes.map(({ after }) => Math.ceil(after))),
+    0,
+  );
+
+export const withEntry = <Figure>(
+  entries: readonly Entry<Figure>[],
+  type: EntryType,
+  blank: Figure,
+  filled: Partial<Entry<Figure>> = {},
+): Entry<Figure>[] => [...entries, { ...blankEntry(latestKey(entries) + 1, type, blank), ...filled }];
+
+export const withChange = <Figure>(
+  entries: readonly Entry<Figure>[],
   index: number,
-): TypedEntry[] =>
-  withEntryAt(
-    entries,
-    entries.some((other) => other.key === entry.key) ? { ...entry, key: latestKey(entries) + 1 } : entry,
+  change: Partial<Entry<Figure>>,
+): Entry<Figure>[] => entries.map((entry, at) => (at === index ? { ...entry, ...change } : entry));
+
+/**
+ * Ends the rolls that an edit has broken up. When the buyback is deleted or set to Open again, the option that
+ * it was rolled into keeps the date and the count that it had from it.
+ */
+export function withBrokenRollsEnded<Figure>(
+  entries: readonly Entry<Figure>[],
+  { rows, blank, write }: EditContext<Figure>,
+): Entry<Figure>[] {
+  const positions = new Map(entries.map(({ key }, at) => [key, at]));
+  const holds = ({ kind, rolledTo }: Outcome<Figure>, at: number) =>
+    kind === 'boughtBack' && (positions.get(rolledTo) ?? -1) > at;
+  const stillRolled = new Set(
+    entries.flatMap(({ outcomes }, at) =>
+      outcomes.filter((each) => holds(each, at)).map(({ rolledTo }) => rolledTo),
+    ),
+  );
+  const wasRolled = new Map(rows.filter((row) => row.rolledFrom).map((row) => [row.entry.key, row]));
+
+  return entries.map((entry, at) => {
+    const outcomes = entry.outcomes.map((each) => (holds(each, at) ? each : { ...each, rolledTo: 0 }));
+    const row = stillRolled.has(entry.key) ? undefined : wasRolled.get(entry.key);
+    if (!row) return { ...entry, outcomes };
+    const contracts =
+      row.countFrom === 'roll' && entry.contracts === blank ? write(row.contracts) : entry.contracts;
+    return { ...entry, outcomes, date: row.date, contracts };
+  });
+}
+
+export const withoutEntry = <Figure>(
+  entries: readonly Entry<Figure>[],
+  index: number,
+  context: EditContext<Figure>,
+) =>
+  withBrokenRollsEnded(
+    entries.filter((_, at) => at !== index),
+    context,
+  );
+
+export function withEntryMoved<Figure>(
+  entries: readonly Entry<Figure>[],
+  from: number,
+  to: number,
+  context: EditContext<Figure>,
+): Entry<Figure>[] {
+  const others = entries.filter((_, at) => at !== from);
+  return withBrokenRollsEnded([...others.slice(0, to), entries[from]!, ...others.slice(to)], context);
+}
+
+/** Where an entry that is dated too early belongs: before the first one that is dated later. */
+export const placeByDate = (rows: readonly Row[], { index, date }: Row): number =>
+  rows.reduce(
+    (place, row) => (date && row.date && row.date > date ? Math.min(place, row.index) : place),
     index,
   );
 
-/** The fee of the latest option trade, offered again for the next. */
-export const usualFee = (entries: readonly TypedEntry[]): string =>
-  entries.filter((entry) => isCycle(entry) && entry.fees !== '').pop()?.fees ?? '';
+export type Fee<Figure> = Pick<Entry<Figure>, 'fees' | 'feeUnit'>;
 
-/** Writes out the count of every outcome but `at`, which then takes the contracts that they leave. */
-function countedExcept(
-  outcomes: readonly TypedOutcome[],
-  at: number,
-  parts: readonly Part[],
-): TypedOutcome[] {
-  const countOf = (index: number | null) =>
-    String(parts.find(({ outcomeIndex }) => outcomeIndex === index)?.contracts ?? '');
-  const rest = parts.find(({ outcomeIndex }) => outcomeIndex === null);
-  return [
-    ...outcomes.map((outcome, index) => ({ ...outcome, contracts: index === at ? '' : countOf(index) })),
-    ...(rest
-      ? [{ ...newOutcome('expired'), date: rest.date, after: rest.after, contracts: countOf(null) }]
-      : []),
-  ];
+/** The fees of the latest option trade, offered again for the next. */
+export function usualFee<Figure>(
+  entries: readonly Entry<Figure>[],
+  blank: Figure,
+  otherwise: Fee<Figure>,
+): Fee<Figure> {
+  const { fees, feeUnit } =
+    entries.filter((entry) => isOption(entry) && entry.fees !== blank).pop() ?? otherwise;
+  return { fees, feeUnit };
 }
 
-/**
- * Closes an open option after everything entered so far. The open outcome stays behind the new one,
- * so that closing only some contracts leaves the rest open. Where the open outcome has a typed count,
- * that takes the entry's `parts`, by which the other outcomes keep the contracts that they have now.
- */
-export function withClosing(
-  entries: readonly TypedEntry[],
-  index: number,
-  at: number,
-  kind: Exclude<Outcome['kind'], 'open'>,
-  today: CalendarDate,
-  parts?: readonly Part[],
-): TypedEntry[] {
-  const typed = entries[index]?.outcomes ?? [];
-  const outcomes = parts && typed[at]?.contracts ? countedExcept(typed, at, parts) : typed;
-  const open = outcomes[at];
-  if (!open) return [...entries];
-  // An assignment entered before the expiry is an early one, whose day is not known.
-  const atExpiry = kind === 'expired' || (kind === 'assigned' && open.date !== null && open.date <= today);
-  const followsItsEntry = index === entries.length - 1 && latestKey(entries) === entries[index]?.key;
-  const closing: TypedOutcome = {
-    ...newOutcome(kind),
-    contracts: open.contracts,
-    date: atExpiry ? open.date : null,
-    after: followsItsEntry ? null : latestKey(entries) + 1,
-    fees: kind === 'boughtBack' ? usualFee(entries) : '',
-  };
-  const rest = open.contracts === '' ? [open] : [];
-  return withOutcomes(entries, index, [
-    ...outcomes.slice(0, at),
-    closing,
-    ...rest,
-    ...outcomes.slice(at + 1),
-  ]);
-}
-
-/** The latest date among some entries and their outcomes, leaving out the outcome being dated. */
-export const latestDate = (entries: readonly TypedEntry[], except?: TypedOutcome): string | null =>
-  entries
-    .flatMap(({ date, outcomes }) => [
-      date,
-      ...outcomes.map((outcome) => (outcome === except ? null : outcome.date)),
-    ])
-    .filter((date) => date !== null)
-    .sort()
-    .pop() ?? null;
+/** The latest day on which something happened in these rows. An expiry that is still to come is none. */
+export const latestDate = (rows: readonly Row[]): CalendarDate | null =>
+  rows
+    .flatMap(({ date, parts }) => [date, ...parts.map((part) => (part.contracts > 0 ? part.date : null))])
+    .reduce((latest, date) => (date && (!latest || date > latest) ? date : latest), null);

@@ -1,44 +1,43 @@
-import { SHARES_PER_CONTRACT } from '../numbers/yields';
+import type { CalendarDate } from '../dates/calendarDate';
+import { freeContracts } from './books';
 import type { WheelResult } from './calculator';
-import { usualFee, type TypedEntry, newOutcome } from './edits';
-import type { Entry } from './inputs';
-import type { Closing } from './timeline';
+import { latestDate, type Fee, type TypedEntry } from './edits';
+import { blankOutcome, isOption, type EntryType, type WheelInputs } from './inputs';
+
+/** The entries that a user can make. */
+export type StepType = Exclude<EntryType, 'event'>;
+
+const COMMON: StepType[] = ['put', 'purchase', 'dividend'];
+export const RARE_STEPS: StepType[] = ['boughtPut', 'boughtCall', 'cash', 'split'];
 
 /** What can be done next, from the state that the wheel is in. */
-export function nextSteps({ rows, books }: Pick<WheelResult, 'rows' | 'books'>) {
-  const open: Closing[] = rows.flatMap((row) =>
-    row.parts.filter((part) => part.kind === 'open').map((part) => ({ row, part })),
-  );
-  const freeContracts = Math.floor((books.shares - books.callShares) / SHARES_PER_CONTRACT);
-  const likely: Entry['type'][] =
-    books.shares > 0
-      ? [...(freeContracts > 0 ? (['call'] as const) : []), 'dividend', 'sale']
-      : open.length > 0
-        ? []
-        : ['put'];
-  const others = (['put', 'purchase', 'dividend'] as const).filter(
-    (type) => !likely.includes(type) && (type !== 'dividend' || rows.length > 0),
-  );
-  return { open, likely, others, freeContracts, shares: books.shares };
+export function nextSteps({ rows, books, open }: Pick<WheelResult, 'rows' | 'books' | 'open'>) {
+  const holding: StepType[] = freeContracts(books) > 0 ? ['call', 'dividend', 'sale'] : ['dividend', 'sale'];
+  const likely: StepType[] = books.shares > 0 ? holding : open.length > 0 ? [] : ['put'];
+  const others = COMMON.filter((type) => !likely.includes(type) && (type !== 'dividend' || rows.length > 0));
+  return { likely, others, rare: likely.includes('call') ? RARE_STEPS : [...RARE_STEPS, 'call' as const] };
 }
 
-type NextSteps = ReturnType<typeof nextSteps>;
+/** A broker's basis already holds the first put's premium, which as a call's would count twice. */
+export const quickCycleType = ({ basisKind, cycles }: WheelInputs, { books }: WheelResult): 'put' | 'call' =>
+  books.shares > 0 && !(basisKind === 'broker' && cycles.length === 0) ? 'call' : 'put';
 
-/** A count is left blank where it is the wheel's own, so that it follows a later change of that. */
-export const countText = (contracts: number, wheelContracts: number | null): string =>
-  contracts === wheelContracts ? '' : String(contracts);
-
-/** What a new entry starts with. */
+/** What a new entry starts with. Its counts stay blank, so that they follow the ledger. */
 export function prefill(
-  type: Entry['type'],
-  entries: readonly TypedEntry[],
-  { open, freeContracts, shares }: Pick<NextSteps, 'freeContracts' | 'shares'> & { open: readonly unknown[] },
-  wheelContracts: number | null,
+  type: StepType,
+  { underlyingPrice }: WheelInputs,
+  fee: Fee<string>,
 ): Partial<TypedEntry> {
-  if (type === 'put' || type === 'call') {
-    const contracts = type === 'call' ? countText(freeContracts, wheelContracts) : '';
-    return { contracts, fees: usualFee(entries), outcomes: [newOutcome('open')] };
-  }
-  // An open option may change the shares held, and its outcome could be entered as coming first.
-  return type === 'dividend' && open.length > 0 && shares > 0 ? { shares: String(shares) } : {};
+  if (type === 'split') return { priceBefore: underlyingPrice ?? 0 };
+  return isOption({ type }) ? { ...fee, sizedBy: 'shares', outcomes: [blankOutcome('open', '')] } : {};
+}
+
+/** A step in a saved wheel that goes by dates is taken to be today's. */
+export function dateOfNewStep(
+  { rows }: WheelResult,
+  saved: boolean,
+  today: CalendarDate,
+): CalendarDate | null {
+  const latest = latestDate(rows);
+  return saved && latest !== null && latest <= today ? today : null;
 }

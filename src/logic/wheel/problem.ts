@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 
 export type WheelProblem =
-  | { code: 'tooManyCycles' | 'tooManyEntries'; max: number }
+  | { code: 'tooManyEntries'; max: number }
   | { code: 'tooManyClosed'; closed: number; sold: number }
   | { code: 'tooFewShares'; needed: number; held: number }
   | { code: 'dividendWithoutShares' | 'basisBelowAssigned' }

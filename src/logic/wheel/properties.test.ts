@@ -29,11 +29,15 @@ test('selling all shares at the all-in breakeven makes the cash zero', () => {
   );
 });
 
-test('the total profit at a price is the cash plus the shares’ worth, and selling them realizes it', () => {
+test('the total is the cash and the shares’ worth, less what open options are in the money by', () => {
   fc.assert(
     fc.property(withShares, whole(1, 9000), ({ entries, account }, price) => {
       const worth = (account.cash + account.shares * price) / 100;
-      expect(figuresOf(entries, { underlyingPrice: price / 100 }).totalProfit.toNumber()).toBe(worth);
+      const owed = account.open.reduce((sum, each) => sum + each.units * intrinsic(each, price / 100), 0);
+      expect(figuresOf(entries, { underlyingPrice: price / 100 }).total.toNumber()).toBeCloseTo(
+        worth - owed,
+        6,
+      );
       expect(figuresOf([...entries, entry('sale', { price: price / 100 })]).netProfit.toNumber()).toBe(worth);
     }),
     SEEDED,
@@ -61,7 +65,7 @@ test('splitting an outcome in two changes nothing', () => {
       ? [1, outcome.contracts - 1].map((contracts) => ({ ...outcome, contracts }))
       : outcome;
   const summary = (entries, underlyingPrice) => {
-    const { lines, risk, ...figures } = plain(figuresOf(entries, { underlyingPrice }));
+    const { risk, plan, ...figures } = plain(figuresOf(entries, { underlyingPrice }));
     // Average cost is a quotient, whose 20th decimal depends on the steps taken.
     return JSON.stringify([figures, risk?.breakevens], (_, value) =>
       typeof value === 'number' ? Math.round(value * 1e9) : value,

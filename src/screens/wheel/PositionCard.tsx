@@ -1,13 +1,14 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 
 import { Card } from '@/components/layout/Card';
 import { LineItem } from '@/components/results/LineItem';
 import { format } from '@/state/format';
-import { positionLines, type WheelAnswer } from '@/wording/wheel/report';
+import type { WheelAnswer } from '@/wording/wheel/figures';
+import { positionLines } from '@/wording/wheel/position';
 import { WHEEL } from '@/wording/wheel/screen';
 
-export function PositionCard({ answer }: { answer: WheelAnswer | null }) {
-  const lines = positionLines(useDeferredValue(answer), format);
+export const PositionCard = memo(function PositionCard({ answer }: { answer: WheelAnswer | null }) {
+  const lines = positionLines(answer, format);
   return (
     <Card heading={WHEEL.position}>
       {lines.map((line) => (
@@ -15,4 +16,4 @@ export function PositionCard({ answer }: { answer: WheelAnswer | null }) {
       ))}
     </Card>
   );
-}
+});

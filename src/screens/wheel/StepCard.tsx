@@ -1,17 +1,16 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 
 import { StepChart } from '@/components/charts/StepChart';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/useCardWidth';
 import { format } from '@/state/format';
-import type { WheelAnswer } from '@/wording/wheel/report';
+import type { WheelAnswer } from '@/wording/wheel/figures';
 import { WHEEL } from '@/wording/wheel/screen';
 import { breakevenSteps } from '@/wording/wheel/steps';
 
-export function StepCard({ answer }: { answer: WheelAnswer | null }) {
+export const StepCard = memo(function StepCard({ answer }: { answer: WheelAnswer | null }) {
   const width = useCardWidth();
-  const drawn = useDeferredValue(answer);
-  const steps = drawn && breakevenSteps(drawn, format);
+  const steps = answer && breakevenSteps(answer, format);
   return (
     steps && (
       <Card heading={WHEEL.stepChart}>
@@ -19,4 +18,4 @@ export function StepCard({ answer }: { answer: WheelAnswer | null }) {
       </Card>
     )
   );
-}
+});

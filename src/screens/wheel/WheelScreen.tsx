@@ -1,105 +1,76 @@
-import { RiskChart } from '@/components/charts/RiskChart';
-import { StepChart } from '@/components/charts/StepChart';
-import { Card } from '@/components/layout/Card';
-import { wheelCalculator } from '@/logic/wheel/calculator';
+import { useDeferredValue, useMemo } from 'react';
+
+import { Notice } from '@/components/feedback/Notice';
+import { playWheel, wheelCalculator } from '@/logic/wheel/calculator';
 import { format } from '@/state/format';
-import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
 import { wheelBreakdown } from '@/wording/wheel/breakdown';
-import { wheelReport, wheelTrade, type WheelAnswer } from '@/wording/wheel/report';
-import {
-  BASIS_KINDS,
-  brokerBasisNote,
-  sameSharesNote,
-  WHEEL,
-  WHEEL_FIELDS,
-  WHEEL_HELP,
-} from '@/wording/wheel/screen';
-import { breakevenSteps } from '@/wording/wheel/steps';
+import { KEEPING } from '@/wording/wheel/keeping';
+import { wheelReport } from '@/wording/wheel/report';
+import { WHEEL_HELP, wheelTitle } from '@/wording/wheel/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
-import { ChoiceField } from '../calculator/ChoiceField';
-import { FieldNote } from '../calculator/FieldNote';
-import { NumberRow } from '../calculator/NumberRow';
-import { priceSource } from '../calculator/priceSource';
-import { RiskCard } from '../calculator/RiskCard';
-import { SHARED_CHART_WIDTH, type Shared } from '../calculator/ShareCard';
-import { TickerRow } from '../calculator/TickerRow';
 import { useCalculator } from '../calculator/useCalculator';
-import { PlanCard } from './PlanCard';
-import { PositionCard } from './PositionCard';
+import { KeepingNotice } from './KeepingNotice';
+import { sharedWheel } from './shared';
 import { EntrySheet } from './sheet/EntrySheet';
-import { StepCard } from './StepCard';
-import { Timeline } from './Timeline';
-import { useTimeline } from './useTimeline';
+import { useSteps, type WheelSession } from './useSteps';
+import { duplicateWheel, newWheel } from './wheelActions';
+import { WheelBody, type Played } from './WheelBody';
 
-async function shared(answer: WheelAnswer): Promise<Shared> {
-  const steps = breakevenSteps(answer, format);
-  const risk = answer.result.figures?.risk;
-  return {
-    title: withTicker(WHEEL.title, answer.inputs.ticker),
-    trade: wheelTrade(answer, format),
-    chart: (
-      <>
-        {steps && <StepChart steps={steps} format={format} width={SHARED_CHART_WIDTH} />}
-        {risk && <RiskChart risk={risk} format={format} width={SHARED_CHART_WIDTH} />}
-      </>
-    ),
-    source: await priceSource(answer.inputs),
-  };
+function usePlayed({ inputs, answer, problems }: WheelSession): Played {
+  return useMemo(() => {
+    const result = answer?.result ?? { ...playWheel(inputs).result, figures: null, breakeven: null };
+    return { inputs, answer, problems, result };
+  }, [inputs, answer, problems]);
 }
+
+/** Whether two states have the same fields and buttons, which are named after the entries' places. */
+const sameEntries = ({ inputs: { cycles: a } }: Played, { inputs: { cycles: b } }: Played) =>
+  a.length === b.length &&
+  a.every((entry, at) => {
+    const other = b[at]!;
+    return entry.key === other.key && entry.outcomes.length === other.outcomes.length;
+  });
 
 export function WheelScreen() {
   const session = useCalculator('wheel', wheelCalculator);
-  const timeline = useTimeline(session);
-  const { values, answer } = session;
-  const figures = answer?.result.figures;
-  const report = wheelReport(answer, format);
-  const lot = values.costBasis === '' ? undefined : answer?.result.lot;
-  const planning = answer ? Boolean(figures?.plan) : values.nextStrike !== '' || values.nextPremium !== '';
+  const { draftId, recordId, inputs, answer } = session;
+  const played = usePlayed(session);
+  const { journal, steps, editing, addedKey } = useSteps(session, played.result);
+  const canUndo = journal.useJournal((state) => state.steps.length > 0);
+  // A field shows its own text, so on a key all else can follow the result card. A change of entries cannot wait.
+  const before = useDeferredValue(played);
+
+  const actions = useMemo(() => {
+    const undo = { name: 'undoStep', label: KEEPING.undo, disabled: !canUndo, onPress: journal.undo };
+    const fresh = { name: 'newWheel', label: KEEPING.newWheel, onPress: () => void newWheel(draftId) };
+    const duplicate = {
+      name: 'duplicate',
+      label: KEEPING.duplicate,
+      onPress: () => void duplicateWheel(draftId),
+    };
+    return recordId ? [undo, duplicate, fresh] : [undo, fresh];
+  }, [canUndo, draftId, journal, recordId]);
 
   return (
     <CalculatorPage
-      title={WHEEL.title}
+      title={wheelTitle(inputs.ticker)}
       help={WHEEL_HELP}
       session={session}
-      report={report}
+      report={wheelReport(answer, format)}
       breakdown={(valid) => wheelBreakdown(valid, format)}
-      share={shared}>
-      <Card rows>
-        <NumberRow path="costBasis" {...WHEEL_FIELDS.costBasis} placeholder={WHEEL.basisPlaceholder}>
-          {values.costBasis !== '' && <ChoiceField path="basisKind" underRow {...BASIS_KINDS} />}
-          {lot && values.basisKind === 'broker' && (
-            <FieldNote text={brokerBasisNote(lot)} testID="result-brokerBasis" />
-          )}
-          {lot && lot.sharesFromPuts > 0 && (
-            <FieldNote text={sameSharesNote(lot, format)} testID="result-sameShares" />
-          )}
-        </NumberRow>
-        <NumberRow path="contracts" {...WHEEL_FIELDS.contracts} />
-      </Card>
-      <Timeline session={session} {...timeline} />
-      <Card rows heading={WHEEL.campaign}>
-        <TickerRow />
-        <NumberRow path="underlyingPrice" {...FIELDS.underlyingPrice} placeholder={CALCULATOR.optional} />
-        <NumberRow
-          path="dte"
-          {...WHEEL_FIELDS.dte}
-          placeholder={figures?.datedDays ? format.number(figures.datedDays) : CALCULATOR.optional}
-        />
-        <NumberRow path="fees" {...WHEEL_FIELDS.fees} placeholder={CALCULATOR.none} />
-      </Card>
-      <PositionCard answer={answer} />
-      {planning && <PlanCard plan={figures?.plan} />}
-      <StepCard answer={answer} />
-      {figures?.stage !== 'closed' && <RiskCard risk={figures?.risk ?? null} />}
-      {timeline.editing && (
-        <EntrySheet
-          values={values}
-          editing={timeline.editing}
-          headline={report.headline}
-          actions={timeline.actions}
-        />
-      )}
+      share={sharedWheel}
+      {...{ actions, keepsItself: recordId !== null }}>
+      {recordId && <KeepingNotice draftId={draftId} inputs={inputs} />}
+      {inputs.counted === false && <Notice tone="secondary" text={KEEPING.whatIf} testID="result-whatIf" />}
+      <WheelBody
+        played={sameEntries(before, played) ? before : played}
+        recordId={recordId}
+        editing={editing}
+        addedKey={addedKey}
+        steps={steps}
+      />
+      {editing && <EntrySheet played={played} values={session.values} editing={editing} steps={steps} />}
     </CalculatorPage>
   );
 }

@@ -3,6 +3,7 @@ const FIRST_OUTCOME: Record<string, string> = {
   contracts: 'outcomeContracts',
   date: 'closeDate',
   fees: 'closeFees',
+  feeUnit: 'closeFeeUnit',
 };
 
 /** A field's name in test ids: those of a cycle's first outcome read as the cycle's own. */

@@ -3,12 +3,13 @@ import { test } from 'vitest';
 
 import { entry, outcome, wheel } from '@/logic/testing/campaigns';
 import { US } from '@/logic/testing/solving';
-import { WHEEL_LIMITS } from '@/logic/wheel/inputs';
+import { ENTRY_TYPES, WHEEL_LIMITS } from '@/logic/wheel/inputs';
 
 import { anyFields, chartOf, expectSound, oneOf } from '../testing/anyInput';
 import { wheelBreakdown } from './breakdown';
 import { planLines } from './plan';
-import { wheelReport, wheelTrade } from './report';
+import { wheelTrade } from './position';
+import { wheelReport } from './report';
 import { breakevenSteps } from './steps';
 
 test('any input gives messages or sound words', () => {
@@ -16,10 +17,10 @@ test('any input gives messages or sound words', () => {
     kind: oneOf('open', 'expired', 'boughtBack', 'assigned'),
     contracts: oneOf(null, 1),
     lot: oneOf('same', 'more'),
-    after: oneOf(null, 2, 4),
+    after: oneOf(0, 2, 4),
   }).map((given) => outcome(given.kind, given));
   const entries = anyFields(WHEEL_LIMITS.cycles[0], {
-    type: oneOf('put', 'call', 'dividend', 'purchase', 'sale'),
+    type: oneOf('put', 'call', ...ENTRY_TYPES),
     date: oneOf(null, null, '2026-01-05'),
     outcomes: fc.array(outcomes, { maxLength: 2 }),
   }).map((given) => entry(given.type, given));

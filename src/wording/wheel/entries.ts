@@ -1,73 +1,108 @@
 import type { Format } from '@/logic/numbers/format';
-import type { TypedEntry, TypedOutcome } from '@/logic/wheel/edits';
-import { isCycle, type Entry } from '@/logic/wheel/inputs';
-import type { Need } from '@/logic/wheel/ledger';
-import { standingAfter, type Step } from '@/logic/wheel/standing';
-import type { Closing } from '@/logic/wheel/timeline';
+import { isBought, isOption, type EntryType, type OutcomeKind } from '@/logic/wheel/inputs';
+import type { StepType } from '@/logic/wheel/nextSteps';
+import type { Row } from '@/logic/wheel/rows';
 
 import { counted } from '../counts';
-import { writtenDay } from '../dates';
-import { present } from '../report';
 
-export const ENTRY_NAMES: Record<Entry['type'], string> = {
+export const ENTRY_NAMES: Record<EntryType, string> = {
   put: 'Put',
   call: 'Call',
+  boughtPut: 'Bought put',
+  boughtCall: 'Bought call',
   dividend: 'Dividend',
   purchase: 'Bought shares',
   sale: 'Sold shares',
+  split: 'Split',
+  cash: 'Other cash',
+  event: 'Not modelled',
 };
 
 export const CYCLE_TYPES = (['put', 'call'] as const).map((value) => ({ value, label: ENTRY_NAMES[value] }));
 
-export const STEPS = {
-  addCycle: 'Add cycle',
-  expired: 'Expired',
-  boughtBack: 'Buy back',
-  roll: 'Roll',
-  assigned: 'Assigned',
-  put: 'Sell a put',
-  call: 'Sell a call',
-  dividend: 'Dividend',
-  sale: 'Sell shares',
-  purchase: 'Buy shares',
-  markedExpired: 'Marked as expired',
+/** Each step's label, and its name in test ids. */
+export const STEPS: Record<StepType, { label: string; name: string }> = {
+  put: { label: 'Sell a put', name: 'sellPut' },
+  call: { label: 'Sell a call', name: 'sellCall' },
+  dividend: { label: 'Dividend', name: 'dividend' },
+  sale: { label: 'Sell shares', name: 'sellShares' },
+  purchase: { label: 'Buy shares', name: 'buyShares' },
+  boughtPut: { label: 'Buy a put', name: 'buyPut' },
+  boughtCall: { label: 'Buy a call', name: 'buyCall' },
+  cash: { label: 'Other cash', name: 'otherCash' },
+  split: { label: 'Split', name: 'split' },
 };
 
-export const ENTRY_ACTIONS = { moveUp: 'Move up', moveDown: 'Move down', delete: 'Delete this entry' };
+export const OPTION_STEPS = {
+  sold: { expired: 'Expired', boughtBack: 'Buy back', roll: 'Roll', assigned: 'Assigned' },
+  bought: { expired: 'Expired', boughtBack: 'Sell', roll: 'Roll', assigned: 'Exercised' },
+};
+
+export const ENTRY_ACTIONS = {
+  moveUp: 'Move up',
+  moveDown: 'Move down',
+  moveToDate: 'Move it to its date',
+  delete: 'Delete this entry',
+};
 
 export const ENTRY_FIELDS = {
   dividend: { label: 'Dividend', hint: '$ per share' },
+  dividendTotal: { label: 'Or its total', hint: '$ in all' },
   price: { label: 'Price', hint: '$ per share' },
   shares: { label: 'Shares' },
+  amount: { label: 'Amount', hint: '$, minus if paid' },
+  splitFrom: { label: 'Old shares' },
+  splitTo: { label: 'Became', hint: 'New shares' },
   buyback: { label: 'Buyback cost', hint: '$ per share' },
-  allHeld: 'All held',
+  soldAt: { label: 'Sold at', hint: '$ per share' },
   perShare: 'Per share',
 };
+
+export const ENTRY_NOTES: Partial<Record<EntryType, string>> = {
+  dividend: 'For a reinvested dividend, also add the shares that it bought.',
+  cash: 'Tax withheld, lending income or cash in lieu. It counts like a dividend.',
+  split: 'For 2 for 1, one old share became two. For 1 for 8, eight became one. Open options follow.',
+  boughtPut: 'Its cost goes into the breakeven. It is not a cycle.',
+  boughtCall: 'Its cost goes into the breakeven. It is not a cycle.',
+};
+
+export const FEES = {
+  label: 'Fees',
+  hints: { total: '$, minus for a rebate', perContract: '$ per contract' },
+  unit: {
+    label: 'What the fees are',
+    options: [
+      { value: 'total', label: 'Total' },
+      { value: 'perContract', label: 'Per contract' },
+    ],
+  },
+} as const;
 
 export const DATES = {
   date: 'Date',
   sold: 'Sold on',
-  expires: 'Expires on',
+  bought: 'Bought on',
+  expires: 'Expiry',
   closed: 'Closed on',
   rolled: 'Rolled on',
-  add: 'Add a date',
-  today: 'Today',
-  yesterday: 'Yesterday',
-  none: 'No date',
 };
+
+export const openedLabel = (entry: { type: EntryType }): string =>
+  !isOption(entry) ? DATES.date : isBought(entry) ? DATES.bought : DATES.sold;
 
 export const OUTCOME = {
   heading: 'Outcome',
-  options: [
-    { value: 'open', label: 'Open' },
-    { value: 'expired', label: 'Expired' },
-    { value: 'boughtBack', label: 'Bought back' },
-    { value: 'assigned', label: 'Assigned' },
-  ],
-  none: 'With no outcome, a cycle counts as expired.',
-  rollClose: 'Buy back',
-  rollOpen: 'Sell the next',
-} as const;
+  none: 'With no outcome, an option counts as expired.',
+  rollClose: 'Close this one',
+  rollOpen: 'Open the next',
+};
+
+export const outcomeOptions = (bought: boolean): { value: OutcomeKind; label: string }[] => [
+  { value: 'open', label: 'Open' },
+  { value: 'expired', label: 'Expired' },
+  { value: 'boughtBack', label: bought ? 'Sold' : 'Bought back' },
+  { value: 'assigned', label: bought ? 'Exercised' : 'Assigned' },
+];
 
 export const OVERLAP = {
   label: 'When it closed',
@@ -85,77 +120,32 @@ export const LOT = {
   ],
 } as const;
 
-export const NEEDS: Record<Need, string | null> = {
-  // These two stand in place of the row's breakeven, so that the list keeps still as they are typed.
-  premium: null,
-  price: null,
-  strike: 'Add the strike, so that this counts.',
-  buyback: 'Add the buyback cost.',
-  shares: 'Add the number of shares.',
-  cover: 'There are not enough shares to cover this call.',
-  uncovers: 'This leaves an open call without shares to cover it.',
-  lot: LOT.label,
-};
+export const splitPriceQuestion = (price: number, format: Format) =>
+  ({
+    label: `The wheel’s price of ${format.exact(price)} is from`,
+    options: [
+      { value: 'before', label: 'Before the split' },
+      { value: 'after', label: 'After it' },
+    ],
+  }) as const;
 
-export const entryTitle = (index: number, type: Entry['type']): string =>
-  `${index + 1}. ${ENTRY_NAMES[type]}`;
-export const stepTitle = (step: 'roll' | 'assigned' | 'boughtBack', index: number): string =>
-  `${index + 1}. ${STEPS[step]}`;
-export const allText = (contracts: number, format: Format): string => `All ${format.number(contracts)}`;
-
-export const entryLabels = (index: number, type: Entry['type']) => ({
-  type: `Entry ${index + 1}, type`,
-  amount: `Entry ${index + 1}, ${isCycle({ type }) ? 'premium' : ENTRY_NAMES[type].toLowerCase()}, $ per share`,
-  details: `Entry ${index + 1}, details`,
-});
-
-export const entryDeletedText = (index: number): string => `Entry ${index + 1} deleted`;
+export const entryTitle = (index: number, name: string): string => `${index + 1}. ${name}`;
+export const allText = (count: number, format: Format): string => `All ${format.number(count)}`;
 export const restHeading = (contracts: number, format: Format): string =>
   `The other ${counted(contracts, 'contract', format)}`;
 
-export const openOptionText = ({ row, part }: Closing, format: Format): string =>
-  present(
-    `Entry ${row.index + 1} is open: ${format.number(part.contracts)} ×`,
-    row.entry.strike && format.number(row.entry.strike),
-    row.entry.type,
-  ).join(' ');
+const FOLLOWS: Record<Row['countFrom'], string | undefined> = {
+  typed: undefined,
+  wheel: 'As the wheel’s',
+  shares: 'On the free shares',
+  roll: 'As many as closed',
+};
 
-function outcomeText({ kind, contracts, buyback, date }: TypedOutcome, type: Entry['type']): string {
-  const verb = {
-    open: date ? 'open until' : 'open',
-    expired: 'expired',
-    boughtBack: 'bought back',
-    assigned: type === 'call' ? 'called away' : 'assigned',
-  };
-  return present(
-    contracts,
-    verb[kind],
-    date && writtenDay(date),
-    kind === 'boughtBack' && buyback && `at ${buyback}`,
-  ).join(' ');
-}
+/** Says what a count that is left blank follows. */
+export const contractsHint = ({ countFrom }: Row): string | undefined => FOLLOWS[countFrom];
 
-/** An entry's details in one line, as they are typed. `outcomes` are those that cover any contracts. */
-export const entrySummary = (index: number, entry: TypedEntry, outcomes: readonly TypedOutcome[]): string =>
-  present(
-    `#${index + 1}`,
-    entry.date && writtenDay(entry.date),
-    isCycle(entry)
-      ? present(
-          entry.contracts && `${entry.contracts} ×`,
-          entry.strike ? `${entry.strike} ${entry.type}` : entry.contracts && entry.type,
-        ).join(' ')
-      : entry.shares && `${entry.shares} shares`,
-    ...outcomes.map((outcome) => outcomeText(outcome, entry.type)),
-  ).join(' · ');
-
-/** Where the campaign stood after an entry. */
-export function standingText(step: Step | undefined, format: Format, need?: Need): string {
-  if (need === 'premium' || need === 'price') return `Needs its ${need === 'price' ? 'amount' : need}`;
-  const standing = step && standingAfter(step);
-  if (!standing?.value) return '';
-  const { stage, value, hasBreakeven } = standing;
-  if (!hasBreakeven) return `Result ${format.change(value)}`;
-  if (value.lte(0)) return 'Cost recovered';
-  return `${stage === 'putOpen' ? 'If assigned' : 'Breakeven'} ${format.money(value)}`;
-}
+export const entryLabels = (index: number) => ({
+  type: `Entry ${index + 1}, type`,
+  premium: `Entry ${index + 1}, premium, $ per share`,
+  details: `Entry ${index + 1}, details`,
+});

@@ -5,8 +5,8 @@ import { writtenDate } from '../dates';
 import type { ProblemWords } from '../problemWords';
 
 export const WHEEL_PROBLEMS: ProblemWords<WheelProblem> = {
-  tooManyCycles: ({ max }) => `A wheel holds up to ${max} cycles. Delete this one or another.`,
-  tooManyEntries: ({ max }) => `A wheel holds up to ${max} entries. Delete this one or another.`,
+  tooManyEntries: ({ max }, format) =>
+    `A campaign holds up to ${format.number(max)} entries. Delete this one or another.`,
   tooManyClosed: ({ closed, sold }, format) =>
     `This closes ${counted(closed, 'contract', format)}, more than the ${format.number(sold)} open.`,
   tooFewShares: ({ needed, held }, format) =>

@@ -7,9 +7,9 @@ import { SEEDED, US } from '@/logic/testing/solving';
 
 import { shown, worked } from '../testing/shown';
 import { wheelBreakdown } from './breakdown';
-import { standingText } from './entries';
 import { lockedLossText } from './plan';
-import { positionLines, wheelReport } from './report';
+import { positionLines } from './position';
+import { wheelReport } from './report';
 import { brokerBasisNote } from './screen';
 
 const report = (answer) => wheelReport(answer, US);
@@ -38,7 +38,6 @@ test('a closed wheel leads with its result and has no breakeven', () => {
 test('an open put’s breakeven is labelled as if assigned', () => {
   const answer = wheel([put(50, 1.5, 'open')]);
   expect(report(answer).headline).toMatchObject({ label: 'Breakeven if assigned', value: '$48.50' });
-  expect(standingText(answer.result.figures.steps[0], US)).toBe('If assigned $48.50');
 });
 
 test.each([
@@ -95,7 +94,11 @@ describe('an open option that is in the money', () => {
 
   test('caps the result at the current price', () => {
     const at = (underlyingPrice) => wheel([call(52, 1, 'open')], { costBasis: 50, underlyingPrice });
-    expect([line(at(60), 'atExpiry').value, line(at(51), 'atExpiry')]).toEqual(['+$300.00', undefined]);
+    expect([report(at(60)).headline.value, line(at(60), 'inTheMoney').value]).toEqual([
+      '$300.00',
+      '−$800.00',
+    ]);
+    expect([report(at(51)).headline.value, line(at(51), 'inTheMoney')]).toEqual(['$200.00', undefined]);
   });
 
   test('moves the price at which losses begin', () => {

@@ -6,13 +6,20 @@ import type { Help } from '../report';
 export const WHEEL = {
   title: 'The wheel',
   whenUsed: 'Sell puts, take the shares, sell calls, repeat',
-  timeline: 'Timeline',
-  emptyTimeline: 'Add each premium as a cycle, or start with the put that you sold.',
-  campaign: 'Price, days and fees',
+  price: 'Ticker and price',
+  whole: 'The whole wheel',
+  import: 'Import a broker’s file',
+  income: 'Income by month',
+  allWheels: 'My wheels',
   position: 'The position now',
-  stepChart: 'Breakeven, entry by entry',
+  stepChart: 'Breakeven, step by step',
   basisPlaceholder: 'If any',
 };
+
+export const wheelTitle = (ticker: string | null): string => ticker?.trim().toUpperCase() || WHEEL.title;
+
+export const splitPriceNote = (price: number, format: Format): string =>
+  `This is from before the split, and counts as ${format.money(price)}.`;
 
 export const WHEEL_FIELDS = {
   costBasis: { label: 'Cost basis', hint: '$ per share' },
@@ -46,12 +53,20 @@ export function sameSharesNote({ shares, sharesFromPuts }: OpeningLot, format: F
 
 export const WHEEL_HELP: Help[] = [
   {
+    heading: 'Total, net profit and realized',
+    text: 'The total is where the whole campaign stands at the price: the net profit, plus the gain or loss on the shares that you hold, less what your open options are in the money by. Net profit is the cash side alone, with open options taken as expiring worthless. Realized leaves the open options out.',
+  },
+  {
     heading: 'Adjusted breakeven',
     text: 'The price at which selling your shares leaves the whole campaign at zero: what you paid for shares, less what you received for shares and premiums, plus what you paid to buy options back, over the shares that you hold. The all-in breakeven also counts fees and dividends.',
   },
   {
     heading: 'Quick or detailed',
     text: 'For a quick answer, type the cost basis and add a cycle for each premium. For a real campaign, start with “Sell a put” and take the next step each time that something happens. Dates are optional; with them, you get the annualized yield.',
+  },
+  {
+    heading: 'Saving and what-ifs',
+    text: 'Save a wheel once, and it keeps every later step by itself; Undo takes them back one by one. To try something out, use Duplicate: the copy counts in no totals.',
   },
   {
     heading: 'Your broker’s basis',

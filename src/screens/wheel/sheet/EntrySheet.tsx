@@ -1,43 +1,77 @@
+import { Notice } from '@/components/feedback/Notice';
 import { Sheet } from '@/components/layout/Sheet';
 import { SlimResult } from '@/components/results/SlimResult';
-import type { Typed } from '@/logic/forms/limits';
-import type { WheelInputs } from '@/logic/wheel/inputs';
-import type { Figure } from '@/wording/report';
-import { entryTitle, stepTitle } from '@/wording/wheel/entries';
+import { entryIndexOf } from '@/logic/wheel/folding';
+import { isBought } from '@/logic/wheel/inputs';
+import { format } from '@/state/format';
+import { problemText } from '@/wording/problems';
+import { ENTRY_NAMES, entryTitle, OPTION_STEPS } from '@/wording/wheel/entries';
+import { wheelReport } from '@/wording/wheel/report';
+import { rollFigures } from '@/wording/wheel/roll';
+import { elsewhereText } from '@/wording/wheel/timeline';
 
-import type { Editing, TimelineActions } from '../useTimeline';
+import type { WheelValues } from '../journal';
+import type { Editing, Steps } from '../useSteps';
+import type { Played } from '../WheelBody';
 import { OutcomeFields } from './OutcomeFields';
+import { entriesInSheet, rowAt, type EntryPlace } from './place';
 import { RollFields } from './RollFields';
 import { WholeEntry } from './WholeEntry';
 
 interface Props {
-  values: Typed<WheelInputs>;
+  played: Played;
+  values: WheelValues;
   editing: Editing;
-  headline: Figure;
-  actions: TimelineActions;
+  steps: Steps;
+}
+
+/** A problem that blanks the sheet's figure from a field that the sheet does not show. */
+function problemOutOfSight({ problems }: Played, editing: Editing, shown: number[]): string | null {
+  const inSight = (path: string) =>
+    editing.mode !== 'entry' && entryIndexOf(path) === editing.index
+      ? path.startsWith(`cycles.${editing.index}.outcomes.${editing.outcome}.`)
+      : shown.includes(entryIndexOf(path) ?? -1);
+  const paths = Object.keys(problems);
+  if (paths.length === 0 || paths.some(inSight)) return null;
+  const [index, message] = [entryIndexOf(paths[0]!), problemText(problems[paths[0]!]!, format)];
+  return index === null ? message : elsewhereText(index, message);
 }
 
 /** One entry in full, or only the fields that a step needs. */
-export function EntrySheet({ values, editing, headline, actions }: Props) {
-  const { index } = editing;
-  const entry = values.cycles[index];
-  if (!entry) return null;
+export function EntrySheet({ played, values, editing, steps }: Props) {
+  const shown = entriesInSheet(editing, played.result);
+  const [place, opened] = shown.map((index): EntryPlace | undefined => {
+    const [row, typed] = [rowAt(played.result, index), values.cycles[index]];
+    return row && typed && { played, row, typed };
+  });
+  if (!place) return null;
 
-  const step = editing.mode === 'closing' ? entry.outcomes[editing.outcome]?.kind : editing.mode;
+  const { entry, parts } = place.row;
+  const part = editing.mode === 'entry' ? undefined : parts[editing.outcome];
+  const roll = opened && rollFigures(opened.row, played.result, format);
+  const step = roll ? 'roll' : part?.kind;
+  const name =
+    step && step !== 'open'
+      ? OPTION_STEPS[isBought(entry) ? 'bought' : 'sold'][step]
+      : ENTRY_NAMES[entry.type];
+  const elsewhere = problemOutOfSight(played, editing, shown);
   return (
     <Sheet
       tall
-      title={
-        step === 'roll' || step === 'assigned' || step === 'boughtBack'
-          ? stepTitle(step, index)
-          : entryTitle(index, entry.type)
+      title={entryTitle(editing.index, name)}
+      pinned={
+        <>
+          <SlimResult
+            figure={roll ? { ...roll[0], second: roll[1] } : wheelReport(played.answer, format).headline}
+          />
+          {elsewhere && <Notice tone="red" text={elsewhere} testID="result-problemElsewhere" />}
+        </>
       }
-      pinned={<SlimResult figure={headline} />}
-      onDone={actions.done}
-      onCancel={() => actions.cancel(editing)}>
-      {editing.mode === 'entry' && <WholeEntry key={index} values={values} index={index} actions={actions} />}
-      {editing.mode === 'closing' && <OutcomeFields values={values} index={index} at={editing.outcome} />}
-      {editing.mode === 'roll' && <RollFields values={values} index={index} at={editing.outcome} />}
+      onDone={() => steps.done(editing)}
+      onCancel={steps.cancel}>
+      {editing.mode === 'entry' && <WholeEntry key={editing.index} {...place} steps={steps} />}
+      {editing.mode === 'closing' && part && <OutcomeFields {...place} part={part} />}
+      {opened && roll && part && <RollFields closed={place} part={part} opened={opened} figures={roll} />}
     </Sheet>
   );
 }

@@ -1,90 +1,80 @@
-import { useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Choice } from '@/components/controls/Choice';
-import { Text } from '@/components/controls/Text';
 import { Card } from '@/components/layout/Card';
 import { heldFromTheStart } from '@/logic/wheel/basis';
-import { typedShares } from '@/logic/wheel/typedOutcomes';
+import { isBought } from '@/logic/wheel/inputs';
+import { rowInDoubt } from '@/logic/wheel/order';
+import { partPath, type Part } from '@/logic/wheel/rows';
 import { format } from '@/state/format';
-import { SPACE } from '@/theme/measures';
-import { CALCULATOR, FIELDS } from '@/wording/calculator';
+import { FIELDS } from '@/wording/calculator';
 import { allText, ENTRY_FIELDS, LOT, OVERLAP } from '@/wording/wheel/entries';
 
 import { ChoiceField } from '../../calculator/ChoiceField';
-import { ProblemsContext, useScope } from '../../calculator/formScope';
+import { useScope } from '../../calculator/formScope';
 import { NumberRow } from '../../calculator/NumberRow';
 import { nameOf } from '../fieldNames';
-import { OutcomeDate } from './OutcomeDate';
-import { outcomePath, type OutcomePlace } from './place';
+import { ClosingDate } from './dates';
+import { FeeFields } from './FeeFields';
+import type { EntryPlace } from './place';
+import { Question } from './Question';
 
-interface Props extends OutcomePlace {
+interface Props extends EntryPlace {
+  part: Part;
   heading?: string;
   /** The choice of outcome, where the step that opened the sheet has not made it. */
   kindChoice?: ReactNode;
-  /** In place of the outcome's usual date. */
-  dateRow?: ReactNode;
 }
 
-function Question({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View style={styles.question}>
-      <Text variant="label">{label}</Text>
-      {children}
-    </View>
-  );
-}
-
-/** How some of a cycle's contracts ended. */
-export function OutcomeFields({ heading, kindChoice, dateRow, ...place }: Props) {
+/** How some of an option's contracts ended. */
+export function OutcomeFields({ heading, kindChoice, part, ...place }: Props) {
   const { setValue } = useScope();
-  const problems = useContext(ProblemsContext);
-  const { values, index, at } = place;
-  const entry = values.cycles[index]!;
-  const count = typedShares(entry, values.contracts, format.separators).counts[at] ?? 0;
-  const { kind, after, date } = entry.outcomes[at]!;
-  const path = outcomePath(place);
-  const field = <Name extends string>(name: Name) => ({
-    path: `${path}.${name}` as const,
-    name: nameOf(`${path}.${name}`),
-  });
-  // A field that this kind does not use stays in sight while it is invalid, since it blocks the results.
-  const shows = (name: string, inUse: boolean) => inUse || `${path}.${name}` in problems;
-  const basisInDoubt = values.costBasis !== '' && !heldFromTheStart(values.cycles);
-  const next = values.cycles[index + 1];
+  const { played, row } = place;
+  const { inputs, result, problems } = played;
+  const { kind } = part;
+  const typed = place.typed.outcomes[part.outcomeIndex!]!;
+  const field = (name: string) => {
+    const path = partPath({ row, part }, name);
+    return { path, name: nameOf(path) };
+  };
+  const basisInDoubt = inputs.costBasis !== null && !heldFromTheStart(result.rows);
+  const next = kindChoice ? rowInDoubt(result.rows, { row, part }) : null;
+  const order = (side: 'before' | 'after') => {
+    setValue(field('after').path, side === 'after' ? next!.entry.key : 0);
+    setValue(field('ordered').path, side === 'after');
+  };
 
+  // A field that this kind does not use stays in sight while it holds something that counts, or that blocks the results.
   return (
     <Card rows heading={heading}>
       {kindChoice}
-      {shows('buyback', kind === 'boughtBack') && (
-        <NumberRow {...field('buyback')} {...ENTRY_FIELDS.buyback} />
+      {(kind === 'boughtBack' || field('buyback').path in problems) && (
+        <NumberRow {...field('buyback')} {...ENTRY_FIELDS[isBought(row.entry) ? 'soldAt' : 'buyback']} />
       )}
-      {kind === 'assigned' && entry.type === 'put' && basisInDoubt && (
+      {kind === 'assigned' && row.entry.type === 'put' && basisInDoubt && (
         <Question label={LOT.label}>
           <ChoiceField {...field('lot')} look="chips" {...LOT} />
         </Question>
       )}
-      <NumberRow {...field('contracts')} {...FIELDS.contracts} placeholder={allText(count, format)} />
-      {shows('fees', kind === 'boughtBack' || kind === 'assigned') && (
-        <NumberRow {...field('fees')} {...FIELDS.fees} placeholder={CALCULATOR.none} />
+      <NumberRow
+        {...field('contracts')}
+        {...FIELDS.contracts}
+        placeholder={allText(part.contracts, format)}
+      />
+      {(kind === 'boughtBack' || kind === 'assigned' || typed.fees !== '') && (
+        <FeeFields owner={`cycles.${row.index}.outcomes.${part.outcomeIndex}`} fee={typed} forOption />
       )}
-      {dateRow ?? <OutcomeDate {...place} />}
-      {kindChoice && kind !== 'open' && next && !(date && next.date) && (
+      {kind !== 'open' && <ClosingDate {...place} part={part} />}
+      {next && (
         <Question label={OVERLAP.label}>
           <Choice
             name={field('after').name}
             {...OVERLAP}
-            value={
-              after != null && values.cycles.slice(index + 1).some(({ key }) => key <= after)
-                ? 'after'
-                : 'before'
-            }
-            onChange={(order) => setValue(field('after').path, order === 'after' ? next.key : null)}
+            value={part.lastRow > result.rows.indexOf(row) ? 'after' : 'before'}
+            onChange={order}
           />
         </Question>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ question: { gap: SPACE.s, paddingVertical: SPACE.m } });

@@ -1,14 +1,20 @@
-import type { Typed } from '@/logic/forms/limits';
-import type { WheelInputs } from '@/logic/wheel/inputs';
+import type { WheelResult } from '@/logic/wheel/calculator';
+import type { TypedEntry } from '@/logic/wheel/edits';
+import type { Row } from '@/logic/wheel/rows';
 
+import type { Editing } from '../useSteps';
+import type { Played } from '../WheelBody';
+
+/** An entry in a sheet: as the ledger played it, and as it is typed. */
 export interface EntryPlace {
-  values: Typed<WheelInputs>;
-  index: number;
+  played: Played;
+  row: Row;
+  typed: TypedEntry;
 }
 
-export interface OutcomePlace extends EntryPlace {
-  /** Its position among the entry's outcomes. */
-  at: number;
-}
+export const rowAt = ({ rows }: WheelResult, index: number): Row | undefined =>
+  rows.find((row) => row.index === index);
 
-export const outcomePath = ({ index, at }: OutcomePlace) => `cycles.${index}.outcomes.${at}` as const;
+/** The indexes of the entries that the sheet shows. A roll's new option is the last in the list. */
+export const entriesInSheet = (editing: Editing | null, { rows }: WheelResult): number[] =>
+  !editing ? [] : editing.mode === 'roll' ? [editing.index, rows.length - 1] : [editing.index];

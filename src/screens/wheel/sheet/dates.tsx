@@ -1,0 +1,82 @@
+import { Button } from '@/components/controls/Button';
+import { DateInputRow } from '@/components/controls/DateInputRow';
+import type { CalendarDate } from '@/logic/dates/calendarDate';
+import { latestDate, placeByDate } from '@/logic/wheel/edits';
+import { datePath, partPath, type Part } from '@/logic/wheel/rows';
+import { format } from '@/state/format';
+import { CALCULATOR } from '@/wording/calculator';
+import { comingFridays, recentDays } from '@/wording/dateShortcuts';
+import { problemText } from '@/wording/problems';
+import { DATES, ENTRY_ACTIONS, openedLabel } from '@/wording/wheel/entries';
+
+import { DateRow } from '../../calculator/DateRow';
+import { useScope } from '../../calculator/formScope';
+import { nameOf } from '../fieldNames';
+import type { Steps } from '../useSteps';
+import type { EntryPlace } from './place';
+
+const OPTIONAL = { hint: CALCULATOR.optional, clearable: true };
+
+const after = (previous: CalendarDate | null) => ({
+  shortcuts: recentDays(previous),
+  suggestion: previous ?? undefined,
+});
+
+export function EntryDate({ played: { result, problems }, row, steps }: EntryPlace & { steps: Steps }) {
+  const { rows } = result;
+  const name = `cycles.${row.index}.date`;
+  return (
+    <DateRow
+      path={datePath(row)}
+      name={name}
+      label={row.rolledFrom ? DATES.rolled : openedLabel(row.entry)}
+      {...OPTIONAL}
+      {...after(latestDate(rows.slice(0, rows.indexOf(row))))}>
+      {name in problems && (
+        <Button
+          name="moveToDate"
+          icon="arrow-up"
+          label={ENTRY_ACTIONS.moveToDate}
+          onPress={() => steps.move(row.index, placeByDate(rows, row))}
+        />
+      )}
+    </DateRow>
+  );
+}
+
+/** In test ids, the date on which an open option will close is its `closeDate`. */
+export function ExpiryDate({ row: { index, date, entry } }: EntryPlace) {
+  return (
+    <DateRow
+      path={`cycles.${index}.expiry`}
+      name={`cycles.${index}.${entry.outcomes[0]?.kind === 'open' ? 'closeDate' : 'expiry'}`}
+      label={DATES.expires}
+      {...OPTIONAL}
+      shortcuts={comingFridays(date)}
+      suggestion={date ?? undefined}
+    />
+  );
+}
+
+/** Shows the expiry for an option that closed with it, until another date is chosen. */
+export function ClosingDate({ played: { problems }, row, part }: EntryPlace & { part: Part }) {
+  const { setValue } = useScope();
+  const path = partPath({ row, part }, 'date');
+  const problem = problems[path];
+  const change = (date: CalendarDate | null) => {
+    const atExpiry = part.kind !== 'boughtBack' && date !== null && date === row.entry.expiry;
+    setValue(path, atExpiry ? null : date);
+    setValue(partPath({ row, part }, 'atExpiry'), atExpiry);
+  };
+  return (
+    <DateInputRow
+      name={nameOf(path)}
+      label={part.outcome.rolledTo ? DATES.rolled : DATES.closed}
+      {...OPTIONAL}
+      {...after(part.kind === 'boughtBack' ? row.date : (row.entry.expiry ?? row.date))}
+      value={part.date}
+      error={problem && problemText(problem, format)}
+      onChange={change}
+    />
+  );
+}

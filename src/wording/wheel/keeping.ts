@@ -1,0 +1,37 @@
+import type { Format } from '@/logic/numbers/format';
+
+import { counted } from '../counts';
+
+export const KEEPING = {
+  undo: 'Undo',
+  duplicate: 'Duplicate',
+  newWheel: 'New wheel',
+  saved: 'Saved. Each step is kept from now on.',
+  duplicated: 'This copy is a what-if. The original is unchanged.',
+  whatIf: 'A what-if: it is left out of the totals and the income over all wheels.',
+  save: 'Save',
+  saveAsNew: 'Save as a new wheel',
+  discard: 'Back to the saved wheel',
+  notKept: 'The last step is not in the saved wheel: this device’s storage is full or unavailable.',
+  movedOn: 'The saved wheel was changed elsewhere, so what you see here has not been kept in it.',
+  pending: 'This page has changes that are not in the saved wheel yet.',
+  invalid: 'Nothing is kept in the saved wheel until the field in red is fixed.',
+};
+
+export const otherTickerText = (saved: string): string =>
+  `This is the saved ${saved} wheel. It stays as it was, and nothing is kept in it under another ticker.`;
+export const renameLabel = (saved: string, now: string): string => `${saved} is now called ${now}`;
+
+export const SAID = {
+  expired: 'Marked as expired',
+  added: 'Added to this wheel',
+  changed: 'Entry changed',
+  rolled: 'Roll recorded',
+  closed: 'Outcome recorded',
+  undone: 'Step undone',
+};
+
+export const entryDeletedText = (index: number): string => `Entry ${index + 1} deleted`;
+
+export const resizedText = (entries: number, contracts: number, format: Format): string =>
+  `The wheel’s ${counted(contracts, 'contract', format)} changed ${format.number(entries)} ${entries === 1 ? 'entry' : 'entries'}`;
