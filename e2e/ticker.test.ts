@@ -109,6 +109,8 @@ test('a price keeps its date in the record and on the image, whatever is looked 
   await expect.poll(async () => Object.keys(await everythingStored(screen)).join()).toContain('record:');
 
   await screen.page.clock.setSystemTime(daysBefore(NOW, -10));
+  await screen.page.clock.fastForward('01:00');
+  await expectResults(screen, { quoteStatus: 'AAPL price as of 14 Mar 2025 (stale)' });
   const later = { symbol: 'AAPL', price: 199.5, asOf: '2025-03-27' };
   await screen.page.route(/\/quote\?/, (route) => route.fulfill({ json: later }));
   await screen.go('/strategies/naked-put');
@@ -165,6 +167,7 @@ test('with the backend down the failure is said, and an earlier price fills only
 
 test('no connection and Stay offline are each named', async () => {
   const screen = await openCoveredCall();
+  await screen.byId('input-ticker').waitFor();
   await screen.page.context().setOffline(true);
   await pick(screen, 'SPY');
   await expectResults(screen, { quoteStatus: 'Price lookup needs a connection; enter the price by hand' });

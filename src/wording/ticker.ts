@@ -44,7 +44,7 @@ export type QuoteAttempt = { symbol: string } & (
   | { state: 'ended'; found: DatedQuote | null; failure: LookupFailure | null }
 );
 
-export interface PriceNote {
+interface PriceNote {
   text: string;
   /** `plain` is about a price that no lookup has touched. */
   kind: 'plain' | 'status' | 'warning';

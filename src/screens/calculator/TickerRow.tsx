@@ -4,15 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Input } from '@/components/controls/Input';
 import { InputRow } from '@/components/controls/InputRow';
 import { useAnnouncement } from '@/device/announce';
+import { useToday } from '@/device/today';
 import { matchSymbols, symbolMeant, type SymbolMatch } from '@/market/symbols/matchSymbols';
-import { format } from '@/state/format';
 import { lookups, useBarrier } from '@/state/market';
-import { priceNote, searchWarning, TICKER } from '@/wording/ticker';
+import { searchWarning, TICKER } from '@/wording/ticker';
 import { normalizeSymbol } from '@contract/symbol';
 
 import { FieldNote } from './FieldNote';
 import { inFieldOrder, useScope } from './formScope';
-import { isStaleQuote } from './priceSource';
 import { SymbolMatches } from './SymbolMatches';
 import { TickerStatus } from './TickerStatus';
 import { useQuoteLookup } from './useQuoteLookup';
@@ -34,6 +33,7 @@ export function TickerRow() {
   const { priced, attempt, setTicker, lookUp, take } = useQuoteLookup();
   const { ticker } = priced;
   const barrier = useBarrier();
+  const day = useToday();
   const [known, setKnown] = useState<string[]>([]);
   const [query, setQuery] = useState<string | null>(null);
 
@@ -46,8 +46,7 @@ export function TickerRow() {
 
   const warning = searching && searchWarning(barrier, matches.length);
   const standing = searching ? null : normalizeSymbol(ticker ?? '');
-  const note = standing && priceNote(priced, attempt, isStaleQuote, format);
-  useAnnouncement(warning || (attempt && note ? note.text : ''));
+  useAnnouncement(warning || '');
   const order = inFieldOrder(scope, 'ticker');
 
   return (
@@ -58,10 +57,12 @@ export function TickerRow() {
         <>
           {matches.length > 0 && <SymbolMatches matches={matches} onPick={pick} />}
           {warning && <FieldNote text={warning} tone="orange" testID="result-quoteStatus" />}
-          {note && (
+          {standing && (
+            // Drawn afresh each day, since a price left on screen goes stale.
             <TickerStatus
-              note={note}
-              waiting={attempt?.state === 'waiting'}
+              key={day}
+              priced={priced}
+              attempt={attempt}
               onRefresh={() => pick(standing)}
               onTake={take}
             />

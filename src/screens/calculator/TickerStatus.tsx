@@ -2,19 +2,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
-import type { DatedQuote } from '@/logic/quote';
+import { useAnnouncement } from '@/device/announce';
+import type { DatedQuote, Priced } from '@/logic/quote';
+import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
-import { type PriceNote, TICKER } from '@/wording/ticker';
+import { priceNote, type QuoteAttempt, TICKER } from '@/wording/ticker';
+
+import { isStaleQuote } from './priceSource';
 
 interface Props {
-  note: PriceNote;
-  waiting: boolean;
+  priced: Priced;
+  attempt: QuoteAttempt | null;
   onRefresh: () => void;
   onTake: (quote: DatedQuote) => void;
 }
 
 /** Stays for as long as the ticker is a symbol, so that typing a price does not move its field. */
-export function TickerStatus({ note: { text, kind, offer }, waiting, onRefresh, onTake }: Props) {
+export function TickerStatus({ priced, attempt, onRefresh, onTake }: Props) {
+  const { text, kind, offer } = priceNote(priced, attempt, isStaleQuote, format);
+  useAnnouncement(attempt ? text : '');
   return (
     <View style={styles.status}>
       <View style={styles.line}>
@@ -30,7 +36,7 @@ export function TickerStatus({ note: { text, kind, offer }, waiting, onRefresh, 
           name="refreshPrice"
           icon="refresh"
           label={kind === 'plain' ? TICKER.lookUp : TICKER.refresh}
-          disabled={waiting}
+          disabled={attempt?.state === 'waiting'}
           onPress={onRefresh}
         />
       </View>
