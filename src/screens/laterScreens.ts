@@ -7,6 +7,7 @@ export { loadWork } from '@/state/loadWork';
 export { BoxScreen } from './box/BoxScreen';
 export { CsvScreen } from './history/CsvScreen';
 export { HistoryScreen } from './history/HistoryScreen';
+export { ImportScreen } from './import/ImportScreen';
 export { RollScreen } from './roll/RollScreen';
 export { FeedbackScreen } from './settings/FeedbackScreen';
 export { SettingsHome } from './settings/SettingsHome';

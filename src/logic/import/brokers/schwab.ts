@@ -1,0 +1,98 @@
+import { asOf } from '../file/dates';
+import type { Row } from '../file/row';
+import { otherRow, table, type Details, type Reader } from './reader';
+import { instrumentOf, isCusip } from './symbols';
+
+const columns = {
+  date: ['Date'],
+  action: ['Action'],
+  symbol: ['Symbol'],
+  description: ['Description'],
+  quantity: ['Quantity'],
+  fees: ['Fees & Comm'],
+  amount: ['Amount'],
+};
+type SchwabRow = Row<keyof typeof columns>;
+
+const TRADE = /^(CANCEL )?(BUY|SELL|REINVEST SHARES)(?: TO (OPEN|CLOSE|COVER)| (SHORT))?$/;
+
+function details(row: SchwabRow, words: string, isOption: boolean): Omit<Details, 'date'> {
+  const [, cancel, side, effect, short] = TRADE.exec(words) ?? [];
+  if (side) {
+    return {
+      action: isOption && !cancel && effect ? (effect === 'OPEN' ? 'open' : 'close') : 'trade',
+      quantity: Math.abs(row.amount('quantity')) * ((side === 'SELL') === !cancel ? -1 : 1),
+      cash: row.amount('amount'),
+      fees: Math.abs(row.number('fees') ?? 0) * (cancel ? -1 : 1),
+      note: cancel ? 'cancel' : short ? 'short' : null,
+    };
+  }
+  const quantity = row.number('quantity') ?? 0;
+  const cash = row.number('amount') ?? 0;
+  if (isOption) {
+    if (words === 'EXPIRED') return { action: 'expired', quantity, cash };
+    if (words === 'ASSIGNED') return { action: 'delivered', quantity: Math.abs(quantity), cash };
+    if (words.includes('EXERCISE')) return { action: 'delivered', quantity: -Math.abs(quantity), cash };
+  }
+  if (words.includes('SPLIT')) return { action: 'split', quantity, cash };
+  if (quantity && words.startsWith('STOCK DIV')) return { action: 'trade', quantity };
+  if (quantity && /JOURNAL|TRANSFER|STOCK PLAN/.test(words)) return { action: 'moved', quantity };
+  return otherRow(words, quantity, cash);
+}
+
+/** A reverse split takes the old shares away under their CUSIP, beside the row that brings the new ones. */
+function retiredSymbols(splits: readonly SchwabRow[]) {
+  const tickers = new Map<string, string>();
+  for (const old of splits.filter((row) => isCusip(row.words('symbol')))) {
+    const sameDay = splits.filter(
+      (row) => row.text('date') === old.text('date') && !isCusip(row.words('symbol')),
+    );
+    const namesake = sameDay.find((row) =>
+      old.words('description').startsWith(row.words('description').slice(0, 12)),
+    );
+    const ticker = instrumentOf((namesake ?? sameDay[0])?.words('symbol') ?? '')?.ticker;
+    if (ticker) tickers.set(old.words('symbol'), ticker);
+  }
+  return tickers;
+}
+
+export const schwab: Reader = {
+  id: 'schwab',
+  name: 'Schwab',
+  help: 'On schwab.com: Accounts, Transaction History. Choose the dates, then Export as CSV. This covers thinkorswim trades too.',
+  monthFirst: true,
+  tables: [
+    table({
+      columns,
+      knownBy: ['action', 'fees'],
+      needs: ['date', 'symbol', 'quantity', 'amount'],
+      reader(rows) {
+        const retired = retiredSymbols(rows.filter((row) => row.words('action') === 'REVERSE SPLIT'));
+        return (row) => {
+          const words = row.words('action');
+          const symbol = row.words('symbol');
+          if (!words) return symbol ? row.fault('action') : 'notATrade';
+          const instrument = instrumentOf(retired.get(symbol) ?? symbol);
+          if (
+            !instrument?.option &&
+            / TO (?:OPEN|CLOSE)$|^EXPIRED|^ASSIGNED/.test(words) &&
+            !isCusip(symbol)
+          ) {
+            row.fault('symbol');
+          }
+          if (!instrument)
+            return isCusip(symbol) ? 'otherProduct' : TRADE.test(words) ? row.fault('symbol') : 'account';
+          return {
+            ...instrument,
+            details: () => ({
+              // A split takes effect after the close of its "as of" day.
+              date: asOf(words.includes('SPLIT') ? '' : row.text('date'), row.date('date')),
+              ...details(row, words, !!instrument.option),
+              ...(words === 'REVERSE SPLIT' && { note: 'reverse' }),
+            }),
+          };
+        };
+      },
+    }),
+  ],
+};

@@ -1,0 +1,52 @@
+import Papa from 'papaparse';
+
+import { Refused } from '../refusal';
+import type { Work } from '../work';
+
+export interface Line {
+  /** Counted as a text editor does, so a quoted line break counts. */
+  number: number;
+  cells: string[];
+}
+
+export const DELIMITERS = [',', ';', '\t'] as const;
+export type Delimiter = (typeof DELIMITERS)[number];
+
+const SLICE = 200_000;
+const HEAD = 30_000;
+
+/** Evens out what papaparse would misread: mixed line ends, and a space before an opening quote. */
+const tidy = (text: string, delimiter: Delimiter) =>
+  text.replace(/\r\n?/g, '\n').replace(new RegExp(`${delimiter} +"`, 'g'), `${delimiter}"`);
+
+const parse = (text: string, delimiter: Delimiter, more: boolean) =>
+  new Papa.Parser({ delimiter, newline: '\n' }).parse(text, 0, more) as Papa.ParseResult<string[]>;
+
+/** Enough of a file to tell whose it is. */
+export const firstRows = (text: string, delimiter: Delimiter): string[][] =>
+  parse(tidy(text.slice(0, HEAD), delimiter), delimiter, false).data;
+
+const breaksIn = (cells: readonly string[]) =>
+  cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 0);
+
+/** The rows that hold anything. */
+export function* linesOf(file: string, delimiter: Delimiter): Work<Line[]> {
+  const text = tidy(file, delimiter).trimEnd();
+  const lines: Line[] = [];
+  let number = 1;
+  for (let at = 0, more = true; more; yield at / text.length) {
+    more = at + SLICE < text.length;
+    const { data, errors, meta } = parse(text.slice(at, at + SLICE), delimiter, more);
+    const misquoted = new Set(errors.map(({ row }) => row));
+    data.forEach((cells, index) => {
+      const breaks = breaksIn(cells);
+      // A stray quote swallows the rows after it, which must not pass for a shorter file.
+      if (breaks > 0 && misquoted.has(index)) throw new Refused({ cause: 'openQuote', line: number });
+      if (cells.some((cell) => cell.trim())) lines.push({ number, cells });
+      number += 1 + breaks;
+    });
+    if (more && meta.cursor === 0) throw new Refused({ cause: 'openQuote', line: number });
+    at += meta.cursor;
+  }
+  return lines;
+}

@@ -1,0 +1,36 @@
+import { parseNumber } from '../../numbers/parse';
+import { exact } from '../fill';
+import type { Readings } from './spelling';
+
+const NEITHER = { us: null, eu: null };
+/** As brokers write nearly all numbers. "1.234" is not among them, since its point may part thousands. */
+const AMERICAN = /^(\(|-)?\$?((?:\d+|\d{1,3}(?:,\d{3})+)\.(?:\d\d?|\d{4,})|0\.\d{3})\)?$/;
+const WHOLE = /^-?\d{1,12}$/;
+const EXPONENT = /^[-+]?\d(?:[.,]\d+)?e[-+]?\d\d?$/i;
+const NEGATIVE = /^\$?\s*\((.*)\)$|^(.*\d)\s*[-−]$/;
+const LARGEST = 1e12;
+
+export function readNumber(text: string): Readings<number> {
+  if (WHOLE.test(text)) return both(Number(text));
+  const american = AMERICAN.exec(text);
+  if (american) return { us: held(Number(american[2]!.replace(/,/g, '')), !!american[1]), eu: null };
+  if (EXPONENT.test(text)) return both(Number(text.replace(',', '.')));
+  if (!/^[^a-z]*\d/i.test(text.replace(/^USD?/, ''))) return NEITHER;
+
+  const negative = NEGATIVE.exec(text);
+  const bare = (negative?.[1] ?? negative?.[2] ?? text).replace(/^\$-/, '-').replace(/([.,]\d{8})\d+/, '$1');
+  const read = (decimal: '.' | ',', group: '.' | ',') => {
+    const value = parseNumber(bare, { decimal, group }, 'money');
+    return typeof value === 'number' ? held(value, !!negative) : null;
+  };
+  const [us, eu] = [read('.', ','), read(',', '.')];
+  // Typed input takes either mark for the decimal one; here the mark is evidence of the file's spelling.
+  const mark = us === eu && us !== null ? /([.,])(?:\d\d?|\d{4,})\D*$|^\D*0([.,])/.exec(bare) : null;
+  if (!mark) return { us, eu };
+  return (mark[1] ?? mark[2]) === '.' ? { us, eu: null } : { us: null, eu };
+}
+
+const held = (value: number, negative: boolean) =>
+  Math.abs(value) > LARGEST ? null : exact(negative ? -value : value);
+
+const both = (value: number) => ({ us: held(value, false), eu: held(value, false) });

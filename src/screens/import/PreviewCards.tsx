@@ -1,0 +1,62 @@
+import { Button } from '@/components/controls/Button';
+import { Icon } from '@/components/controls/Icon';
+import { Notice } from '@/components/feedback/Notice';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { allTicked, isTaken, type Choices } from '@/logic/import/changes';
+import { fileText, IMPORT } from '@/wording/import/screen';
+
+import type { Preview } from './flow';
+import { LeftOutCard } from './LeftOutCard';
+import { OfferRow } from './OfferRow';
+import { useSome } from './useSome';
+
+interface Props {
+  preview: Preview;
+  choices: Choices;
+  onChoices: (choices: Choices) => void;
+  onChooseFile: () => void;
+}
+
+export function PreviewCards({ preview: { fileName, plan }, choices, onChoices, onChooseFile }: Props) {
+  const [shown, more] = useSome(plan.offers);
+  const fresh = plan.offers.filter(({ newRows }) => newRows > 0);
+  const anyTicked = fresh.some((offer) => isTaken(offer, choices));
+
+  return (
+    <>
+      <Card rows>
+        <ListRow
+          title={fileName}
+          detail={fileText(plan)}
+          leading={<Icon name="document-text-outline" size={22} />}
+        />
+        <Button name="chooseFile" label={IMPORT.chooseAnother} onPress={onChooseFile} />
+      </Card>
+      {fresh.length === 0 && (
+        <Notice testID="outcome" text={shown.length > 0 ? IMPORT.nothingNew : IMPORT.nothingOffered} />
+      )}
+      {shown.length > 0 && (
+        <Card rows heading={IMPORT.tickers}>
+          {fresh.length > 2 && (
+            <Button
+              name="tickAll"
+              label={anyTicked ? IMPORT.none : IMPORT.all}
+              onPress={() => onChoices(anyTicked ? {} : allTicked(plan))}
+            />
+          )}
+          {shown.map((offer) => (
+            <OfferRow
+              key={offer.ticker}
+              offer={offer}
+              choice={choices[offer.ticker] ?? 'skip'}
+              onChoice={(choice) => onChoices({ ...choices, [offer.ticker]: choice })}
+            />
+          ))}
+          {more}
+        </Card>
+      )}
+      {plan.leftOut.length > 0 && <LeftOutCard rows={plan.leftOut} />}
+    </>
+  );
+}

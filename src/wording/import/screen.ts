@@ -1,0 +1,119 @@
+import type { Choice } from '@/logic/import/changes';
+import type { Offer, Warning } from '@/logic/import/offer';
+import type { Plan } from '@/logic/import/plan';
+import type { Format } from '@/logic/numbers/format';
+import { MAX_ENTRIES } from '@/logic/wheel/inputs';
+
+import { counted } from '../counts';
+import { writtenDate } from '../dates';
+
+export const IMPORT = {
+  title: 'Import',
+  invitation: 'From your broker’s file',
+  promise:
+    'Choose a CSV of your account’s activity, and see each wheel before anything is saved. The file is read on this device, and only its trades are kept.',
+  choose: 'Choose a file',
+  chooseAnother: 'Choose another file',
+  where: 'Where to get the file',
+  whereNote:
+    'Start the dates before your first trade, so that every share has its cost. A later file adds only what is new.',
+  template: 'Get a template',
+  templateHint: 'The columns of Export trades, with an example to overwrite',
+  templateFailed: 'The template could not be shared.',
+  reading: 'Reading the file',
+  saving: 'Saving the wheels',
+  tickers: 'Tickers',
+  all: 'Tick all',
+  none: 'Untick all',
+  nothingOffered: 'This file has no put or call sold on a stock or a fund, so it holds no wheel.',
+  nothingNew: 'Everything in this file has been imported already.',
+  notRead: 'The file could not be read, or your wheels could not be opened. Nothing was changed. Try again.',
+  notSaved:
+    'The import could not be saved, and your wheels are as they were. If this device is full, make room and try again.',
+  undo: 'Undo the last import',
+  undone: 'Import undone',
+  changedSince: 'The import cannot be undone, since one of its wheels has been changed. Nothing was changed.',
+  notUndone: 'The import could not be undone. Nothing was changed. Try again.',
+  rivals: 'Which to keep',
+};
+
+export const RIVAL_CHOICES: { value: Choice; label: string }[] = [
+  { value: 'skip', label: 'Keep mine' },
+  { value: 'replace', label: 'Use the file’s' },
+  { value: 'both', label: 'Keep both' },
+];
+
+export const moreText = (count: number, format: Format): string => `Show more (${format.number(count)} left)`;
+
+export function fileText({ reader, first, last }: Plan): string {
+  const span = first && last ? `${writtenDate(first)} to ${writtenDate(last)}` : null;
+  return [reader.name, span].filter(Boolean).join(' · ');
+}
+
+export const confirmLabel = (tickers: number, format: Format): string =>
+  tickers === 0 ? 'Nothing is ticked' : `Import ${counted(tickers, 'ticker', format)}`;
+
+export const importedText = (wheels: number, format: Format): string =>
+  `Imported into ${counted(wheels, 'wheel', format)}`;
+
+function warningText(warning: Warning, format: Format): string {
+  const count = (noun: string) => counted(warning.count, noun, format);
+  switch (warning.kind) {
+    case 'tooLong':
+      return `Cannot be imported: a wheel holds at most ${format.number(MAX_ENTRIES)} entries. Export fewer years.`;
+    case 'unreadable':
+      return `${count('row')} could not be read, so these figures are incomplete. See “Left out” below.`;
+    case 'spreads':
+      return 'Traded only as spreads.';
+    case 'heldBefore':
+      return `${warning.count ? `${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. The wheel asks for their cost, and shows no breakeven or profit until then.`;
+    case 'transferred':
+      return 'Shares came or went without a price. The wheel asks for it.';
+    case 'openedBefore':
+      return `${count('option')} opened before this file: the premium is missing until you type it.`;
+    case 'assumed':
+      return `No share row for ${count('assignment')}: the shares are taken to have moved at the strike.`;
+    case 'event':
+      return 'A merger, a short sale or an adjusted option cannot be modelled, so its wheel shows no breakeven or profit.';
+    case 'matched':
+      return `The file’s figures take the place of ${count('step')} that you entered.`;
+    case 'conflict':
+      return 'These trades do not fit an entry that you changed. The wheel will show which.';
+  }
+}
+
+function news({ newRows, knownRows, wheels }: Offer, format: Format): string {
+  if (newRows === 0) return 'Nothing new';
+  const added = wheels.filter(({ record }) => !record).length;
+  if (added === wheels.length)
+    return `New: ${counted(added, 'wheel', format)} from ${counted(newRows, 'row', format)}`;
+  const parts = [
+    counted(newRows, 'new row', format),
+    added > 0 && counted(added, 'new wheel', format),
+    knownRows > 0 && `${format.number(knownRows)} already imported`,
+  ];
+  return `${counted(wheels.length, 'wheel', format)}: ${parts.filter(Boolean).join(', ')}`;
+}
+
+function standingText({ standing: { breakeven, closed } }: Offer, format: Format) {
+  if (!breakeven)
+    return { value: closed ? 'Closed' : format.money(null), label: closed ? null : 'Breakeven' };
+  return { value: breakeven.gt(0) ? format.money(breakeven) : 'Recovered', label: 'Breakeven' };
+}
+
+export function offerText(offer: Offer, format: Format) {
+  const { ticker, rivals, standing, cash } = offer;
+  const shares = standing.shares === null ? 'Shares unknown' : counted(standing.shares, 'share', format);
+  const titles = rivals
+    .map(({ title }) => `“${title}”`)
+    .slice(0, 3)
+    .join(', ');
+  return {
+    title: ticker || 'No ticker',
+    news: news(offer, format),
+    holding: `${shares} · cash ${format.change(cash)}`,
+    ...standingText(offer, format),
+    warnings: offer.warnings.map((warning) => warningText(warning, format)),
+    question: `You already have ${titles}${rivals.length > 3 ? ` and ${rivals.length - 3} more` : ''}. Keep both only if the file holds other trades; using the file’s deletes yours.`,
+  };
+}
