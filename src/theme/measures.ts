@@ -8,7 +8,7 @@ export const SIZE = {
   inputRow: 60,
   /** The bar of buttons under a page. */
   actionBar: 60,
-  /** Left free at the end of a page that has a floating button. */
+  /** Left free at the end of a list, where a toast would lie over its last row. */
   floatingRoom: 96,
   /** A wide window centres one column. */
   column: 560,

@@ -3,6 +3,7 @@ export const ACTIONS = {
   done: 'Done',
   undo: 'Undo',
   delete: 'Delete',
+  clearSearch: 'Clear the search',
   help: 'Help',
   settings: 'Settings',
 };

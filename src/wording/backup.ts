@@ -79,6 +79,8 @@ const PREFERENCE_NAMES: Record<keyof Preferences, string> = {
   defaultFeeUnit: 'how fees are entered',
   defaultContracts: 'default contracts',
   stayOffline: 'Stay offline',
+  marginRateUSD: 'margin rate in dollars',
+  marginRateEUR: 'margin rate in euros',
 };
 
 export function restoreNote(changes: Partial<Preferences>): string {

@@ -59,6 +59,9 @@ export const overwriteQuestion = (title: string): Question => ({
   alternative: 'Update anyway',
 });
 
+export const shareWaitingText = (waitsFor: string): string =>
+  `This trade is not complete enough to share. It needs: ${waitsFor}.`;
+
 export const fieldName = (label: string, hint?: string): string => (hint ? `${label}, ${hint}` : label);
 
 export const withTicker = (name: string, ticker: string | null): string =>

@@ -4,6 +4,7 @@ export const SETTINGS = {
   theme: 'Theme',
   defaults: 'New calculations',
   defaultsNote: 'Saved calculations, and those already started, keep their own values.',
+  defaultContracts: 'Default contracts',
   data: 'Data',
   dataHint: 'Backup, restore and privacy',
   support: 'Support',
@@ -19,8 +20,3 @@ export const THEME_OPTIONS: { value: Preferences['theme']; label: string }[] = [
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];
-
-export const DEFAULT_FIELDS = {
-  defaultFees: { label: 'Default fees', hint: 'Total for the trade' },
-  defaultContracts: { label: 'Default contracts', hint: undefined },
-};

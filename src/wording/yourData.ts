@@ -24,7 +24,10 @@ export const YOUR_DATA = {
 };
 
 export const POSSIBLE_REQUESTS = [
-  { title: 'A share price, by its symbol', detail: 'GET /quote?symbol=… when you pick a ticker' },
+  {
+    title: 'A share price, by its symbol',
+    detail: 'GET /quote?symbol=… when you pick a ticker or refresh prices',
+  },
   { title: 'SOFR or €STR, by its name', detail: 'GET /rate?name=… on the Box tab' },
 ];
 

@@ -15,13 +15,16 @@ export interface NumberInputProps {
   label: string;
   placeholder?: string;
   autoFocus?: boolean;
+  /** Text that the app works out, shown in place of the form's. Typing replaces it. */
+  derived?: string;
   /** Called when the user, and not the app, changes the text. */
   onType?: () => void;
 }
 
-export function NumberInput({ path, name = path, onType, ...rest }: NumberInputProps) {
+export function NumberInput({ path, name = path, derived, onType, ...rest }: NumberInputProps) {
   const scope = useScope();
-  const { value = '', set, problem } = useField<string>(path);
+  const { value: own = '', set, problem } = useField<string>(path);
+  const value = derived ?? own;
   const rule = ruleAt(scope.limits, path);
   const [typed, setTyped] = useState<string | null>(null);
   const tidied = () => tidyField(value, rule, format.separators, format);
@@ -39,7 +42,7 @@ export function NumberInput({ path, name = path, onType, ...rest }: NumberInputP
   const tidy = () => {
     setTyped(null);
     const text = tidied();
-    if (text !== value) set(text);
+    if (derived === undefined && text !== value) set(text);
   };
 
   return (

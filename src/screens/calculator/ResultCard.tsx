@@ -21,7 +21,7 @@ interface Props {
   breakdown: () => Section[];
   above?: ReactNode;
   below?: ReactNode;
-  onReset: () => void;
+  onReset?: () => void;
   onShare?: () => void;
 }
 
@@ -45,7 +45,7 @@ export function ResultCard({ report, breakdown, above, below, onReset, onShare }
           <Fold name="breakdown" label={CALCULATOR.breakdown} open={open} onToggle={toggle} />
           <Inline style={styles.actions}>
             {onShare && <Button name="share" label={CALCULATOR.share} onPress={onShare} />}
-            <Button name="reset" label={CALCULATOR.reset} onPress={onReset} />
+            {onReset && <Button name="reset" label={CALCULATOR.reset} onPress={onReset} />}
           </Inline>
         </Inline>
       </View>

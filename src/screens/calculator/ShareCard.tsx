@@ -10,7 +10,7 @@ import { Headline } from '@/components/results/Headline';
 import { ReportDetails } from '@/components/results/ReportDetails';
 import { captureImage } from '@/device/capture';
 import { shareFileAt } from '@/device/files';
-import { today } from '@/logic/dates/calendarDate';
+import { today, type CalendarDate } from '@/logic/dates/calendarDate';
 import { SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 import { CALCULATOR } from '@/wording/calculator';
@@ -28,6 +28,10 @@ export interface Shared {
   chart?: ReactNode;
   /** Where a published figure came from, and its notices. */
   source?: string;
+  /** Shown in place of the page's. */
+  report?: Report;
+  /** The trade's day, where that is not today. */
+  date?: CalendarDate;
 }
 
 interface Props extends Shared {
@@ -39,14 +43,13 @@ interface Props extends Shared {
 const unnamed = <Item extends object>(item: Item) => ({ ...item, id: undefined });
 
 /** Composes the image behind the page, whatever that is scrolled to, and shares it once drawn. */
-export function ShareCard({ name, title, trade, chart, source, report, onFinished }: Props) {
+export function ShareCard({ name, title, trade, chart, source, report, date = today(), onFinished }: Props) {
   const styles = useStyles();
   const card = useRef<View>(null);
-  const date = today();
 
   const share = useEffectEvent(() =>
     captureImage(card.current!)
-      .then((image) => shareFileAt(image, `${name}-${date}.png`, 'image/png'))
+      .then((image) => shareFileAt(image, `${name}-${today()}.png`, 'image/png'))
       .catch(() => toast({ text: CALCULATOR.notShared, failed: true }))
       .finally(onFinished),
   );
@@ -59,7 +62,9 @@ export function ShareCard({ name, title, trade, chart, source, report, onFinishe
     <View aria-hidden style={styles.behind}>
       <View ref={card} collapsable={false} testID="share-card" style={styles.image}>
         <Inline spread>
-          <Text variant="title">{title}</Text>
+          <Text variant="title" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
           <Text variant="detail" tone="secondary">
             {writtenDate(date)}
           </Text>
@@ -85,5 +90,6 @@ export function ShareCard({ name, title, trade, chart, source, report, onFinishe
 
 const useStyles = themedStyles(({ page }) => ({
   behind: { position: 'absolute', top: 0, left: 0 },
+  title: { maxWidth: '100%' },
   image: { width: WIDTH, padding: SPACE.l, gap: SPACE.m, backgroundColor: page },
 }));

@@ -15,7 +15,7 @@ import { YOUR_DATA } from '@/wording/yourData';
 
 import { askToClearHistory } from '../history/actions';
 import { InnerPage } from '../shell/InnerPage';
-import { DefaultField } from './DefaultField';
+import { DefaultsCard } from './DefaultsCard';
 import { keepSetting } from './keepSetting';
 import { PurchaseCard } from './PurchaseCard';
 
@@ -32,10 +32,7 @@ export function SettingsHome() {
           onChange={(chosen) => keepSetting({ theme: chosen })}
         />
       </Card>
-      <Card rows heading={SETTINGS.defaults} note={SETTINGS.defaultsNote}>
-        <DefaultField name="defaultFees" />
-        <DefaultField name="defaultContracts" />
-      </Card>
+      <DefaultsCard />
       <Card rows heading={SETTINGS.data}>
         <IconRow
           name="yourData"
