@@ -1,0 +1,3 @@
+import { laterScreen } from '@/screens/shell/laterScreen';
+
+export default laterScreen('MyWheelsScreen');
