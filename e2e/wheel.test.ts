@@ -17,6 +17,7 @@ async function enterWorkedWheel(screen) {
   await fillEntry(screen, 0, { buyback: '2.40', closeDate: '2026-02-13' });
   await fillEntry(screen, 1, { strike: 48, premium: '2.70' });
   await expectValues(screen, { 'cycles.0.closeFees': '1.30', 'cycles.1.fees': '1.30' });
+  await expectResults(screen, { netCredit: '+$57.40', rollBreakeven: '$46.20' });
   await closeSheet(screen);
   await step(screen, 'cycles.1.assigned', 1, { closeDate: '2026-03-20' });
   await expectResults(screen, { breakevens: '$46.20', shares: '200' });
@@ -42,6 +43,7 @@ test('the worked wheel, from the first put to called away', async () => {
 
   await step(screen, 'cycles.4.assigned', 4, { closeDate: '2026-07-02' });
   const closed = {
+    total: '$992.20',
     netProfit: '$992.20',
     capital: '$10,000.00',
     periodReturn: '9.92%',
@@ -58,10 +60,10 @@ test('of five puts, two are assigned and three expire', async () => {
   const screen = await openWheel();
   await step(screen, 'sellPut', 0, { strike: 50, premium: 1, contracts: 5 });
   await step(screen, 'cycles.0.assigned', 0, { outcomeContracts: 2 });
-  await screen.page.getByText('is open: 3 × 50 put').waitFor();
+  await expectPhrase(screen, 'open-option', '3 × 50 put');
   await screen.press('cycles.0.expired');
   await screen.press('undo');
-  await screen.page.getByText('is open: 3 × 50 put').waitFor();
+  await expectPhrase(screen, 'open-option', '3 × 50 put');
   await screen.press('cycles.0.expired');
   await expectAbsent(screen, 'action-cycles.0.expired');
   await expectResults(screen, { shares: '200', breakevens: '$47.50' });

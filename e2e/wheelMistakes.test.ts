@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { appForSuite, expectAbsent, expectPhrase, expectResults, expectValues } from './support/suite';
+import { inLocalStorage } from './support/stored';
+import { appForSuite, expectPhrase, expectResults, expectValues } from './support/suite';
 import { enterSimpleWheel } from './support/trades';
 import { assignedPut, closeSheet, fillEntry, step } from './support/wheel';
 
@@ -75,22 +76,45 @@ test('deleting the put marks the call that sold its shares', async () => {
   await screen.press('cycles.0.details');
   await closeSheet(screen, 'deleteEntry');
   await expectFault(screen, 0, 'No shares are held');
-  await expectValues(screen, { 'cycles.0.premium': '0.80' });
+  await expectResults(screen, { 'cycles.0.cash': '+$80.00' });
 });
 
-test('a 53rd cycle', async () => {
+test('a put set to Open again has its expiry, and a roll keeps one date', async () => {
   const screen = await openWheel();
-  await screen.fill({ costBasis: 60 });
-  for (let cycle = 1; cycle <= 53; cycle += 1) {
-    if (cycle === 53) await expectResults(screen, { breakevens: '$8.00' });
-    await screen.press('addCycle');
-    await screen.page.keyboard.type('1');
-  }
-  await expectFault(screen, 52, 'up to 52 cycles');
-  await expectValues(screen, { 'cycles.52.premium': '1' });
-
+  await step(screen, 'sellPut', 0, { strike: 50, premium: 1, date: '2020-11-02', closeDate: '2020-12-18' });
+  await step(screen, 'cycles.0.boughtBack', 0, { buyback: 1, closeDate: '2020-11-04' });
   await screen.press('cycles.0.details');
-  await closeSheet(screen, 'deleteEntry');
-  await expectResults(screen, { breakevens: '$8.00' });
-  await expectAbsent(screen, 'input-cycles.52.premium');
+  await screen.choose('cycles.0.outcome', 'open');
+  await expectValues(screen, { 'cycles.0.closeDate': '2020-12-18' });
+  await closeSheet(screen);
+  await expectResults(screen, { annualized: '15.87%' });
+
+  await step(screen, 'buyShares', 1, { price: 45, shares: 1, date: '2020-11-20' });
+  await screen.press('cycles.0.roll');
+  await fillEntry(screen, 2, { strike: 48, premium: 2 });
+  await fillEntry(screen, 0, { buyback: '1.50', closeDate: '2020-11-01' });
+  await expectFault(screen, 0, 'before 2 Nov 2020');
+  await fillEntry(screen, 0, { closeDate: '2020-11-17' });
+  await expectResults(screen, { netCredit: '+$50.00' });
+  await closeSheet(screen);
+  await step(screen, 'cycles.0.details', 0, { closeDate: '2020-11-18' });
+  await screen.press('cycles.2.details');
+  await expectValues(screen, { 'cycles.2.date': '2020-11-18' });
+  await expectResults(screen, { capital: '$5,000.00' });
+});
+
+test('default fees are the trade’s own, and a change of the wheel’s contracts can be undone', async () => {
+  const screen = await app.open('/settings');
+  await screen.fill({ defaultFees: '1.30' });
+  await expect.poll(async () => JSON.stringify(await inLocalStorage(screen))).toContain('1.3');
+  await screen.go('/strategies/wheel');
+  await step(screen, 'sellPut', 0, { strike: 50, premium: 1 });
+  await expectResults(screen, { netProfit: '$98.70' });
+
+  await screen.fill({ contracts: 2 });
+  await expectResults(screen, { netProfit: '$198.70' });
+  await expectPhrase(screen, 'action-cycles.0.details', '2 × 50 put');
+  await expectPhrase(screen, 'toast', '1 entry now has 2 contracts');
+  await screen.press('undo');
+  await expectResults(screen, { netProfit: '$98.70' });
 });

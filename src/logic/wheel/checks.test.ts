@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { call, entry, outcome, put, wheel, workedWheel } from '../testing/campaigns';
+import { boughtPut, call, entry, outcome, put, wheel, workedWheel } from '../testing/campaigns';
 
 const HELD = { costBasis: 50 };
 const many = (count, each) => Array(count).fill(each);
@@ -71,4 +71,41 @@ test('deleting the assigned put marks the entries that needed its shares', () =>
 test('a call without shares to cover it is marked, and still counted', () => {
   const { result } = wheel([call(52, 1, 'open'), call(53, 1, 'open')], HELD);
   expect([[...result.needs], result.breakeven.toNumber()]).toEqual([[[1, 'cover']], 48]);
+});
+
+describe('a premium typed per contract', () => {
+  const faults = (entries, inputs) => Object.keys(wheel(entries, inputs).problems ?? {});
+
+  test.each([
+    ['a call’s, above its strike and the basis', [call(52, 120)], HELD, 'cycles.0.premium'],
+    ['a quick call’s, above the basis', [call(null, 120)], HELD, 'cycles.0.premium'],
+    ['a call’s on assigned shares', [put(50, 1, 'assigned'), call(null, 120)], {}, 'cycles.1.premium'],
+    ['a bought put’s', [boughtPut(45, 45)], HELD, 'cycles.0.premium'],
+    [
+      'a put’s buyback',
+      [put(45, 1, [outcome('boughtBack', { buyback: 60 })])],
+      {},
+      'cycles.0.outcomes.0.buyback',
+    ],
+    [
+      'the planned call’s, at the price',
+      [],
+      { ...HELD, underlyingPrice: 44, nextStrike: 49, nextPremium: 45 },
+      'nextPremium',
+    ],
+    [
+      'the planned call’s, with no price',
+      [call(null, 6)],
+      { ...HELD, nextStrike: 45, nextPremium: 45 },
+      'nextPremium',
+    ],
+  ])('is refused: %s', (_, entries, inputs, path) => expect(faults(entries, inputs)).toEqual([path]));
+
+  test.each([
+    ['the basis is tiny', [call(52, 3)], { costBasis: 2 }],
+    ['a tiny basis is all that is known', [call(null, 3)], { costBasis: 2 }],
+    ['the price has collapsed since', [call(52, 3)], { ...HELD, underlyingPrice: 2 }],
+    ['a call is deep in the money', [call(10, 22)], { costBasis: 8, underlyingPrice: 31 }],
+    ['a broker’s file says so', [call(10, 22, [], { source: 'a' })], { costBasis: 8 }],
+  ])('is not suspected where %s', (_, entries, inputs) => expect(faults(entries, inputs)).toEqual([]));
 });

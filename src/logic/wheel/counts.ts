@@ -9,11 +9,13 @@ export const contractsAsOpened = ({ contracts, terms }: Part): number => contrac
 export const sharesOf = (part: Part): number =>
   roundShares(contractsAsOpened(part) * SHARES_PER_CONTRACT * part.terms.ratio);
 
+/** A closing is counted as on its day. Open contracts are counted as opened, so that they follow a split. */
+const typedAsOpened = ({ kind, outcome: { contracts }, terms }: Part): number | null =>
+  contracts === null || kind === 'open' ? contracts : contracts / terms.multiple;
+
 /** The contracts, as opened, that an option's outcomes give a count for. */
 export const typedContracts = ({ parts }: Row): number =>
-  roundShares(
-    parts.reduce((total, { outcome, terms }) => total + (outcome.contracts ?? 0) / terms.multiple, 0),
-  );
+  roundShares(parts.reduce((total, part) => total + (typedAsOpened(part) ?? 0), 0));
 
 function countOf({ entry, rolledFrom }: Row, usual: number, free: number): [number, Row['countFrom']] {
   if (entry.contracts !== null) return [entry.contracts, 'typed'];
@@ -31,7 +33,7 @@ export function count(row: Row, usual: number, free: number) {
   [row.contracts, row.countFrom] = countOf(row, usual, free);
   let left = Math.max(0, row.contracts - typedContracts(row));
   for (const part of row.parts) {
-    part.contracts = part.outcome.contracts ?? roundShares(left * part.terms.multiple);
+    part.contracts = roundShares((typedAsOpened(part) ?? left) * part.terms.multiple);
     if (part.outcome.contracts === null) left = 0;
   }
 }

@@ -5,7 +5,6 @@ import type { Row } from './rows';
 // Each edit takes the list of entries and answers with a new one. They serve a form's text and a record's numbers alike.
 
 export type TypedEntry = Entry<string>;
-export type TypedOutcome = Outcome<string>;
 
 /** What an edit is told besides the entries. */
 export interface EditContext<Figure> {

@@ -16,13 +16,21 @@ type OldEntry = Format1<'wheel'>['cycles'][number];
 type OldOutcome = OldEntry['outcomes'][number];
 
 /** Format 1 kept an option's expiry as the date of its open or expired outcomes, even of those that covered nothing. */
-function expiryOf({ outcomes }: OldEntry, { read }: Upgrading): string | null {
+function expiryOf(
+  { outcomes, contracts }: OldEntry,
+  usual: Format1Number,
+  { read }: Upgrading,
+): string | null {
   const latest = (from: OldOutcome[]) =>
     from
       .flatMap(({ date }) => date ?? [])
       .sort()
       .pop();
-  const taker = outcomes.find(({ contracts }) => read(contracts) === null);
+  const left = outcomes.reduce(
+    (rest, each) => rest - (read(each.contracts) ?? 0),
+    read(contracts) ?? read(usual) ?? 1,
+  );
+  const taker = left > 0 && outcomes.find((each) => read(each.contracts) === null);
   const inUse = outcomes.filter((outcome) => outcome === taker || read(outcome.contracts) !== null);
   const open = outcomes.filter(({ kind }) => kind === 'open');
   const expired = inUse.filter(({ kind }) => kind === 'expired');
@@ -80,7 +88,7 @@ function filledInDividends(wheel: object, { read }: Upgrading): Set<number> {
 export function wheelFromFormat1(old: Format1<'wheel'>, upgrading: Upgrading) {
   const blank = upgrading.write(null);
   const cycles = old.cycles.map((entry, index): Entry<Format1Number> => {
-    const expiry = expiryOf(entry, upgrading);
+    const expiry = expiryOf(entry, old.contracts, upgrading);
     const outcomes = outcomesOf(entry, expiry, old.cycles.slice(index + 1), upgrading);
     return { ...blankEntry(entry.key, entry.type, blank), ...entry, expiry, outcomes };
   });

@@ -61,7 +61,7 @@ export interface Outcome<Figure = number | null> {
   rolledTo: number;
   /** Whether an assigned put's shares are those that the typed basis stands for. */
   lot: 'same' | 'more' | null;
-  /** As the broker counted them on that day: after 2 for 1, twice as many as were sold. */
+  /** For a closing, as the broker counted them on that day: after 2 for 1, twice as many as were sold. */
   contracts: Figure;
   buyback: Figure;
   fees: Figure;

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { freeContracts } from './books';
 import type { WheelResult } from './calculator';
-import { latestDate, type Fee, type TypedEntry } from './edits';
-import { blankOutcome, isOption, type EntryType, type WheelInputs } from './inputs';
+import { latestDate, type Fee } from './edits';
+import { blankOutcome, isOption, type Entry, type EntryType, type WheelInputs } from './inputs';
 
 /** The entries that a user can make. */
 export type StepType = Exclude<EntryType, 'event'>;
@@ -23,13 +23,14 @@ export const quickCycleType = ({ basisKind, cycles }: WheelInputs, { books }: Wh
   books.shares > 0 && !(basisKind === 'broker' && cycles.length === 0) ? 'call' : 'put';
 
 /** What a new entry starts with. Its counts stay blank, so that they follow the ledger. */
-export function prefill(
+export function prefill<Figure>(
   type: StepType,
   { underlyingPrice }: WheelInputs,
-  fee: Fee<string>,
-): Partial<TypedEntry> {
+  fee: Fee<Figure>,
+  blank: Figure,
+): Partial<Entry<Figure>> {
   if (type === 'split') return { priceBefore: underlyingPrice ?? 0 };
-  return isOption({ type }) ? { ...fee, sizedBy: 'shares', outcomes: [blankOutcome('open', '')] } : {};
+  return isOption({ type }) ? { ...fee, sizedBy: 'shares', outcomes: [blankOutcome('open', blank)] } : {};
 }
 
 /** A step in a saved wheel that goes by dates is taken to be today's. */

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
-import { call, CALLED_AWAY, entry, outcome, wheel, workedWheel } from '../testing/campaigns';
+import { call, CALLED_AWAY, entry, outcome, put, wheel, workedWheel } from '../testing/campaigns';
 import { plain } from '../testing/solving';
 
 const planOf = ({ result }) => plain(result.figures.plan);
@@ -61,4 +61,24 @@ test('the call covers full hundreds, and the odd shares share in its premium', (
 test('there is no plan without a hundred shares', () => {
   expect(planOf(workedWheel(CALLED_AWAY))).toBeNull();
   expect(planOf(wheel([entry('purchase', { shares: 99, price: 20 })]))).toBeNull();
+});
+
+describe('an open option that is in the money', () => {
+  const planned = { costBasis: 50, underlyingPrice: 44, nextStrike: 49, nextPremium: 0.2 };
+
+  test('takes the shares first, so there is no call to plan', () => {
+    expect(planOf(wheel([call(42, 1, 'open')], planned))).toMatchObject({
+      contracts: 0,
+      resultFirst: -700,
+      resultIfCalled: null,
+      lowestSafeStrike: null,
+    });
+  });
+
+  test('leaves fewer shares, or brings more', () => {
+    // 10,000 − 100 − 4,200 for the 100 that are left, and 5,000 − 100 + 4,600 for 200.
+    const some = wheel([call(42, 1, 'open', { contracts: 1 })], { ...planned, contracts: 2 });
+    expect(planOf(some)).toMatchObject({ contracts: 1, resultIfCalled: -780 });
+    expect(planOf(wheel([put(46, 1, 'open')], planned))).toMatchObject({ contracts: 2, resultIfCalled: 340 });
+  });
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Inline } from '@/components/layout/Inline';
-import { isRenaming } from '@/logic/wheel/changes';
+import { isOtherTicker, isRenaming } from '@/logic/wheel/changes';
 import type { WheelInputs } from '@/logic/wheel/inputs';
 import { desk } from '@/state/drafts';
 import { KEEPING, otherTickerText, renameLabel } from '@/wording/wheel/keeping';
@@ -26,12 +26,13 @@ export function KeepingNotice({ draftId, inputs }: { draftId: string; inputs: Wh
   const [foundUnsaved, setFoundUnsaved] = useState(() => steps.length === 0 && holdsUnsavedWork(draftId));
   if (foundUnsaved && steps.length > 0) setFoundUnsaved(false);
   const saved = savedInputsOf(draftId);
-  const state = keeping === 'kept' && foundUnsaved ? 'pending' : keeping;
-  if (!saved || state === 'kept') return null;
+  if (!saved || (keeping === 'kept' && !foundUnsaved)) return null;
+  const found = isOtherTicker(saved, inputs) ? 'otherTicker' : 'pending';
+  const state = keeping === 'kept' ? found : keeping;
 
   const keep = (renaming: boolean) => {
     setFoundUnsaved(false);
-    void journal.keep({ renaming });
+    void journal.keep(renaming);
   };
   const saveAsNew = () => {
     setFoundUnsaved(false);
@@ -50,7 +51,7 @@ export function KeepingNotice({ draftId, inputs }: { draftId: string; inputs: Wh
         {state === 'otherTicker' && isRenaming(saved, inputs) && (
           <Button name="renameTicker" label={renameLabel(was, now)} onPress={() => keep(true)} />
         )}
-        {state !== 'invalid' && state !== 'notKept' && (
+        {(state === 'pending' || state === 'otherTicker' || state === 'movedOn') && (
           <Button name="saveAsNew" label={KEEPING.saveAsNew} onPress={saveAsNew} />
         )}
         <Button name="backToSaved" label={KEEPING.discard} onPress={() => void backToSavedWheel(draftId)} />

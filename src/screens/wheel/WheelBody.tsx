@@ -68,7 +68,7 @@ export const WheelBody = memo(function WheelBody({ played, recordId, ...timeline
       {planning && <PlanCard plan={figures?.plan} />}
       <PositionCard answer={answer} />
       {figures?.stage !== 'closed' && <RiskCard risk={figures?.risk ?? null} />}
-      <StepCard answer={answer} />
+      {answer && figures?.everHeldShares && inputs.cycles.length > 0 && <StepCard answer={answer} />}
       <Card rows heading={WHEEL.whole}>
         {!quick && basis}
         {!quick && contracts}

@@ -60,7 +60,8 @@ export function WheelScreen() {
       report={wheelReport(answer, format)}
       breakdown={(valid) => wheelBreakdown(valid, format)}
       share={sharedWheel}
-      {...{ actions, keepsItself: recordId !== null }}>
+      actions={actions}
+      keepsItself={recordId !== null}>
       {recordId && <KeepingNotice draftId={draftId} inputs={inputs} />}
       {inputs.counted === false && <Notice tone="secondary" text={KEEPING.whatIf} testID="result-whatIf" />}
       <WheelBody

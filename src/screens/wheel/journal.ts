@@ -5,14 +5,14 @@ import { hasProblems } from '@/logic/forms/calculator';
 import type { Typed } from '@/logic/forms/limits';
 import { readTyped } from '@/logic/forms/typed';
 import { wheelCalculator } from '@/logic/wheel/calculator';
-import { changedInputs, resizedEntries } from '@/logic/wheel/changes';
+import { changedInputs, isOtherTicker, isRenaming, resizedEntries } from '@/logic/wheel/changes';
 import type { WheelInputs } from '@/logic/wheel/inputs';
 import { desk } from '@/state/drafts';
 import { format } from '@/state/format';
 import { formOf } from '@/state/forms';
 import { resizedText } from '@/wording/wheel/keeping';
 
-import { keepWheel, type Keeping } from './keepWheel';
+import { keepWheel, savedInputsOf, type Keeping } from './keepWheel';
 
 export type WheelValues = Typed<WheelInputs>;
 
@@ -24,6 +24,8 @@ interface Step {
   before: WheelValues;
   /** The inputs that were typed in. More typing in the same ones belongs to this step. */
   typedIn: string | null;
+  /** Whether `before` had the saved wheel's ticker, which an Undo may then put back. */
+  ownTicker: boolean;
 }
 
 /** The steps taken on one wheel's form. Each finished one can be undone, and is kept if the wheel is saved. */
@@ -35,12 +37,15 @@ function createJournal(draftId: string) {
   let settled = current();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let inSheet = false;
+  /** A saved wheel's first ticker is being typed, and the pause after its first letter does not fix it. */
+  let naming = false;
   let saving = Promise.resolve<Keeping>('kept');
 
-  /** One save after another, each of whatever the form holds by then. */
-  function keep(options?: { renaming: boolean }): Promise<Keeping> {
+  /** One save after another. `renaming` lets it change the saved wheel's ticker. */
+  function keep(renaming: boolean): Promise<Keeping> {
+    const values = settled;
     saving = saving.then(async () => {
-      const keeping = await keepWheel(draftId, settled, options?.renaming);
+      const keeping = await keepWheel(draftId, values, renaming);
       useJournal.setState({ keeping });
       return keeping;
     });
@@ -59,16 +64,20 @@ function createJournal(draftId: string) {
     const { steps } = useJournal.getState();
     const last = steps[steps.length - 1];
     const goesOn = typed && last?.typedIn === changed;
+    const saved = savedInputsOf(draftId);
+    const ownTicker = !saved || naming || !isOtherTicker(saved, was.inputs);
+    naming =
+      typed && saved !== null && isRenaming(was.inputs, now.inputs) && (naming || !saved.ticker?.trim());
     if (!goesOn)
       useJournal.setState({
-        steps: [...steps.slice(1 - MOST_UNDOS), { before, typedIn: typed ? changed : null }],
+        steps: [...steps.slice(1 - MOST_UNDOS), { before, typedIn: typed ? changed : null, ownTicker }],
       });
 
     const resized = typed && resizedEntries(goesOn ? read(last.before).inputs : was.inputs, now.inputs);
     const text = resized ? resizedText(resized, now.inputs.contracts!, format) : said;
     if (text) toast({ text, about: 'wheel', onUndo: undo });
     else withdrawToast('wheel');
-    return keep();
+    return keep(naming);
   }
 
   /** Ends whatever was being typed, so that the next change is a step of its own. */
@@ -88,7 +97,8 @@ function createJournal(draftId: string) {
     if (!last || inSheet) return;
     useJournal.setState({ steps: steps.slice(0, -1) });
     restore(last.before);
-    void keep();
+    naming = false;
+    void keep(last.ownTicker);
   }
 
   form.subscribe({

@@ -10,7 +10,7 @@ import { format } from '@/state/format';
 import { library } from '@/state/history';
 
 /** 'kept' also stands for a wheel that is not saved, and so has nothing to keep up. */
-export type Keeping = 'kept' | 'invalid' | 'otherTicker' | 'movedOn' | 'notKept';
+export type Keeping = 'kept' | 'invalid' | 'empty' | 'otherTicker' | 'movedOn' | 'notKept';
 
 /** The inputs of the saved wheel that a draft is the open form of. */
 export function savedInputsOf(draftId: string): WheelInputs | null {
@@ -22,14 +22,14 @@ export function savedInputsOf(draftId: string): WheelInputs | null {
 export async function keepWheel(
   draftId: string,
   values: Typed<WheelInputs>,
-  renaming = false,
+  renaming: boolean,
 ): Promise<Keeping> {
   const saved = savedInputsOf(draftId);
   if (!saved) return 'kept';
   const { answer, inputs } = evaluate(wheelCalculator, values, format.separators);
   if (!renaming && isOtherTicker(saved, inputs)) return 'otherTicker';
   const content = answer && contentOf('wheel', answer);
-  if (!content) return 'invalid';
+  if (!content) return answer ? 'empty' : 'invalid';
   try {
     const { as } = await library.saveDraft(draftId, content, async (_, movedOn) =>
       movedOn ? 'none' : 'source',

@@ -84,7 +84,7 @@ export function useSteps(session: WheelSession, result: WheelResult) {
       addEntry(type: StepType) {
         const { inputs, result: now, recordId } = latest();
         const filled = {
-          ...prefill(type, inputs, fee()),
+          ...prefill(type, inputs, fee(), ''),
           date: dateOfNewStep(now, recordId !== null, today()),
         };
         inSheet({ draftId, mode: 'entry', index: entries().length, said: SAID.added }, (cycles) =>

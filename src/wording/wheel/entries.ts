@@ -69,13 +69,6 @@ export const ENTRY_NOTES: Partial<Record<EntryType, string>> = {
 export const FEES = {
   label: 'Fees',
   hints: { total: '$, minus for a rebate', perContract: '$ per contract' },
-  unit: {
-    label: 'What the fees are',
-    options: [
-      { value: 'total', label: 'Total' },
-      { value: 'perContract', label: 'Per contract' },
-    ],
-  },
 } as const;
 
 export const DATES = {

@@ -23,7 +23,7 @@ export function namedFigures(result: WheelResult | undefined, format: Format) {
   return {
     breakeven: {
       id: 'breakevens',
-      label: stage === 'putOpen' ? 'Breakeven if assigned' : closed ? 'Breakeven' : 'Adjusted breakeven',
+      label: stage === 'putOpen' ? 'Breakeven if assigned' : total ? 'Breakeven' : 'Adjusted breakeven',
       value: breakevenText(result?.breakeven, format),
       tone: result?.breakeven?.lte(0) && profitTone(total) !== 'red' ? 'green' : 'primary',
     },
@@ -44,7 +44,7 @@ export function namedFigures(result: WheelResult | undefined, format: Format) {
     shares: { id: 'shares', label: 'Shares held', value: format.number(figures?.books.shares) },
     netProfit: {
       id: 'netProfit',
-      label: unpriced && stage === 'holding' ? 'Net profit before share gain or loss' : 'Net profit',
+      label: unpriced && stage === 'holding' ? 'Net profit, before share gain or loss' : 'Net profit',
       value: format.money(figures?.netProfit),
     },
     realized: { id: 'realized', label: 'Realized', value: format.money(figures?.realized) },

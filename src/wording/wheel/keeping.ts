@@ -6,6 +6,7 @@ export const KEEPING = {
   undo: 'Undo',
   duplicate: 'Duplicate',
   newWheel: 'New wheel',
+  empty: 'An empty wheel is not kept. To delete this one, go to History.',
   saved: 'Saved. Each step is kept from now on.',
   duplicated: 'This copy is a what-if. The original is unchanged.',
   whatIf: 'A what-if: it is left out of the totals and the income over all wheels.',
@@ -28,10 +29,11 @@ export const SAID = {
   changed: 'Entry changed',
   rolled: 'Roll recorded',
   closed: 'Outcome recorded',
-  undone: 'Step undone',
 };
 
 export const entryDeletedText = (index: number): string => `Entry ${index + 1} deleted`;
 
 export const resizedText = (entries: number, contracts: number, format: Format): string =>
-  `The wheel’s ${counted(contracts, 'contract', format)} changed ${format.number(entries)} ${entries === 1 ? 'entry' : 'entries'}`;
+  entries === 1
+    ? `1 entry now has ${counted(contracts, 'contract', format)}`
+    : `${format.number(entries)} entries now have ${counted(contracts, 'contract', format)} each`;

@@ -1,7 +1,9 @@
 import type { Format } from '@/logic/numbers/format';
+import { quoteBehind } from '@/logic/quote';
 import type { WheelResult } from '@/logic/wheel/calculator';
 import type { Need } from '@/logic/wheel/ledger';
 
+import { asOfText } from '../dates';
 import { present, type KeyFigure, type Remark, type Report } from '../report';
 import { leadingFigures, namedFigures, type WheelAnswer } from './figures';
 
@@ -14,7 +16,14 @@ const WAITING: Partial<Record<Need, string>> = {
   unmodelled: 'cannot be modelled, so there is no breakeven or profit',
 };
 
-function footnote({ figures, needs, rows }: WheelResult): Remark | undefined {
+/** The price that the total stands at, with its date if it was looked up. */
+function priceText({ inputs, result }: WheelAnswer, format: Format): string {
+  const quote = quoteBehind(inputs);
+  return `${present(`At a price of ${format.money(result.price)}`, quote && asOfText(quote.asOf, false)).join(', ')}.`;
+}
+
+function footnote(answer: WheelAnswer, format: Format): Remark | undefined {
+  const { figures, needs, rows } = answer.result;
   const note = (text: string, tone: Remark['tone']): Remark => ({ id: 'note', text, tone });
   for (const { index, entry } of rows) {
     const need = needs.get(index);
@@ -24,6 +33,7 @@ function footnote({ figures, needs, rows }: WheelResult): Remark | undefined {
   if (!figures) return undefined;
   const { breakeven, books, stage, everHeldShares, missingDate, total } = figures;
   const text = present(
+    total && stage !== 'closed' && priceText(answer, format),
     breakeven && books.fees.gt(0) && 'The breakeven is before fees; all-in counts them.',
     stage === 'closed' &&
       (everHeldShares ? 'This wheel is closed.' : 'No shares are held. Enter a cost basis if you hold some.'),
@@ -49,7 +59,7 @@ export function wheelReport(answer: WheelAnswer | null, format: Format): Report 
     figures: leadingFigures(result)
       .slice(1)
       .map((name) => named[name]),
-    footnote: result && footnote(result),
+    footnote: answer ? footnote(answer, format) : undefined,
     remarks: [],
   };
 }

@@ -5,7 +5,6 @@ import type { Help } from '../report';
 
 export const WHEEL = {
   title: 'The wheel',
-  whenUsed: 'Sell puts, take the shares, sell calls, repeat',
   price: 'Ticker and price',
   whole: 'The whole wheel',
   import: 'Import a broker’s file',

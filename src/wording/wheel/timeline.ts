@@ -12,7 +12,7 @@ export const TIMELINE = {
   empty: 'Add each premium as a cycle, or start with the put that you sold.',
   addCycle: 'Add cycle',
   open: 'Open now',
-  next: 'Next step',
+
   more: 'More',
   compareRoll: 'Compare rolling with holding',
   fewer: 'Hide the earlier entries',

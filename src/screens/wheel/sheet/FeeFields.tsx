@@ -1,5 +1,6 @@
 import type { Fee } from '@/logic/wheel/edits';
 import { CALCULATOR } from '@/wording/calculator';
+import { FEE_UNIT } from '@/wording/fees';
 import { FEES } from '@/wording/wheel/entries';
 
 import { ChoiceField } from '../../calculator/ChoiceField';
@@ -23,7 +24,7 @@ export function FeeFields({ owner, fee: { fees, feeUnit }, forOption }: Props) {
       hint={FEES.hints[feeUnit]}
       placeholder={CALCULATOR.none}>
       {forOption && (fees !== '' || feeUnit !== 'total') && (
-        <ChoiceField path={unitPath} name={nameOf(unitPath)} underRow {...FEES.unit} />
+        <ChoiceField path={unitPath} name={nameOf(unitPath)} underRow {...FEE_UNIT} />
       )}
     </NumberRow>
   );
