@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { faults } from '../server/testing/faults';
 import { daysBefore, holdBack, replyTaken, startClockAt } from './support/market';
 import { store } from './support/stored';
-import { appForSuite, expectAbsent, expectPhrase, expectResults } from './support/suite';
+import { appForSuite, expectAbsent, expectPhrase, expectResults, expectValues } from './support/suite';
 import { BOX } from './support/trades';
 
 const NOW = '2025-03-17T15:00:00Z';
@@ -67,7 +67,7 @@ test('a typed reference replaces the published one, and is labelled as typed', a
   await expectResults(screen, { refRate: '4.31%', refDate: 'SOFR as of 14 Mar 2025' });
 });
 
-test('with the source down and nothing cached, the comparison is hidden until a rate is typed', async () => {
+test('with the source down and nothing cached, the comparison waits for a typed rate or for the source', async () => {
   neverServed.backend().sources.nyFed.play(faults.htmlError);
   const screen = await neverServed.open('/roll');
   const [reply] = await Promise.all([screen.page.waitForResponse(/\/rate\?/), screen.tab('box')]);
@@ -79,6 +79,12 @@ test('with the source down and nothing cached, the comparison is hidden until a 
 
   await screen.fill({ manualRefRate: '4.31' });
   await expectResults(screen, { spreadBps: '+79.7 bp' });
+
+  await screen.fill({ manualRefRate: '' });
+  await Promise.all([screen.page.waitForResponse(/\/rate\?/), screen.press('retryRate')]);
+  neverServed.backend().sources.nyFed.play();
+  neverServed.backend().passSeconds(3600);
+  await expectPhrase(screen, 'result-refDate', 'SOFR as of');
 });
 
 test('the rate arrives by itself when the connection comes back', async () => {
@@ -142,4 +148,22 @@ test('a rate typed for dollars is not compared with a euro box', async () => {
   await expectResults(screen, { refRate: '−0.549%' });
   await screen.press('undo');
   await expectResults(screen, { refRate: '5.00%' });
+  expect(await screen.byId('choice-index-NDX').getAttribute('aria-checked')).toBe('true');
+});
+
+test('the margin rate and a Treasury stand beside SOFR, and the margin rate is remembered by currency', async () => {
+  const screen = await app.open('/box');
+  await screen.fill({ ...BOX, marginRate: 6, bondYield: 4.83 });
+  // 95,000 at 6.2558% and at 4.8883%, against 5,000 of interest.
+  await expectResults(screen, {
+    'against.margin': '$943.06 less',
+    'against.treasury': '$356.09 more',
+    spreadBps: '+79.7 bp',
+  });
+  await screen.press('reset');
+  await screen.press('confirm');
+  await screen.go('/box');
+  await expectValues(screen, { marginRate: '6.00', bondYield: '' });
+  await screen.choose('index', 'DAX');
+  await expectValues(screen, { marginRate: '' });
 });

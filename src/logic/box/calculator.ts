@@ -1,31 +1,55 @@
+import { today, type CalendarDate } from '../dates/calendarDate';
 import type { Calculator, Solved } from '../forms/calculator';
 import type { Problem, Problems } from '../forms/problem';
-import { decimal, given, ratio, type Decimal } from '../numbers/decimal';
-import { cashFlows, priceDeal, type Deal, type Terms } from './deal';
+import { given, ratio, type Decimal } from '../numbers/decimal';
+import { checkPoints, checkPrice, checkTradeDate, ORDINARY_RATE } from './checks';
+import { boxWork, datingOf, isTraded, type Dating, type LatestRates, type Now } from './dating';
+import { boxFees, cashFlows, priceDeal, type Deal, type Size, type Terms } from './deal';
+import { fitToAmount } from './fit';
+import { heldBox, type Held } from './held';
 import { INDICES } from './indices';
-import { blankBox, BOX_LIMITS, boxWork, sideOf, type BoxInputs } from './inputs';
-import { planOrder, type Order } from './order';
-import { effectiveRate, presentValue } from './rates';
-import { referenceFor, type LatestRates, type Reference } from './reference';
+import { blankBox, BOX_LIMITS, sideOf, type BoxInputs } from './inputs';
+import { closerTicket, planOrder, type NoOrder, type Order } from './order';
+import { priceQuotes, type PricedQuote } from './quotes';
+import { growth } from './rates';
+import { referenceFor, type Reference } from './reference';
+import { isTerm, termOf, type Term } from './term';
+import { ticketFor, widthOf, type Asking, type Strikes, type Ticket } from './ticket';
 
-/** A rate beyond this, either way, is more likely a mistyped price than a real one. */
-const ORDINARY_RATE = 0.25;
-
-export interface BoxResult {
-  reference: Reference | null;
-  width: Decimal | null;
-  /** Inverse mode's rate to solve for. */
-  target: number | null;
-  /** One box's price in currency and in points, and the interest on all: known before the days are. */
-  premium: Decimal | null;
-  points: Decimal | null;
-  interest: Decimal | null;
-  deal: Deal | null;
-  order: Order | null;
+/** All that follows from a box with strikes, a price and a term. */
+export interface Loan {
+  ticket: Ticket;
+  terms: Terms;
+  deal: Deal;
+  order: Order | NoOrder;
+  closer: Ticket | null;
+  /** For a box that has been traded. */
+  held: Held | null;
   unusual: boolean;
 }
 
-const NO_DEAL = { width: null, interest: null, deal: null, order: null, unusual: false };
+export interface BoxResult {
+  today: CalendarDate;
+  dating: Dating;
+  term: Term | null;
+  reference: Reference | null;
+  /** Inverse mode's all-in rate to solve for. */
+  target: number | null;
+  /** One box's price in currency and in points, and the interest on all: known before the term is. */
+  premium: Decimal | null;
+  points: Decimal | null;
+  interest: Decimal | null;
+  size: Size | null;
+  loan: Loan | null;
+  quotes: PricedQuote[];
+}
+
+type Setting = Pick<BoxResult, 'today' | 'dating' | 'term' | 'reference' | 'target'>;
+type Pricing = Pick<BoxResult, 'premium' | 'size' | 'loan'>;
+
+const refuse = (path: string, problem: Problem): { problems: Problems } => ({
+  problems: { [path]: problem },
+});
 
 function targetOf({ mode, targetKind, targetRate, targetBps }: BoxInputs, reference: Reference | null) {
   if (mode !== 'inverse') return null;
@@ -33,69 +57,100 @@ function targetOf({ mode, targetKind, targetRate, targetBps }: BoxInputs, refere
   return reference && targetBps !== null ? reference.effective + targetBps / 10_000 : null;
 }
 
-/** What is wrong with a typed premium, if anything. `premium` is in currency. */
-function checkPremium(inputs: BoxInputs, premium: Decimal, width: Decimal): Problem | null {
-  const { index, premiumUnit, mode, dte: days } = inputs;
-  const { multiplier } = INDICES[index];
-  const inPoints = premiumUnit === 'points';
-  const otherReading = inPoints ? premium.div(multiplier) : premium.times(multiplier);
+const priceField = ({ mode, targetKind }: BoxInputs) =>
+  mode !== 'inverse' ? 'premium' : targetKind === 'rate' ? 'targetRate' : 'targetBps';
 
-  const ordinary = (price: Decimal) =>
-    days !== null && Math.abs(effectiveRate(price, width, days)) <= ORDINARY_RATE;
-  if (!ordinary(premium) && ordinary(otherReading)) {
-    return { code: inPoints ? 'looksLikeCurrency' : 'looksLikePoints' };
+function priceTicket(inputs: BoxInputs, setting: Setting, ticket: Ticket, asking: Asking): Solved<Pricing> {
+  const { dating, term, reference, target } = setting;
+  const { side, width, contracts, fees } = ticket;
+  const size = { side, width, contracts, fees };
+  const plainTarget = dating.kind === 'saved' && inputs.saved?.plainTarget;
+  const premium =
+    plainTarget && target !== null && term ? width.div(growth(target, term.days)) : ticket.premium;
+
+  if (fees.gt(0) && (premium.lte(0) || cashFlows(premium, size).cashToday.lte(0)))
+    return refuse('fees', { code: 'feesAbovePremium' });
+  if (target !== null && side === 'borrow' && premium.gte(width)) {
+    return target > 0 && fees.gt(0)
+      ? refuse('fees', { code: 'feesAboveInterest' })
+      : refuse(priceField(inputs), { code: 'targetAboveWidth', width });
   }
-  return mode === 'credit' && premium.gte(width) ? { code: 'premiumAboveWidth', width } : null;
-}
+  if (!term) return { result: { premium, size, loan: null } };
 
-function solveBox(inputs: BoxInputs, latest: LatestRates): Solved<BoxResult> {
-  const { lowK, highK, dte: days, mode } = inputs;
-  const { multiplier } = INDICES[inputs.index];
-  const reference = referenceFor(inputs, latest);
-  const target = targetOf(inputs, reference);
-  const unit = inputs.premiumUnit === 'points' ? multiplier : 1;
-  const typed = mode === 'inverse' ? null : given([inputs.premium], (price) => price.times(unit));
-  if (typed?.isZero()) return { problems: { premium: { code: 'zero' } } };
-
-  const answer = (known: Partial<BoxResult>, premium = typed): Solved<BoxResult> => ({
-    result: { ...NO_DEAL, reference, target, premium, points: ratio(premium, multiplier), ...known },
-  });
-  if (lowK === null || highK === null) return answer({});
-  if (highK <= lowK) return { problems: { highK: { code: 'strikeOrder', below: 'lowK', strike: lowK } } };
-
-  const width = decimal(highK).minus(lowK).times(multiplier);
-  const misread = typed && checkPremium(inputs, typed, width);
-  if (misread) return { problems: { premium: misread } };
-
-  const priceField =
-    mode !== 'inverse' ? 'premium' : inputs.targetKind === 'rate' ? 'targetRate' : 'targetBps';
-  const noRate: Problems = { [priceField]: { code: 'rateTooLarge' } };
-  if (target !== null && target <= -1) return { problems: noRate };
-  const premium = target !== null && days !== null ? presentValue(width, target, days) : typed;
-  if (premium === null) return answer({ width });
-
-  const size = {
-    side: sideOf(inputs),
-    width,
-    contracts: inputs.contracts ?? 1,
-    fees: inputs.fees ?? 0,
-    reference,
-  };
-  const { cashToday, interest } = cashFlows(premium, size);
-  if (size.fees > 0 && cashToday.lte(0)) return { problems: { fees: { code: 'feesAbovePremium' } } };
-  if (days === null) return answer({ width, interest });
-
-  const terms: Terms = { ...size, days };
+  const terms = { ...size, term, reference };
   const deal = priceDeal(premium, terms);
-  if (!deal) return { problems: noRate };
-  const order = planOrder(inputs, [lowK, highK], deal, terms);
+  if (!deal) return refuse(priceField(inputs), { code: 'rateTooLarge' });
+  const held = isTraded(dating, setting.today) ? heldBox(inputs, deal, terms, setting.today) : null;
+  const misread =
+    held?.closing &&
+    checkPoints(inputs.index, held.closing.points, { width, days: term.days, isCredit: false });
+  if (misread) return refuse('closePrice', misread);
+
+  const order = planOrder(inputs, ticket, terms, setting.today);
+  const closer = order === 'expired' ? null : closerTicket(inputs, ticket, asking);
   const unusual = Math.abs(target ?? deal.rate) > ORDINARY_RATE;
-  return answer({ width, interest, deal, order, unusual }, premium);
+  return { result: { premium, size, loan: { ticket, terms, deal, order, closer, held, unusual } } };
 }
 
-export const boxCalculator = (latest: LatestRates): Calculator<BoxInputs, BoxResult> => ({
+function priceBox(inputs: BoxInputs, setting: Setting): Solved<Pricing> {
+  const { lowK, highK, mode, amountWanted } = inputs;
+  const { term, target } = setting;
+  const unit = inputs.premiumUnit === 'points' ? INDICES[inputs.index].multiplier : 1;
+  const premium = mode === 'inverse' ? null : given([inputs.premium], (price) => price.times(unit));
+  if (premium?.isZero()) return refuse('premium', { code: 'zero' });
+  const forTarget = target !== null && target > -1 && term ? { growth: growth(target, term.loanDays) } : null;
+  if (target !== null && (target <= -1 || forTarget?.growth.isZero()))
+    return refuse(priceField(inputs), { code: 'rateTooLarge' });
+
+  if (lowK === null || highK === null) {
+    if (!forTarget || amountWanted === null) return { result: { premium, size: null, loan: null } };
+    const fitted = fitToAmount(inputs, amountWanted, forTarget);
+    return fitted
+      ? priceTicket(inputs, setting, fitted, forTarget)
+      : refuse('amountWanted', { code: 'noBoxForAmount' });
+  }
+  if (highK <= lowK) return refuse('highK', { code: 'strikeOrder', below: 'lowK', strike: lowK });
+
+  const strikes: Strikes = [lowK, highK];
+  const width = widthOf(inputs, strikes);
+  const misread =
+    premium && checkPrice(inputs, premium, { width, days: term?.days, isCredit: mode === 'credit' });
+  if (misread) return refuse('premium', misread);
+
+  const asking = premium ? { premium, width } : forTarget;
+  if (asking) return priceTicket(inputs, setting, ticketFor(inputs, strikes, asking), asking);
+  const contracts = inputs.contracts ?? 1;
+  const size = { side: sideOf(inputs), width, contracts, fees: boxFees(inputs, contracts) };
+  return { result: { premium, size, loan: null } };
+}
+
+function solveBox(inputs: BoxInputs, now: Now): Solved<BoxResult> {
+  const dating = datingOf(inputs, now);
+  const misdated = dating.kind === 'chosen' && checkTradeDate(dating.date, now.today);
+  if (misdated) return refuse('tradeDate', misdated);
+  const term = termOf(inputs, dating.date);
+  if (term && !isTerm(term)) return refuse('expiry', term);
+
+  const reference = referenceFor(inputs, dating);
+  const setting = { today: now.today, dating, term, reference, target: targetOf(inputs, reference) };
+  const priced = priceBox(inputs, setting);
+  if ('problems' in priced) return priced;
+  const { premium, size } = priced.result;
+  return {
+    result: {
+      ...setting,
+      ...priced.result,
+      points: ratio(premium, INDICES[inputs.index].multiplier),
+      interest: premium && size && cashFlows(premium, size).interest,
+      quotes: priceQuotes(inputs, size, now),
+    },
+  };
+}
+
+/** Without a day, it asks the clock at each solving. */
+export const boxCalculator = (latest: LatestRates, day?: CalendarDate): Calculator<BoxInputs, BoxResult> => ({
   limits: BOX_LIMITS,
   blank: blankBox,
   usersWork: boxWork,
-  solve: (inputs) => solveBox(inputs, latest),
+  solve: (inputs) => solveBox(inputs, { latest, today: day ?? today() }),
 });

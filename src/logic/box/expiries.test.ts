@@ -1,6 +1,10 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { comingExpiries, expiryOf, monthlyExpiry } from './expiries';
+import { SEEDED } from '../testing/solving';
+import { expiryOn, listedExpiries, monthlyExpiry, nearestListed } from './expiries';
+import { INDEX_NAMES } from './indices';
+import { anyDay } from './testing/boxes';
 
 test.each([
   ['a month that starts on a Friday', '2026-05-15', '2026-05-15'],
@@ -14,30 +18,45 @@ test.each([
   ['Juneteenth observed on the Friday', '2027-06-17', '2027-06-18'],
   ['Juneteenth on the Thursday', '2025-06-20', '2025-06-20'],
 ])('%s: %s in the US and %s on Eurex', (_, ...dates) => {
-  const [year, month] = dates[0].split('-').map(Number);
-  expect(['US', 'Eurex'].map((market) => monthlyExpiry(year, month - 1, market))).toEqual(dates);
+  expect(['US', 'Eurex'].map((market) => monthlyExpiry(dates[0], market))).toEqual(dates);
 });
 
-test('the coming expiries run from tomorrow to 1,095 days, one a month', () => {
-  const coming = comingExpiries('2026-01-15', 'US');
-  expect([coming[0], coming.at(-1)]).toEqual([
-    { date: '2026-01-16', days: 1 },
-    { date: '2028-12-15', days: 1065 },
+const months = (index, day) => listedExpiries(index, day).map(({ date }) => date.slice(0, 7));
+
+// Eurex's page for ODAX on 7 February 2023 has the same months up to December 2026.
+test('DAX lists three months, eleven quarters and two years', () => {
+  expect(months('DAX', '2023-02-07').join(' ')).toBe(
+    '2023-02 2023-03 2023-04 2023-06 2023-09 2023-12 2024-03 2024-06 2024-09 2024-12 2025-03 2025-06 2025-09 2025-12 2026-12 2027-12',
+  );
+});
+
+test('SPX reaches five years out, and NDX and RUT list fewer', () => {
+  const spx = listedExpiries('SPX', '2027-01-06');
+  expect([spx[0], spx.at(-1)]).toEqual([
+    { date: '2027-01-15', days: 9 },
+    { date: '2031-12-19', days: 1808 },
   ]);
-  expect(coming).toHaveLength(36);
-  expect(comingExpiries('2026-01-16', 'US')[0]).toEqual({ date: '2026-02-20', days: 35 });
+  expect(['SPX', 'NDX', 'RUT'].map((index) => months(index, '2027-01-06').length)).toEqual([19, 14, 9]);
 });
 
-test('typed days name their expiry only when they land on one', () => {
-  expect([17, 18].map((dte) => expiryOf({ index: 'SPX', dte }, '2026-06-01'))).toEqual([
-    { date: '2026-06-18', days: 17 },
-    null,
+test('on any day, every listed expiry is ahead, in order and within the six years', () => {
+  fc.assert(
+    fc.property(anyDay, fc.constantFrom(...INDEX_NAMES), (day, index) => {
+      const days = listedExpiries(index, day).map((expiry) => expiry.days);
+      expect(days).toEqual([...new Set(days)].sort((a, b) => a - b));
+      expect([days[0] >= 1, days[0] <= 36, days.at(-1) <= 2191]).toEqual([true, true, true]);
+    }),
+    SEEDED,
+  );
+});
+
+test('typed days are offered the listed expiry nearest to them', () => {
+  expect(nearestListed('SPX', '2027-01-06', 520)).toEqual({ date: '2028-06-16', days: 527 });
+});
+
+test('a monthly expiry follows its month to the other exchange, and any other date stays', () => {
+  expect(['2026-06-18', '2026-06-10'].map((date) => expiryOn(date, 'US', 'Eurex'))).toEqual([
+    '2026-06-19',
+    '2026-06-10',
   ]);
-});
-
-test('a picked expiry keeps its month as time passes', () => {
-  const box = { index: 'SPX', dte: 45, picked: '2026-06-18' };
-  // Forty-five days from 2 June is July's expiry.
-  expect(expiryOf(box, '2026-06-02')).toEqual({ date: '2026-06-18', days: 16 });
-  expect(expiryOf({ ...box, index: 'DAX' }, '2026-06-02')).toEqual({ date: '2026-06-19', days: 17 });
 });

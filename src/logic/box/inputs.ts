@@ -3,22 +3,47 @@ import type { Rate } from '@contract/replies';
 import type { CalendarDate } from '../dates/calendarDate';
 import { startingTrade, type Defaults } from '../forms/calculator';
 import type { FeeUnit } from '../forms/fees';
-import { COUNT, DAYS, PRICE, RATE, ROUND_AMOUNT } from '../forms/fields';
+import { COUNT, DAYS, PRICE, RATE, ROUND_AMOUNT, type FieldRule } from '../forms/fields';
 import type { Limits } from '../forms/limits';
-import { DEFAULT_INDEX, type INDEX_NAMES } from './indices';
+import { DEFAULT_INDEX, type IndexName } from './indices';
+
+/** The day of a price, with the fixing that was the latest then. */
+export interface Priced {
+  date: CalendarDate;
+  fixing: Rate | null;
+}
+
+/** What saving fixes, and the box that it was fixed for. */
+export interface Saved extends Priced {
+  contract: string;
+  premium: number | null;
+  /** Saved by format 1, whose target was a rate before fees and over the days to expiry. */
+  plainTarget: boolean;
+}
+
+/** Another expiry's price for the same box. */
+export interface BoxQuote {
+  expiry: CalendarDate;
+  points: number | null;
+  priced: Priced | null;
+}
 
 export interface BoxInputs {
-  index: (typeof INDEX_NAMES)[number];
+  index: IndexName;
   mode: 'credit' | 'debit' | 'inverse';
   premiumUnit: 'currency' | 'points';
   /** Inverse mode only: the other two modes are a side. */
   side: 'borrow' | 'lend';
   targetKind: 'rate' | 'spread';
   manualRefKind: 'overnight' | 'annual';
-  /** The published fixing that a saved box was compared with. Null follows the latest. */
-  reference: Rate | null;
-  /** The expiry that the days were filled in from. Typing days clears it. */
-  picked: CalendarDate | null;
+  /** Which of the two was typed last, and so sizes the order when both are given. */
+  sizeBy: 'amount' | 'contracts';
+  /** The user's own. Without it a box is dated by its price. */
+  tradeDate: CalendarDate | null;
+  /** The term is either this or `dte`. */
+  expiry: CalendarDate | null;
+  priced: Priced | null;
+  saved: Saved | null;
   lowK: number | null;
   highK: number | null;
   dte: number | null;
@@ -30,7 +55,17 @@ export interface BoxInputs {
   feeUnit: FeeUnit;
   amountWanted: number | null;
   manualRefRate: number | null;
+  /** A Treasury's or a Bund's, as it is quoted. */
+  bondYield: number | null;
+  quotes: BoxQuote[];
+  /** In points, and the day that it was typed. */
+  closePrice: number | null;
+  closeDate: CalendarDate | null;
 }
+
+export const MAX_QUOTES = 6;
+
+export const MARGIN_RATE: FieldRule = { ...RATE, min: 'any' };
 
 export const BOX_LIMITS: Limits<BoxInputs> = {
   lowK: ROUND_AMOUNT,
@@ -43,6 +78,9 @@ export const BOX_LIMITS: Limits<BoxInputs> = {
   fees: PRICE,
   amountWanted: ROUND_AMOUNT,
   manualRefRate: RATE,
+  bondYield: RATE,
+  quotes: [{ points: PRICE }],
+  closePrice: PRICE,
 };
 
 export type Side = BoxInputs['side'];
@@ -57,8 +95,11 @@ export const blankBox = (defaults: Defaults): BoxInputs => ({
   side: 'borrow',
   targetKind: 'rate',
   manualRefKind: 'overnight',
-  reference: null,
-  picked: null,
+  sizeBy: 'amount',
+  tradeDate: null,
+  expiry: null,
+  priced: null,
+  saved: null,
   lowK: null,
   highK: null,
   dte: null,
@@ -67,11 +108,9 @@ export const blankBox = (defaults: Defaults): BoxInputs => ({
   targetBps: null,
   amountWanted: null,
   manualRefRate: null,
+  bondYield: null,
+  quotes: [],
+  closePrice: null,
+  closeDate: null,
   ...startingTrade(defaults),
-});
-
-/** Saving adds the reference, and the days to a picked expiry count down. */
-export const boxWork = ({ reference, picked, dte, ...typed }: BoxInputs) => ({
-  ...typed,
-  term: picked ?? dte,
 });

@@ -1,10 +1,12 @@
-import { given, roundHalfUp, roundToStep, type Decimal } from '../numbers/decimal';
+import type { CalendarDate } from '../dates/calendarDate';
+import { roundHalfUp, type Decimal } from '../numbers/decimal';
 import type { OptionType } from '../payoff/position';
 import { priceDeal, type Deal, type Terms } from './deal';
+import { fitToAmount, landsClose, missOf } from './fit';
 import { INDICES } from './indices';
 import type { BoxInputs, Side } from './inputs';
-
-const LADDER_STEPS = [2, 1, 0, -1, -2];
+import { pricesAround } from './limit';
+import { sizedByAmount, type Asking, type Strikes, type Ticket } from './ticket';
 
 export interface OrderLeg {
   action: 'buy' | 'sell';
@@ -12,10 +14,22 @@ export interface OrderLeg {
   strike: number;
 }
 
-export type Order = ReturnType<typeof planOrder>;
+export interface Order {
+  legs: OrderLeg[];
+  contracts: number;
+  /** In points. */
+  limit: Decimal;
+  rounded: boolean;
+  /** The loan that a fill at the limit makes. */
+  deal: Deal;
+  ladder: { points: Decimal; isLimit: boolean; deal: Deal }[];
+}
+
+/** Why a box that has a rate has no order. */
+export type NoOrder = 'expired' | 'aboveAmount' | 'noTradablePrice';
 
 /** A lender buys the box: the call spread and the put spread. A borrower sells it. */
-function legsFor(side: Side, lowK: number, highK: number): OrderLeg[] {
+function legsFor(side: Side, [lowK, highK]: Strikes): OrderLeg[] {
   const [long, short] = side === 'lend' ? (['buy', 'sell'] as const) : (['sell', 'buy'] as const);
   return [
     { action: long, type: 'call', strike: lowK },
@@ -25,32 +39,40 @@ function legsFor(side: Side, lowK: number, highK: number): OrderLeg[] {
   ];
 }
 
-/** Borrowing raises at least the amount; lending never spends more than it. */
-function contractsFor(amount: Decimal, premium: Decimal, { side, fees }: Terms) {
-  const borrows = side === 'borrow';
-  const signedFees = borrows ? -fees : fees;
-  const contracts = roundToStep(amount.minus(signedFees).div(premium), 1, borrows ? 'up' : 'down');
-  return contracts.gt(0) ? { contracts, cash: premium.times(contracts).plus(signedFees) } : ('none' as const);
+export function planOrder(
+  inputs: BoxInputs,
+  ticket: Ticket,
+  terms: Terms,
+  today: CalendarDate,
+): Order | NoOrder {
+  const { side, width, contracts, limit } = ticket;
+  const { multiplier } = INDICES[inputs.index];
+  function dealAt(points: Decimal) {
+    const premium = points.times(multiplier);
+    return side === 'borrow' && premium.gte(width) ? null : priceDeal(premium, terms);
+  }
+
+  if (terms.term.end <= today) return 'expired';
+  if (sizedByAmount(inputs) && ticket.needed === 0) return 'aboveAmount';
+  const deal = dealAt(limit);
+  if (!deal) return 'noTradablePrice';
+  return {
+    legs: legsFor(side, ticket.strikes),
+    contracts,
+    limit,
+    rounded: !limit.eq(roundHalfUp(ticket.premium.div(multiplier), 8)),
+    deal,
+    ladder: (inputs.mode === 'inverse' ? pricesAround(inputs.index, limit) : []).flatMap((points) => {
+      const rung = dealAt(points);
+      return rung ? { points, isLimit: points.eq(limit), deal: rung } : [];
+    }),
+  };
 }
 
-export function planOrder(inputs: BoxInputs, strikes: [low: number, high: number], deal: Deal, terms: Terms) {
-  const { multiplier, tick } = INDICES[inputs.index];
-  // Float noise from an inverse price must not push it over a tick that it sits on.
-  const points = roundHalfUp(deal.premium.div(multiplier), 8);
-  // Rounded the user's way, so that a fill is never worse than the rate shown.
-  const limit = roundToStep(points, tick, terms.side === 'borrow' ? 'up' : 'down');
-
-  return {
-    legs: legsFor(terms.side, ...strikes),
-    points,
-    limit,
-    ladder: LADDER_STEPS.flatMap((step) => {
-      const price = limit.plus(step * tick);
-      const rung = inputs.mode === 'inverse' ? priceDeal(price.times(multiplier), terms) : null;
-      return rung ? [{ points: price, isLimit: step === 0, deal: rung }] : [];
-    }),
-    forAmount: limit.gt(0)
-      ? given([inputs.amountWanted], (amount) => contractsFor(amount, limit.times(multiplier), terms))
-      : null,
-  };
+/** Other strikes that land closer to the amount wanted at the same rate, where the typed ones miss it. */
+export function closerTicket(inputs: BoxInputs, ticket: Ticket, asking: Asking): Ticket | null {
+  const amount = inputs.amountWanted;
+  if (amount === null || !sizedByAmount(inputs) || landsClose(ticket, amount)) return null;
+  const closer = fitToAmount(inputs, amount, asking);
+  return closer && (ticket.needed === 0 || missOf(closer, amount).lt(missOf(ticket, amount))) ? closer : null;
 }

@@ -1,5 +1,9 @@
+import type { CalendarDate } from '../dates/calendarDate';
 import type { Amount } from '../numbers/decimal';
 
 export type BoxProblem =
-  | { code: 'premiumAboveWidth'; width: Amount }
-  | { code: 'looksLikePoints' | 'looksLikeCurrency' | 'rateTooLarge' | 'feesAbovePremium' };
+  | { code: 'premiumAboveWidth' | 'targetAboveWidth'; width: Amount }
+  | { code: 'expiryNotAhead'; tradeDate: CalendarDate }
+  | { code: 'expiryTooFar' | 'tradeDateTooFar'; years: number }
+  | { code: 'looksLikePoints' | 'looksLikeCurrency' | 'rateTooLarge' | 'noLoanDays' }
+  | { code: 'feesAbovePremium' | 'feesAboveInterest' | 'noBoxForAmount' };

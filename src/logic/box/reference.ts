@@ -1,15 +1,15 @@
-import type { Rate, RateName } from '@contract/replies';
+import type { RateName } from '@contract/replies';
 
 import type { CalendarDate } from '../dates/calendarDate';
 import { decimal, type Decimal } from '../numbers/decimal';
+import type { Dating } from './dating';
 import { INDICES } from './indices';
 import type { BoxInputs } from './inputs';
 import { overnightToEffective } from './rates';
 
 export interface Reference {
   name: RateName;
-  /** 'latest' and 'saved' are published fixings; 'overnight' and 'annual' are typed. */
-  source: 'latest' | 'saved' | BoxInputs['manualRefKind'];
+  source: 'published' | BoxInputs['manualRefKind'];
   date: CalendarDate | null;
   /** As published or typed, as a fraction. */
   quoted: Decimal;
@@ -17,13 +17,10 @@ export interface Reference {
   effective: number;
 }
 
-export type LatestRates = Partial<Record<RateName, Rate>>;
-
-/** A typed rate comes first, then the fixing that the box was saved with, then the latest. */
-export function referenceFor(inputs: BoxInputs, latest: LatestRates): Reference | null {
-  const name = INDICES[inputs.index].reference;
+/** A typed rate comes before the fixing. */
+export function referenceFor(inputs: BoxInputs, { fixing }: Dating): Reference | null {
   const reference = (source: Reference['source'], ratePct: number, date: CalendarDate | null): Reference => ({
-    name,
+    name: INDICES[inputs.index].reference,
     source,
     date,
     quoted: decimal(ratePct).shiftedBy(-2),
@@ -31,7 +28,5 @@ export function referenceFor(inputs: BoxInputs, latest: LatestRates): Reference 
   });
 
   if (inputs.manualRefRate !== null) return reference(inputs.manualRefKind, inputs.manualRefRate, null);
-  const saved = inputs.reference?.name === name ? inputs.reference : null;
-  const fixing = saved ?? latest[name];
-  return fixing ? reference(saved ? 'saved' : 'latest', fixing.ratePct, fixing.effectiveDate) : null;
+  return fixing && reference('published', fixing.ratePct, fixing.effectiveDate);
 }

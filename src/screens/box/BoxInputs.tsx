@@ -1,103 +1,108 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/controls/Button';
+import { DateInputRow } from '@/components/controls/DateInputRow';
 import { Fold } from '@/components/controls/Fold';
 import { Card } from '@/components/layout/Card';
-import type { BoxResult } from '@/logic/box/calculator';
+import { withTradeDate } from '@/logic/box/edits';
 import type { BoxInputs as Inputs } from '@/logic/box/inputs';
-import type { Format } from '@/logic/numbers/format';
+import { sizedByAmount } from '@/logic/box/ticket';
 import { SPACE } from '@/theme/measures';
 import {
+  amountField,
   BOX,
   BOX_CHOICES,
   BOX_FIELDS,
+  feesNote,
   indexHeading,
-  premiumField,
-  sizeFields,
   sizeSummary,
 } from '@/wording/box/screen';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
+import { problemText } from '@/wording/problems';
 
 import { ChoiceField } from '../calculator/ChoiceField';
+import { FeesRow } from '../calculator/FeesRow';
 import { NumberRow } from '../calculator/NumberRow';
-import type { Session } from '../calculator/useCalculator';
-import { ExpiryRow } from './ExpiryRow';
-import { IndexChoice } from './IndexChoice';
+import { PriceRows } from './PriceRows';
+import type { BoxProps } from './session';
+import { TermRows } from './TermRows';
 
-interface Props {
-  session: Session<Inputs, BoxResult>;
-  format: Format;
-}
-
-const SIZE_PATHS = ['contracts', 'fees', 'amountWanted'];
-
-export function BoxInputs({ session, format }: Props) {
-  const { values, problems, answer, scope } = session;
-  const { index, mode, premiumUnit, targetKind } = values;
-  const [unfolded, setUnfolded] = useState(false);
-  const sizeInvalid = SIZE_PATHS.some((path) => path in problems);
-  if (sizeInvalid && !unfolded) setUnfolded(true);
-
-  const inverse = mode === 'inverse';
-  // A field that another mode uses stays in sight while it is invalid, since it blocks the results.
-  const shows = (path: string, inUse: boolean) => inUse || path in problems;
-  const misread = problems.premium?.code;
-  const sizes = sizeFields(format);
-
+function TradeDateRow({ session: { edit, problems }, dating, format }: BoxProps) {
+  const fixed = dating.kind === 'chosen' || dating.kind === 'saved';
   return (
-    <>
-      <IndexChoice index={index} />
-      <Card rows heading={indexHeading(index, format)}>
-        <NumberRow path="lowK" {...BOX_FIELDS.lowK} />
-        <NumberRow path="highK" {...BOX_FIELDS.highK} />
-        <ExpiryRow session={session} />
-        {shows('premium', !inverse) && (
-          <NumberRow path="premium" {...premiumField({ mode, premiumUnit }, format)}>
-            {(misread === 'looksLikePoints' || misread === 'looksLikeCurrency') && (
-              <Button
-                name="switchUnit"
-                look="tinted"
-                label={premiumUnit === 'points' ? BOX.readAsCurrency : BOX.readAsPoints}
-                onPress={() =>
-                  scope.setValue('premiumUnit', premiumUnit === 'points' ? 'currency' : 'points')
-                }
-                style={styles.underRow}
-              />
-            )}
-            <ChoiceField path="premiumUnit" underRow {...BOX_CHOICES.premiumUnit} />
-          </NumberRow>
-        )}
-        {shows('targetRate', shows('targetBps', inverse)) && (
-          <View>
-            {shows('targetRate', inverse && targetKind === 'rate') && (
-              <NumberRow path="targetRate" {...BOX_FIELDS.targetRate} />
-            )}
-            {shows('targetBps', inverse && targetKind === 'spread') && (
-              <NumberRow
-                path="targetBps"
-                {...BOX_FIELDS.targetBps}
-                note={answer && !answer.result.reference ? BOX.needsReference : undefined}
-              />
-            )}
-            <ChoiceField path="targetKind" underRow {...BOX_CHOICES.targetKind} />
-            <ChoiceField path="side" underRow {...BOX_CHOICES.side} />
-          </View>
-        )}
-        <Fold
-          name="moreInputs"
-          label={sizeSummary(answer?.inputs, format)}
-          open={unfolded}
-          onToggle={() => setUnfolded(!unfolded)}
-        />
-        {unfolded && <NumberRow path="contracts" {...FIELDS.contracts} placeholder="1" />}
-        {unfolded && <NumberRow path="fees" {...sizes.fees} placeholder={CALCULATOR.none} />}
-        {unfolded && (
-          <NumberRow path="amountWanted" {...sizes.amountWanted} placeholder={CALCULATOR.optional} />
-        )}
-      </Card>
-    </>
+    <DateInputRow
+      name="tradeDate"
+      {...BOX_FIELDS.tradeDate}
+      value={fixed ? dating.date : null}
+      clearable={dating.kind === 'chosen'}
+      error={problems.tradeDate && problemText(problems.tradeDate, format)}
+      onChange={(date) => edit(() => withTradeDate(date, dating))}
+    />
   );
 }
 
-const styles = StyleSheet.create({ underRow: { marginBottom: SPACE.m } });
+export function BoxInputs(props: BoxProps) {
+  const { session, dating, now, format } = props;
+  const { values, inputs, problems, answer, scope, edit } = session;
+  const { index, expiry } = values;
+  const inverse = values.mode === 'inverse';
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = ['contracts', 'fees', 'tradeDate', ...(inverse ? [] : ['amountWanted'])];
+  if (!unfolded && folded.some((path) => path in problems)) setUnfolded(true);
+
+  const ticket = answer?.result.loan?.ticket;
+  // With a target, a blank strike is the app's to choose.
+  const chosenStrike = (name: 'lowK' | 'highK', at: 0 | 1) =>
+    !inverse || values[name] !== '' ? undefined : ticket ? format.number(ticket.strikes[at]) : BOX.autoStrike;
+  const needed =
+    ticket && sizedByAmount(inputs) && !problems.contracts ? format.number(ticket.contracts) : undefined;
+  const sizeBy = (by: Inputs['sizeBy']) => scope.getValues('sizeBy') !== by && scope.setValue('sizeBy', by);
+  const amount = (
+    <NumberRow
+      path="amountWanted"
+      {...amountField(format)}
+      placeholder={CALCULATOR.optional}
+      onType={() => sizeBy('amount')}
+    />
+  );
+
+  return (
+    <Card rows heading={indexHeading(index, format)}>
+      {inverse && (
+        <View>
+          <ChoiceField path="side" {...BOX_CHOICES.side} style={styles.first} />
+          {amount}
+        </View>
+      )}
+      <NumberRow path="lowK" {...BOX_FIELDS.lowK} placeholder={chosenStrike('lowK', 0)} />
+      <NumberRow path="highK" {...BOX_FIELDS.highK} placeholder={chosenStrike('highK', 1)} />
+      <TermRows
+        index={index}
+        expiry={expiry}
+        tradeDate={problems.tradeDate ? now.today : dating.date}
+        edit={edit}
+      />
+      <PriceRows {...props} />
+      <Fold
+        name="moreInputs"
+        label={answer ? sizeSummary(answer, format) : BOX.moreInputs}
+        open={unfolded}
+        onToggle={() => setUnfolded(!unfolded)}
+      />
+      {unfolded && (
+        <NumberRow
+          path="contracts"
+          {...FIELDS.contracts}
+          placeholder="1"
+          derived={needed}
+          onType={() => sizeBy('contracts')}
+        />
+      )}
+      {unfolded && <FeesRow note={answer ? feesNote(answer, format) : undefined} />}
+      {unfolded && !inverse && amount}
+      {unfolded && <TradeDateRow {...props} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ first: { marginTop: SPACE.l, marginBottom: SPACE.xs } });

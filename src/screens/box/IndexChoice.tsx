@@ -1,25 +1,21 @@
 import { Choice } from '@/components/controls/Choice';
-import { toast } from '@/components/feedback/toast';
-import { INDICES } from '@/logic/box/indices';
-import type { BoxInputs } from '@/logic/box/inputs';
-import { typedRateClearedText } from '@/wording/box/reference';
+import { withIndex } from '@/logic/box/edits';
+import { INDICES, type IndexName } from '@/logic/box/indices';
+import { typedRatesClearedText } from '@/wording/box/reference';
 import { BOX_CHOICES } from '@/wording/box/screen';
 
 import { useScope } from '../calculator/formScope';
+import { change, type BoxSession } from './session';
 
-type Index = BoxInputs['index'];
+export function IndexChoice({ index, edit }: { index: IndexName; edit: BoxSession['edit'] }) {
+  const { getValues } = useScope();
 
-/** A rate typed for one currency is no reference for the other, so it goes when the currency changes. */
-export function IndexChoice({ index }: { index: Index }) {
-  const { getValues, setValue } = useScope();
-
-  function choose(next: Index) {
-    const typedRate: string = getValues('manualRefRate');
+  function choose(next: IndexName) {
     const { currency } = INDICES[index];
-    setValue('index', next);
-    if (typedRate === '' || INDICES[next].currency === currency) return;
-    setValue('manualRefRate', '');
-    toast({ text: typedRateClearedText(currency), onUndo: () => setValue('manualRefRate', typedRate) });
+    const clears =
+      INDICES[next].currency !== currency && getValues(['manualRefRate', 'bondYield']).some(Boolean);
+    // The Undo takes back the index too, so a rate never lands on the other currency's box.
+    change(edit, (values) => withIndex(values, next), clears && typedRatesClearedText(currency));
   }
 
   return <Choice {...BOX_CHOICES.index} name="index" value={index} onChange={choose} />;

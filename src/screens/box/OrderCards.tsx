@@ -1,70 +1,141 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useDeferredValue } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { Text } from '@/components/controls/Text';
-import { toast } from '@/components/feedback/toast';
+import { copyText } from '@/components/feedback/copyText';
+import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { Hairline } from '@/components/layout/Hairline';
 import { LineItem } from '@/components/results/LineItem';
 import { Table } from '@/components/results/Table';
-import { useToday } from '@/device/today';
-import { expiryOf } from '@/logic/box/expiries';
+import type { Loan } from '@/logic/box/calculator';
+import { withExpiry, withTicket } from '@/logic/box/edits';
+import { nearestListed } from '@/logic/box/expiries';
 import { INDICES } from '@/logic/box/indices';
+import type { Order } from '@/logic/box/order';
+import type { Format } from '@/logic/numbers/format';
 import { FORMATS } from '@/state/format';
-import { amountLine, ladderNote, ladderRows, ORDER, orderWords, resizeLabel } from '@/wording/box/order';
-import type { BoxAnswer } from '@/wording/box/report';
+import {
+  amountLine,
+  closerLabel,
+  ladderRows,
+  nearestExpiryLabel,
+  NO_ORDER,
+  ORDER,
+  orderNote,
+  orderWords,
+  resizeLabel,
+} from '@/wording/box/order';
+import type { BoxAnswer } from '@/wording/box/terms';
 
-import { useScope } from '../calculator/formScope';
+import type { BoxSession } from './session';
 
-async function copy(text: string) {
-  const copied = await setStringAsync(text).catch(() => false);
-  toast({ text: copied ? ORDER.copied : ORDER.notCopied, failed: !copied });
+interface Props {
+  answer: BoxAnswer;
+  loan: Loan;
+  format: Format;
+  edit: BoxSession['edit'];
 }
 
-export function OrderCards({ answer }: { answer: BoxAnswer | null }) {
-  const drawn = useDeferredValue(answer);
-  const today = useToday();
-  const { setValue } = useScope();
-  if (!drawn?.result.order) return null;
-
-  const { inputs } = drawn;
-  const { order } = drawn.result;
-  const format = FORMATS[INDICES[inputs.index].currency];
-  const expiry = expiryOf(inputs, today)?.date ?? null;
-  const needed = order.forAmount === 'none' ? undefined : order.forAmount?.contracts;
-  const { summary, legs, limit, text } = orderWords(inputs, order, expiry, format);
+/** How the order stands to the amount wanted, and the one tap that brings it closer. */
+function Amount({ answer: { inputs }, loan: { ticket, closer }, format, edit }: Props) {
+  if (inputs.amountWanted === null) return null;
+  const { needed, contracts } = ticket;
   return (
     <>
+      <LineItem {...amountLine(inputs.amountWanted, ticket, format)} />
+      {inputs.sizeBy === 'contracts' && needed !== contracts && (
+        <Button
+          name="useContracts"
+          look="tinted"
+          label={resizeLabel(needed, format)}
+          onPress={() => edit(() => ({ sizeBy: 'amount' }))}
+        />
+      )}
+      {closer && (
+        <Button
+          name="useStrikes"
+          look="tinted"
+          label={closerLabel(closer, format)}
+          onPress={() => edit((values) => withTicket(values, closer, format))}
+        />
+      )}
+    </>
+  );
+}
+
+function Ticket({ order, ...props }: Props & { order: Order }) {
+  const { answer, loan, format, edit } = props;
+  const { summary, cautions, root, legs, limit, filled, text } = orderWords(answer, loan, order, format);
+  const { term } = loan.terms;
+  const nearest = term.settles ? null : nearestListed(answer.inputs.index, term.tradeDate, term.days).date;
+  return (
+    <>
+      <Text variant="rowTitle" testID="result-order">
+        {summary}
+      </Text>
+      {cautions !== '' && <Notice tone="orange" text={cautions} testID="result-orderCaution" />}
+      {nearest && (
+        <Button
+          name="useExpiry"
+          look="tinted"
+          label={nearestExpiryLabel(nearest)}
+          onPress={() => edit(() => withExpiry(nearest))}
+        />
+      )}
+      {legs.map((leg, index) => (
+        <LineItem key={index} {...leg} />
+      ))}
+      <Text variant="note" tone="secondary">
+        {root}
+      </Text>
+      <Hairline />
+      <LineItem {...limit} />
+      {filled.map((line, index) => (
+        <LineItem key={index} {...line} />
+      ))}
+      <Amount {...props} />
+      <Button
+        name="copyOrder"
+        look="tinted"
+        icon="copy-outline"
+        label={ORDER.copy}
+        onPress={() => copyText(text, ORDER.copied)}
+      />
+    </>
+  );
+}
+
+function Cards({ answer, edit }: Pick<Props, 'answer' | 'edit'>) {
+  const { inputs, result } = answer;
+  if (!result.loan) return null;
+  const { order } = result.loan;
+  const format = FORMATS[INDICES[inputs.index].currency];
+  const props = { answer, loan: result.loan, format, edit };
+
+  if (typeof order === 'string') {
+    return (
+      <Card heading={ORDER.heading}>
+        <Notice tone="orange" text={NO_ORDER[order]} testID="result-noOrder" />
+        {order === 'aboveAmount' && <Amount {...props} />}
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Card heading={ORDER.heading} note={orderNote(inputs)}>
+        <Ticket {...props} order={order} />
+      </Card>
       {order.ladder.length > 0 && (
-        <Card rows heading={ORDER.ladder} note={ladderNote(inputs)}>
+        <Card rows heading={ORDER.ladder}>
           <Table columns={ORDER.ladderColumns} rows={ladderRows(order, format)} />
         </Card>
       )}
-      <Card heading={ORDER.heading}>
-        <Text variant="rowTitle">{summary}</Text>
-        {legs.map((leg, index) => (
-          <LineItem key={index} {...leg} />
-        ))}
-        <Hairline />
-        <LineItem {...limit} />
-        {order.forAmount && <LineItem {...amountLine(inputs, order.forAmount, format)} />}
-        {needed && !needed.eq(inputs.contracts ?? 1) && (
-          <Button
-            name="useContracts"
-            look="tinted"
-            label={resizeLabel(needed, format)}
-            onPress={() => setValue('contracts', format.number(needed))}
-          />
-        )}
-        <Button
-          name="copyOrder"
-          look="tinted"
-          icon="copy-outline"
-          label={ORDER.copy}
-          onPress={() => copy(text)}
-        />
-      </Card>
     </>
   );
+}
+
+export function OrderCards({ answer, edit }: { answer: BoxAnswer | null; edit: Props['edit'] }) {
+  const drawn = useDeferredValue(answer);
+  return drawn && <Cards answer={drawn} edit={edit} />;
 }

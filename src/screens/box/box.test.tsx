@@ -20,7 +20,7 @@ test('a box is compared with the SOFR kept on the phone, and its order goes to t
   expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^Sell 1 SPX box.*950\.00$/s));
   setStringAsync.mockRejectedValueOnce(new Error('The clipboard is unavailable.'));
   await press('action-copyOrder');
-  expect(screen.getByTestId('toast')).toHaveTextContent(/could not be copied/);
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Not copied/);
 });
 
 test('a negative rate can be entered on a keypad that has no minus', async () => {
@@ -34,4 +34,25 @@ test('a negative rate can be entered on a keypad that has no minus', async () =>
   await type('manualRefRate', '0.549');
   await press('action-manualRefRate.sign');
   expectResults({ rate: '−0.4975%', refEffective: '−0.5551%', spreadBps: '+5.8 bp' });
+});
+
+test('a listed expiry gives the loan’s days, and a quote for another is taken into the order', async () => {
+  await launchApp('/roll');
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
+  await press('tab-box');
+  for (const choice of ['index-SPX', 'mode-credit', 'premiumUnit-points']) await press(`choice-${choice}`);
+  await fill({ lowK: 5000, highK: 6000, premium: 995.07, manualRefRate: 3.87 });
+  await press('action-pickExpiry');
+  await press('action-expiry.2027-02-19');
+  expectResults({ loanDays: '46', allInRate: '3.9994%', spreadBps: '−0.2 bp' });
+
+  await press('action-addQuote');
+  await press('action-expiry.2031-12-19');
+  await type('quotes.0.points', '815');
+  await press('choice-quote-2031-12-19');
+  expectResults({
+    spreadBps: '+21.0 bp',
+    order: 'Sell 1 SPX box, expiring 19 Dec 2031',
+    limitPrice: '815.00',
+  });
 });

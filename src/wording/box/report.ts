@@ -1,40 +1,11 @@
-import type { BoxResult } from '@/logic/box/calculator';
-import type { Deal } from '@/logic/box/deal';
-import { sideOf, type BoxInputs, type Side } from '@/logic/box/inputs';
-import type { Reference } from '@/logic/box/reference';
-import type { Answer } from '@/logic/forms/calculator';
-import { roundHalfUp, type Amount } from '@/logic/numbers/decimal';
+import type { BoxInputs } from '@/logic/box/inputs';
 import type { Format } from '@/logic/numbers/format';
 
-import { daysText, present, type Figure, type Line, type Remark, type Report } from '../report';
-import { quotedText, referenceFootnote, referenceLabel, referenceName } from './reference';
-
-export type BoxAnswer = Answer<BoxInputs, BoxResult>;
-
-export const rateText = (rate: Amount | null | undefined, format: Format): string => format.percent(rate, 4);
-
-/** Green when the box beats the reference for this side, red when it loses, and neither for a tie. */
-function comparisonHue(deal: Deal | null | undefined): 'green' | 'red' | 'blue' {
-  const advantage = roundHalfUp(deal?.comparison?.advantage ?? 0, 2);
-  return advantage.isZero() ? 'blue' : advantage.isNegative() ? 'red' : 'green';
-}
-
-const VERDICTS: Record<Side, Record<'verb' | 'green' | 'red', string>> = {
-  borrow: { verb: 'Borrowing by this box costs', green: 'less', red: 'more' },
-  lend: { verb: 'Lending by this box earns', green: 'more', red: 'less' },
-};
-
-function comparisonRemark({ inputs, result: { deal, reference } }: BoxAnswer, format: Format): Remark | null {
-  if (!deal?.comparison || !reference) return null;
-  const tone = comparisonHue(deal);
-  const verdict = VERDICTS[sideOf(inputs)];
-  const over = `over ${daysText(inputs.dte, format)}${inputs.fees ? ', after fees' : ''}.`;
-  const text =
-    tone === 'blue'
-      ? `This box matches ${referenceName(reference)} ${over}`
-      : `${verdict.verb} ${format.money(deal.comparison.advantage.abs())} ${verdict[tone]} than at ${referenceName(reference)} ${over}`;
-  return { id: 'comparison', text, tone };
-}
+import { writtenDate } from '../dates';
+import { present, type Figure, type Remark, type Report } from '../report';
+import { quotedText, referenceFootnote, referenceLabel } from './reference';
+import { comparisonRemark } from './sentence';
+import { pointsText, rateText, verdictTone, type BoxAnswer } from './terms';
 
 interface Shown {
   mode: BoxInputs['mode'];
@@ -43,17 +14,43 @@ interface Shown {
   stale: boolean;
 }
 
+const UNUSUAL: Remark = {
+  id: 'unusual',
+  tone: 'orange',
+  text: 'This rate is far from any market rate. Check the price, the strikes and the days.',
+};
+
+function oldPriceRemark({ inputs: { priced }, result: { dating } }: BoxAnswer): Remark | null {
+  if (!priced || (dating.kind !== 'carried' && dating.kind !== 'earlier')) return null;
+  const figures =
+    dating.kind === 'carried' ? 'but the days count from today' : 'so these are that day’s figures';
+  return {
+    id: 'oldPrice',
+    tone: 'orange',
+    text: `The price was typed on ${writtenDate(priced.date)}, ${figures}. Type today’s before you order.`,
+  };
+}
+
+function waitsFor({ inputs, result }: BoxAnswer): string {
+  if (inputs.mode !== 'inverse') return !result.size ? 'strikes' : !result.term ? 'an expiry' : 'a premium';
+  if (!result.size && inputs.amountWanted === null) return 'an amount or strikes';
+  return result.term ? 'a target' : 'an expiry';
+}
+
 export function boxReport(
   { mode, hasReference, stale }: Shown,
   answer: BoxAnswer | null,
   format: Format,
 ): Report {
   const result = answer?.result;
-  const { deal, reference, unusual } = result ?? {};
-  const rate: Figure = { id: 'rate', label: 'Rate', value: rateText(deal?.rate, format) };
-  const premium: Figure = { id: 'premium', label: 'Premium', value: format.money(result?.premium) };
-  const hue = comparisonHue(deal);
-
+  const { loan, reference } = result ?? {};
+  const deal = loan?.deal;
+  const spread: Figure = {
+    id: 'spreadBps',
+    label: 'Spread',
+    value: format.basisPoints(deal?.comparison?.spreadBps),
+    tone: verdictTone(deal?.comparison?.verdict),
+  };
   const comparison: Figure[] = [
     {
       id: 'refRate',
@@ -61,69 +58,57 @@ export function boxReport(
       value: reference ? quotedText(reference, format) : format.percent(null),
     },
     { id: 'refEffective', label: 'Like for like', value: rateText(reference?.effective, format) },
-    {
-      id: 'spreadBps',
-      label: 'Spread',
-      value: format.basisPoints(deal?.comparison?.spreadBps),
-      tone: hue === 'blue' ? 'primary' : hue,
-    },
+    spread,
   ];
+  const headline: Figure =
+    mode === 'inverse'
+      ? {
+          id: 'premium',
+          label: 'Premium for one box',
+          value: format.money(deal?.premium),
+          tone: deal && 'blue',
+        }
+      : {
+          id: 'rate',
+          label: mode === 'credit' ? 'Implied borrowing rate' : 'Implied lending rate',
+          value: rateText(deal?.rate, format),
+        };
 
   return {
-    headline:
-      mode === 'inverse'
-        ? { ...premium, label: 'Premium for one box', tone: deal ? 'blue' : 'primary' }
-        : { ...rate, label: mode === 'credit' ? 'Implied borrowing rate' : 'Implied lending rate' },
+    headline: {
+      ...headline,
+      waitsFor: answer ? waitsFor(answer) : undefined,
+      second: deal?.comparison ? { ...spread, id: undefined } : undefined,
+    },
     figures: [
+      { id: 'loanDays', label: 'Loan days', value: format.number(result?.term?.loanDays) },
+      { id: 'allInRate', label: 'All-in rate', value: rateText(deal?.allInRate, format) },
+      { id: 'breakEvenRef', label: 'Break-even', value: rateText(deal?.breakEvenRef, format) },
       ...(hasReference ? comparison : []),
-      mode === 'inverse' ? rate : premium,
-      { id: 'points', label: 'In points', value: format.number(result?.points, 2, 4) },
-      answer?.inputs.fees
-        ? { id: 'rateAfterFees', label: 'After fees', value: rateText(deal?.rateAfterFees, format) }
-        : { id: 'interest', label: 'Interest', value: format.money(result?.interest) },
     ],
-    footnote: reference ? referenceFootnote(reference, stale) : undefined,
+    footnote: result && referenceFootnote(result.reference, result.dating, stale),
     remarks: present<Remark>(
-      unusual && {
-        id: 'unusual',
-        tone: 'orange',
-        text: 'This rate is far from any market rate. Check the price, the strikes and the days.',
-      },
-      answer && comparisonRemark(answer, format),
+      loan?.unusual && UNUSUAL,
+      answer && oldPriceRemark(answer),
+      loan && comparisonRemark(loan, format),
     ),
   };
 }
 
-export function rateScale(deal: Deal, reference: Reference, format: Format) {
-  const [box, other] = [rateText(deal.rateAfterFees, format), rateText(reference.effective, format)];
-  return {
-    box: {
-      rate: deal.rateAfterFees,
-      name: deal.rateAfterFees === deal.rate ? 'This box' : 'Box after fees',
-      value: box,
-      hue: comparisonHue(deal),
+/** The price's other forms, for under its field. */
+export function priceFigures(mode: BoxInputs['mode'], answer: BoxAnswer | null, format: Format): Figure[] {
+  const result = answer?.result;
+  const deal = result?.loan?.deal;
+  return present<Figure>(
+    mode === 'inverse'
+      ? { id: 'rate', label: 'Implied rate', value: rateText(deal?.rate, format) }
+      : { id: 'premium', label: 'Premium', value: format.money(result?.premium) },
+    { id: 'points', label: 'In points', value: pointsText(result?.points, format) },
+    answer?.inputs.fees && {
+      id: 'rateAfterFees',
+      label: 'Implied, after fees',
+      value: rateText(deal?.rateAfterFees, format),
     },
-    reference: {
-      rate: reference.effective,
-      name: reference.source === 'annual' ? 'Typed rate' : `${referenceLabel(reference)}, converted`,
-      value: other,
-      hue: 'secondary' as const,
-    },
-    description: `The box at ${box} against ${referenceName(reference)} at ${other}, both effective annual.`,
-  };
+    { id: 'interest', label: 'Interest', value: format.money(result?.interest) },
+  );
 }
-
-export const boxTrade = ({ inputs, result }: BoxAnswer, format: Format): Line[] => [
-  { label: 'Strikes', value: `${format.number(inputs.lowK)} / ${format.number(inputs.highK)}` },
-  { label: 'To expiry', value: daysText(inputs.dte, format) },
-  { label: 'Contracts', value: format.number(inputs.contracts ?? 1) },
-  { label: 'Fees', value: format.money(inputs.fees) },
-  {
-    label: sideOf(inputs) === 'borrow' ? 'Received today' : 'Paid today',
-    value: format.money(result.deal?.cashToday),
-  },
-  { label: 'At expiry', value: format.money(result.deal?.cashAtExpiry) },
-];
-
-export const boxTitle = (inputs: BoxInputs): string =>
-  `${inputs.index} box · ${sideOf(inputs) === 'borrow' ? 'borrowing' : 'lending'}`;

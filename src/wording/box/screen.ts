@@ -1,9 +1,12 @@
+import { boxFees } from '@/logic/box/deal';
 import { INDEX_NAMES, INDICES, type IndexName } from '@/logic/box/indices';
 import type { BoxInputs } from '@/logic/box/inputs';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from '../counts';
+import { writtenDate } from '../dates';
 import { present, type Help } from '../report';
+import type { BoxAnswer } from './terms';
 
 const options = <Value extends string>(label: string, labels: Record<Value, string>) => ({
   label,
@@ -12,9 +15,13 @@ const options = <Value extends string>(label: string, labels: Record<Value, stri
 
 export const BOX = {
   title: 'Box spread',
-  pickExpiry: 'Pick a monthly expiry',
-  expiries: 'Monthly expiries',
-  expiryPassed: 'This expiry has come. Pick another for a new box.',
+  moreInputs: 'Contracts, fees and more',
+  pickExpiry: 'Pick a listed expiry',
+  listedNote:
+    'These are the monthly expiries that this index is likely to list. Confirm the date in your broker’s chain.',
+  autoStrike: 'Auto',
+  otherDate: 'Another date',
+  closedDay: 'The exchange is closed that day. Check the date in your broker’s chain.',
   needsReference: 'This needs a reference rate. Type one below.',
   readAsPoints: 'Read it as points',
   readAsCurrency: 'Read it as a total',
@@ -22,19 +29,23 @@ export const BOX = {
 
 export const BOX_CHOICES = {
   index: { label: 'Index', options: INDEX_NAMES.map((value) => ({ value, label: value })) },
-  mode: options('Mode', { credit: 'Credit', debit: 'Debit', inverse: 'Inverse' }),
+  mode: options('Mode', { credit: 'Credit\nBorrow', debit: 'Debit\nLend', inverse: 'Inverse\nTarget rate' }),
   side: options('Side', { borrow: 'To borrow', lend: 'To lend' }),
   premiumUnit: options('Premium unit', { currency: 'Total', points: 'Index points' }),
   targetKind: options('Target', { rate: 'A rate', spread: 'Reference + bp' }),
-  manualRefKind: options('Typed rate', { overnight: 'Overnight rate', annual: 'My annual rate' }),
+  manualRefKind: options('Typed rate', { overnight: 'Overnight rate', annual: 'Annual rate' }),
 };
 
 export const BOX_FIELDS = {
   lowK: { label: 'Lower strike', hint: 'Index points' },
   highK: { label: 'Upper strike', hint: 'Index points' },
-  targetRate: { label: 'Target rate', hint: '% a year, effective' },
+  expiry: { label: 'Expiry' },
+  tradeDate: { label: 'Trade date', hint: 'If not today' },
+  targetRate: { label: 'Target rate', hint: '% a year, all-in' },
   targetBps: { label: 'Over the reference', hint: 'Basis points' },
 };
+
+export const expiriesTitle = (index: IndexName): string => `${index} expiries`;
 
 const FULL_NAMES: Record<IndexName, string> = {
   SPX: 'S&P 500',
@@ -56,22 +67,38 @@ export const premiumField = (
   hint: premiumUnit === 'points' ? 'Index points' : `${format.currency} total for one box`,
 });
 
-export const daysLeftLabel = (days: number, format: Format): string =>
-  `Use the ${counted(days, 'day', format)} left now`;
-
-export const sizeFields = (format: Format) => ({
-  fees: { label: 'Fees', hint: `${format.currency} total` },
-  amountWanted: { label: 'Amount wanted', hint: `${format.currency} total` },
+export const amountField = (format: Format) => ({
+  label: 'Amount wanted',
+  hint: `${format.currency} total`,
 });
 
-export const sizeSummary = (inputs: BoxInputs | undefined, format: Format): string =>
-  inputs && ((inputs.contracts ?? 1) > 1 || inputs.fees || inputs.amountWanted)
-    ? present(
-        counted(inputs.contracts ?? 1, 'contract', format),
-        inputs.fees && `${format.money(inputs.fees)} in fees`,
-        inputs.amountWanted && `${format.money(inputs.amountWanted, 0)} wanted`,
-      ).join(' · ')
-    : 'Contracts, fees and amount';
+const contractsOf = ({ inputs, result }: BoxAnswer) => result.size?.contracts ?? inputs.contracts ?? 1;
+
+/** How fees per contract come to their total. */
+export function feesWorking({ fees, feeUnit }: BoxInputs, contracts: number, format: Format): string | null {
+  if (feeUnit !== 'perContract' || !fees) return null;
+  return `${format.exact(fees)} × 4 legs × ${counted(contracts, 'contract', format)}`;
+}
+
+export function feesNote(answer: BoxAnswer, format: Format): string | undefined {
+  const contracts = contractsOf(answer);
+  const working = feesWorking(answer.inputs, contracts, format);
+  return working ? `${working} = ${format.money(boxFees(answer.inputs, contracts))}` : undefined;
+}
+
+export function sizeSummary(answer: BoxAnswer, format: Format): string {
+  const { inputs, result } = answer;
+  const contracts = contractsOf(answer);
+  const fees = boxFees(inputs, contracts);
+  const notable = present(
+    !fees.isZero() && `${format.money(fees)} in fees`,
+    inputs.mode !== 'inverse' && inputs.amountWanted && `${format.money(inputs.amountWanted, 0)} wanted`,
+    result.dating.kind === 'chosen' && `traded ${writtenDate(result.dating.date)}`,
+  );
+  return contracts > 1 || notable.length > 0
+    ? [counted(contracts, 'contract', format), ...notable].join(' · ')
+    : BOX.moreInputs;
+}
 
 export const BOX_HELP: Help[] = [
   {
@@ -79,15 +106,23 @@ export const BOX_HELP: Help[] = [
     text: 'Four options on a European, cash-settled index pay a fixed sum at expiry: the distance between the strikes. Sell the box for a credit and you borrow; buy it for a debit and you lend. The gap between the premium and that sum is the interest.',
   },
   {
+    heading: 'The all-in rate',
+    text: 'The large figure is the rate over the days to expiry. But cash moves on the settlement day after the trade and after the expiry, so a Friday expiry adds a weekend to the loan. The all-in rate counts those days and your fees, and it is the one that is compared.',
+  },
+  {
     heading: 'Like for like',
-    text: 'The box rate is effective annual, ACT/365. SOFR and €STR are published as simple overnight rates, ACT/360, so the app compounds them for a year before it takes the spread. Subtracting the published figure can give the wrong sign.',
+    text: 'The box’s rates are effective annual, ACT/365. SOFR and €STR are published as simple overnight rates, ACT/360, so the app compounds them for a year before it takes the spread. Your margin rate and a Treasury yield are converted too.',
   },
   {
-    heading: 'Overnight is not your term',
-    text: 'The comparison assumes that the overnight rate stays where it is. A box fixes its rate until expiry, so it also prices the changes that the market expects. You can type a bill’s yield or your margin rate instead.',
+    heading: 'Break-even',
+    text: 'A box fixes its rate until expiry, and an overnight rate does not. The break-even is what SOFR or €STR must average over the term for the two to come to the same. Every figure in money assumes that it stays where it is.',
   },
   {
-    heading: 'Inverse',
-    text: 'Give a target and get the premium, the tradable prices around it and the order to place.',
+    heading: 'Start from the loan',
+    text: 'In Inverse, give an amount, an expiry and a target, and leave the strikes blank. The app chooses round strikes, the contracts and a limit that meets the target after fees.',
+  },
+  {
+    heading: 'A saved box',
+    text: 'It reopens as it was traded, with its own date and fixing. Type today’s price to see what closing it costs. Changing its price or its contract mends it; changing both makes a new box, priced today.',
   },
 ];
