@@ -142,3 +142,18 @@ test('a target can lie below the reference, with the sign key that a keypad lack
   await screen.press('targetBps.sign');
   await expectResults(screen, { rate: '4.2165%', spreadBps: '−25.0 bp' });
 });
+
+test('the focused field stays put while notices, the scale and the order come and go', async () => {
+  const screen = await app.open('/box');
+  await screen.fill(WIDE_BOX);
+  for (const [name, keys] of Object.entries({ premium: '93700', bondYield: '4.83' })) {
+    const field = screen.byId(`input-${name}`);
+    await field.click();
+    const { y } = await field.boundingBox();
+    for (const key of keys) {
+      await screen.page.keyboard.type(key);
+      await expect.poll(async () => Math.abs((await field.boundingBox()).y - y)).toBeLessThan(1.5);
+    }
+  }
+  await screen.byId('result-against.treasury').waitFor();
+});

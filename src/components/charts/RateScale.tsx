@@ -8,7 +8,7 @@ import { Canvas } from './Canvas';
 import { ChartLabel } from './ChartLabel';
 import { chartTextWidth, linearScale, spreadLabels } from './geometry';
 
-const HEIGHT = 62;
+const HEIGHT = 82;
 const TRACK = 10;
 /** The scale reaches at least 50 basis points either way, so that a small spread looks small. */
 const LEAST_REACH = 0.005;
@@ -24,12 +24,13 @@ interface Props {
   hue: Hue;
   /** The first is the one that the box is measured from. */
   marks: readonly RateMark[];
+  caption: string;
   description: string;
   width: number;
 }
 
 /** The box's rate on a line, among those that it is compared with. */
-export function RateScale({ box, hue, marks, description, width }: Props) {
+export function RateScale({ box, hue, marks, caption, description, width }: Props) {
   const { fill, well, card, divider } = usePalette();
   const all = [...marks, box].sort((a, b) => a.rate - b.rate);
   const [low, high] = [all[0]!.rate, all[all.length - 1]!.rate];
@@ -74,6 +75,7 @@ export function RateScale({ box, hue, marks, description, width }: Props) {
         />
       ))}
       <Circle cx={x(box.rate)} cy={TRACK} r={6} fill={card} stroke={fill[hue]} strokeWidth={3} />
+      <ChartLabel x={width / 2} y={HEIGHT - 4} text={caption} />
     </Canvas>
   );
 }

@@ -87,7 +87,7 @@ function priceTicket(inputs: BoxInputs, setting: Setting, ticket: Ticket, asking
   if (misread) return refuse('closePrice', misread);
 
   const order = planOrder(inputs, ticket, terms, setting.today);
-  const closer = order === 'expired' ? null : closerTicket(inputs, ticket, asking);
+  const closer = held || order === 'expired' ? null : closerTicket(inputs, ticket, asking);
   const unusual = Math.abs(target ?? deal.rate) > ORDINARY_RATE;
   return { result: { premium, size, loan: { ticket, terms, deal, order, closer, held, unusual } } };
 }

@@ -7,7 +7,7 @@ import { box, BOXES, plain, SEEDED, US } from '../testing/solving';
 import { boxCalculator } from './calculator';
 import { withTicket } from './edits';
 import { INDICES } from './indices';
-import { anyTarget, boxOn, cashAt, DAY, loanOn, percent } from './testing/boxes';
+import { anyTarget, boxOn, cashAt, DAY, loanOn, percent, savedOn } from './testing/boxes';
 
 const { year, lend, inverse } = BOXES;
 const loanOf = (inputs) => plain(box(inputs).result.loan);
@@ -142,6 +142,10 @@ describe('an amount', () => {
     const { deal, closer } = loanOn(DAY, { ...LOAN, highK: 7000 });
     expect(deal.cashToday.toFixed(0)).toBe('356984');
     expect(closer).toMatchObject({ strikes: [5000, 7250], contracts: 1, cash: 200_804 });
+  });
+
+  test('offers no other strikes for a box that has been traded', () => {
+    expect(loanOn('2027-02-10', savedOn(DAY, { ...LOAN, highK: 7000 })).closer).toBeNull();
   });
 
   test('too small for any box gets a message', () => {

@@ -22,9 +22,12 @@ export function useKeptFacts({ inputs, edit, draftId }: BoxSession, { kind, date
     if (news) notePrice();
   }, [news]);
 
-  const recorded = useDesk(({ drafts: { [draftId]: draft } }) =>
-    draft && linkedRecordId(draft) && !desk.isUnsaved(draft) ? (draft.source!.inputs as BoxInputs) : null,
-  );
+  const recorded = useDesk(({ drafts }) => {
+    const draft = drafts[draftId];
+    return draft && linkedRecordId(draft) && !desk.isUnsaved(draft)
+      ? (draft.source!.inputs as BoxInputs)
+      : null;
+  });
   const behind = recorded !== null && !equal(inputs.saved, recorded.saved);
   useEffect(() => {
     if (behind) edit(() => ({ saved: recorded.saved, tradeDate: recorded.tradeDate }));

@@ -138,6 +138,7 @@ export function rateScale(deal: Deal, reference: Reference | null, others: Bench
     box,
     hue: verdictTone(reference ? deal.comparison?.verdict : others[0]?.verdict) ?? ('blue' as const),
     marks,
+    caption: 'Converted to effective annual rates',
     description: `${[box, ...marks].map(({ name, value }) => `${name} ${value}`).join(', ')}, all effective annual.`,
   };
 }
