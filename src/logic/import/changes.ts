@@ -1,6 +1,6 @@
-import { kindOf, type Content } from '../records/calculation';
+import { kindOf, MAX_TITLE, type Content, type WheelRecord } from '../records/calculation';
 import { solvedContent } from '../records/content';
-import type { Offer, WheelRecord } from './offer';
+import type { Offer } from './offer';
 import type { Plan } from './plan';
 import type { Work } from './work';
 
@@ -51,7 +51,7 @@ export function* changesFor({ offers }: Plan, choices: Choices): Work<Change[]> 
       // One that clashes with an edit is kept without figures, and its page says what to mend.
       const content =
         solvedContent('wheel', inputs) ?? ({ ...kindOf('wheel'), inputs, outputs: {} } as Content);
-      changes.push({ record, content, title: title ?? undefined });
+      changes.push({ record, content, title: title?.slice(0, MAX_TITLE) });
       yield done / offers.length;
     }
     const gone = [...offer.absorbed, ...(choices[offer.ticker] === 'replace' ? offer.rivals : [])];

@@ -52,6 +52,9 @@ export interface Fill {
   wheel: string | null;
 }
 
+export const isTrade = ({ action }: Pick<Fill, 'action'>): boolean =>
+  action === 'trade' || action === 'open' || action === 'close';
+
 export type Reason =
   | 'unreadable'
   | 'currency'
@@ -83,7 +86,7 @@ export const total = <Item>(items: readonly Item[], of: (item: Item) => number |
 export const contractKey = (option: Contract | null): string =>
   option ? `${option.type} ${option.strike} ${option.expiry}` : 'shares';
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** How many days lie between two rows, either way round. */
 export const daysBetween = (a: Pick<Fill, 'date'>, b: Pick<Fill, 'date'>): number =>

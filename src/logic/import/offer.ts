@@ -1,13 +1,13 @@
+import { hasProblems } from '../forms/calculator';
 import type { Decimal } from '../numbers/decimal';
-import type { Calculation } from '../records/calculation';
+import type { WheelRecord } from '../records/calculation';
 import { playWheel } from '../wheel/calculator';
-import { MAX_ENTRIES, type Mark } from '../wheel/inputs';
+import { MAX_ENTRIES } from '../wheel/inputs';
 import type { Reader } from './brokers/reader';
 import { grouped, total, type Fill } from './fill';
 import { extend, type Extended, type Extensible, type Wheel } from './merge/extend';
 import { notYetTaken } from './taken';
-
-export type WheelRecord = Extract<Calculation, { strategy: 'wheel' }>;
+import type { Gaps } from './wheels/build';
 
 export interface Warning {
   kind:
@@ -19,9 +19,19 @@ export interface Warning {
     | 'openedBefore'
     | 'assumed'
     | 'event'
-    | 'matched'
-    | 'conflict';
+    | 'matched';
   count: number;
+}
+
+/** About a screenful. The preview works out this many standings before it is shown. */
+export const OFFERS_AT_A_TIME = 8;
+
+export interface Standing {
+  shares: number | null;
+  breakeven: Decimal | null;
+  closed: boolean;
+  /** The ledger refuses the trades together with the user's edits. */
+  clashes: boolean;
 }
 
 /** What importing one ticker would do. */
@@ -35,14 +45,15 @@ export interface Offer {
   newRows: number;
   knownRows: number;
   cash: number;
-  standing: { shares: number | null; breakeven: Decimal | null; closed: boolean };
+  /** Plays the ledger when first asked, so that a long list costs only what is shown. */
+  standing(): Standing;
   warnings: Warning[];
 }
 
 const inputsOf = ({ inputs, record }: Wheel<WheelRecord>) => inputs?.() ?? record!.inputs;
 
 /** Only the last wheel of each run can be open. Two open ones have no breakeven in common. */
-function standingOf(runs: readonly Extended<WheelRecord>[]) {
+function standingOf(runs: readonly Extended<WheelRecord>[]): Standing {
   const played = runs.map(({ wheels }) => playWheel(inputsOf(wheels[wheels.length - 1]!)));
   const open = played
     .map(({ result }) => result)
@@ -52,36 +63,35 @@ function standingOf(runs: readonly Extended<WheelRecord>[]) {
     shares: counted ? total(open, ({ books }) => books.shares) : null,
     breakeven: open.length === 1 ? open[0]!.breakeven : null,
     closed: counted && open.length === 0,
-    conflict: played.some(({ problems }) => Object.keys(problems).length > 0),
+    clashes: played.some(({ problems }) => hasProblems(problems)),
   };
 }
 
-function warningsOf(
-  runs: readonly Extended<WheelRecord>[],
-  unreadable: number,
-  conflict: boolean,
-): Warning[] {
-  const added = runs.flatMap((run) => run.added);
-  const marked = (mark: Mark) => added.filter((entry) => entry.mark === mark);
-  const unpriced = marked('heldBefore').filter(({ price }) => price === null);
-  const tooLong = runs.some(({ wheels }) => wheels.some(({ length }) => length > MAX_ENTRIES));
+const TOO_LONG: Standing = { shares: null, breakeven: null, closed: false, clashes: false };
+
+/** Only of what the new rows bring. */
+function warningsOf(runs: readonly Extended<WheelRecord>[], unreadable: number, tooLong: boolean): Warning[] {
+  const added = (kind: keyof Gaps) =>
+    total(runs, ({ gaps, earlier }) => gaps[kind] - (earlier?.gaps[kind] ?? 0));
+  const unpriced = runs.filter(
+    ({ heldBefore, earlier }) => heldBefore !== 0 && (earlier ? earlier.heldBefore === 0 : true),
+  );
   const counts: Record<Warning['kind'], number> = {
     tooLong: +tooLong,
     unreadable,
-    conflict: +(conflict && !tooLong),
-    event: added.filter(({ type }) => type === 'event').length,
+    event: added('event'),
     heldBefore: unpriced.length,
-    transferred: marked('transferred').filter(({ price }) => price === null).length,
-    openedBefore: marked('openedBefore').length,
-    assumed: total(runs, ({ assumed }) => assumed),
+    transferred: added('transferred'),
+    openedBefore: added('openedBefore'),
+    assumed: added('assumed'),
     matched: total(runs, ({ matched }) => matched),
-    spreads: +runs.every(({ onlySpreads, wheels }) => onlySpreads && !wheels[0]!.record),
+    spreads: +runs.every(({ onlySpreads, earlier }) => onlySpreads && !earlier),
   };
   return (Object.keys(counts) as Warning['kind'][])
     .filter((kind) => counts[kind] > 0)
     .map((kind) => ({
       kind,
-      count: kind === 'heldBefore' ? total(unpriced, ({ shares }) => shares) : counts[kind],
+      count: kind === 'heldBefore' ? total(unpriced, ({ heldBefore }) => heldBefore) : counts[kind],
     }));
 }
 
@@ -105,7 +115,8 @@ export function offerOf(
     newRows += fresh.length;
     return extend(continued, { reader: reader.id, ticker, wheel, fills: fresh }, !!reader.asWritten);
   });
-  const { conflict, ...standing } = standingOf(runs);
+  const tooLong = runs.some(({ wheels }) => wheels.some(({ length }) => length > MAX_ENTRIES));
+  let standing = tooLong ? TOO_LONG : null;
   // A wheel that was there when this ticker was first imported has been asked about.
   const askedUntil =
     existing
@@ -120,7 +131,7 @@ export function offerOf(
     newRows,
     knownRows: fills.length - newRows,
     cash: total(runs, ({ cash }) => cash),
-    standing,
-    warnings: newRows > 0 || unreadable > 0 ? warningsOf(runs, unreadable, conflict) : [],
+    standing: () => (standing ??= standingOf(runs)),
+    warnings: warningsOf(runs, unreadable, tooLong),
   };
 }

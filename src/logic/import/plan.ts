@@ -1,12 +1,12 @@
 import type { CalendarDate } from '../dates/calendarDate';
-import type { Calculation } from '../records/calculation';
+import type { Calculation, WheelRecord } from '../records/calculation';
 import type { Reader } from './brokers/reader';
 import type { FileContents } from './file/readFile';
 import { grouped, type Fill, type LeftOut } from './fill';
 import type { Extensible } from './merge/extend';
-import { offerOf, type Offer, type WheelRecord } from './offer';
+import { offerOf, type Offer } from './offer';
 import { Refused } from './refusal';
-import { readTaken } from './taken';
+import { readTaken, type Taken } from './taken';
 import type { Work } from './work';
 
 export interface Plan {
@@ -18,17 +18,18 @@ export interface Plan {
 }
 
 const sellsOption = ({ option, action, quantity }: Fill) =>
-  !!option && quantity < 0 && (action === 'open' || action === 'trade');
+  !!option && quantity < 0 && (action === 'open' || action === 'trade' || action === 'moved');
 
 /** What a file would do to the stored wheels. Changes nothing. Throws `Refused` for a file with no dollars in it. */
 export function* planImport(
   { reader, fills, leftOut }: FileContents,
   records: readonly Calculation[],
 ): Work<Plan> {
-  const stored = (records as WheelRecord[]).map((record) => ({
-    record,
-    taken: readTaken(record.inputs.imported),
-  }));
+  const stored: { record: WheelRecord; taken: Taken | null }[] = [];
+  for (const record of records as WheelRecord[]) {
+    stored.push({ record, taken: readTaken(record.inputs.imported) });
+    yield 0;
+  }
   const isOwn = (wheel: (typeof stored)[number]): wheel is Extensible<WheelRecord> =>
     wheel.taken?.reader === reader.id;
   const existing = grouped(stored.filter(isOwn).reverse(), ({ taken }) => taken.ticker);
@@ -66,7 +67,7 @@ export function* planImport(
   if (fills.length === 0 && leftOut.every(({ reason }) => reason === 'notATrade')) {
     throw new Refused({ cause: 'noRows', broker: reader.name });
   }
-  const dates = [...new Set(fills.flatMap(({ date }) => date ?? []))].sort();
+  const dates = [...new Set(fills.map(({ date }) => date))].filter(Boolean).sort();
   return {
     reader,
     first: dates[0] ?? null,

@@ -4,6 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { allTicked, isTaken, type Choices } from '@/logic/import/changes';
+import { OFFERS_AT_A_TIME } from '@/logic/import/offer';
 import { fileText, IMPORT } from '@/wording/import/screen';
 
 import type { Preview } from './flow';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function PreviewCards({ preview: { fileName, plan }, choices, onChoices, onChooseFile }: Props) {
-  const [shown, more] = useSome(plan.offers);
+  const [shown, more] = useSome(plan.offers, OFFERS_AT_A_TIME);
   const fresh = plan.offers.filter(({ newRows }) => newRows > 0);
   const anyTicked = fresh.some((offer) => isTaken(offer, choices));
 
@@ -35,6 +36,9 @@ export function PreviewCards({ preview: { fileName, plan }, choices, onChoices, 
       </Card>
       {fresh.length === 0 && (
         <Notice testID="outcome" text={shown.length > 0 ? IMPORT.nothingNew : IMPORT.nothingOffered} />
+      )}
+      {plan.leftOut.some(({ reason }) => reason === 'unreadable') && (
+        <Notice tone="orange" text={IMPORT.someUnreadable} />
       )}
       {shown.length > 0 && (
         <Card rows heading={IMPORT.tickers}>

@@ -43,9 +43,13 @@ export async function previewFile(onProgress: OnProgress, signal: AbortSignal): 
 export const useLastImport = create<{ undo: Revision[] | null }>(() => ({ undo: null }));
 
 function revisionOf({ record, content, title }: Change): Revision {
-  const after =
-    content && (record ? library.withContent(record, content) : library.recordFor(content, title));
-  return { before: record, after };
+  if (!content || record) return { before: record, after: content && library.withContent(record!, content) };
+  // A title that the app would give anyway is left to follow the wheel.
+  const untitled = library.recordFor(content);
+  return {
+    before: null,
+    after: title && title !== untitled.title ? library.recordFor(content, title) : untitled,
+  };
 }
 
 /** Works from what is stored now, not what the preview saw. Answers with the number of wheels written. */

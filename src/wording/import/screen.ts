@@ -1,5 +1,5 @@
 import type { Choice } from '@/logic/import/changes';
-import type { Offer, Warning } from '@/logic/import/offer';
+import type { Offer, Standing, Warning } from '@/logic/import/offer';
 import type { Plan } from '@/logic/import/plan';
 import type { Format } from '@/logic/numbers/format';
 import { MAX_ENTRIES } from '@/logic/wheel/inputs';
@@ -26,6 +26,7 @@ export const IMPORT = {
   all: 'Tick all',
   none: 'Untick all',
   nothingOffered: 'This file has no put or call sold on a stock or a fund, so it holds no wheel.',
+  someUnreadable: 'Some rows could not be read. They are listed under “Left out”, below.',
   nothingNew: 'Everything in this file has been imported already.',
   notRead: 'The file could not be read, or your wheels could not be opened. Nothing was changed. Try again.',
   notSaved:
@@ -62,7 +63,7 @@ function warningText(warning: Warning, format: Format): string {
     case 'tooLong':
       return `Cannot be imported: a wheel holds at most ${format.number(MAX_ENTRIES)} entries. Export fewer years.`;
     case 'unreadable':
-      return `${count('row')} could not be read, so these figures are incomplete. See “Left out” below.`;
+      return `${count('row')} could not be read, so these figures are incomplete. `;
     case 'spreads':
       return 'Traded only as spreads.';
     case 'heldBefore':
@@ -77,8 +78,6 @@ function warningText(warning: Warning, format: Format): string {
       return 'A merger, a short sale or an adjusted option cannot be modelled, so its wheel shows no breakeven or profit.';
     case 'matched':
       return `The file’s figures take the place of ${count('step')} that you entered.`;
-    case 'conflict':
-      return 'These trades do not fit an entry that you changed. The wheel will show which.';
   }
 }
 
@@ -95,14 +94,17 @@ function news({ newRows, knownRows, wheels }: Offer, format: Format): string {
   return `${counted(wheels.length, 'wheel', format)}: ${parts.filter(Boolean).join(', ')}`;
 }
 
-function standingText({ standing: { breakeven, closed } }: Offer, format: Format) {
+const CLASH = 'These trades do not fit an entry that you changed. The wheel will show which.';
+
+function standingText({ breakeven, closed }: Standing, format: Format) {
   if (!breakeven)
     return { value: closed ? 'Closed' : format.money(null), label: closed ? null : 'Breakeven' };
   return { value: breakeven.gt(0) ? format.money(breakeven) : 'Recovered', label: 'Breakeven' };
 }
 
 export function offerText(offer: Offer, format: Format) {
-  const { ticker, rivals, standing, cash } = offer;
+  const { ticker, rivals, cash } = offer;
+  const standing = offer.standing();
   const shares = standing.shares === null ? 'Shares unknown' : counted(standing.shares, 'share', format);
   const titles = rivals
     .map(({ title }) => `“${title}”`)
@@ -112,8 +114,11 @@ export function offerText(offer: Offer, format: Format) {
     title: ticker || 'No ticker',
     news: news(offer, format),
     holding: `${shares} · cash ${format.change(cash)}`,
-    ...standingText(offer, format),
-    warnings: offer.warnings.map((warning) => warningText(warning, format)),
+    ...standingText(standing, format),
+    warnings: [
+      ...offer.warnings.map((warning) => warningText(warning, format)),
+      ...(standing.clashes ? [CLASH] : []),
+    ],
     question: `You already have ${titles}${rivals.length > 3 ? ` and ${rivals.length - 3} more` : ''}. Keep both only if the file holds other trades; using the file’s deletes yours.`,
   };
 }

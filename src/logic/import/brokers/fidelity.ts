@@ -25,29 +25,24 @@ const DESCRIBED = /(CALL|PUT) \(([A-Z]+\d?)\).*?([A-Z]{3}) (\d\d) (\d\d) \$([\d.
 const NEGATIVE = /^[-−(]|-$/;
 
 /** The security's name follows the action's words, and may hold any word. */
-function verbOf(row: FidelityRow) {
-  const action = row.words('action');
+function verbOf(row: FidelityRow, action: string) {
   const name = action.indexOf(row.words('description').slice(0, 12));
   return name > 0 ? action.slice(0, name) : action;
 }
 
-function details(row: FidelityRow, isOption: boolean, quantityAt: Column): Omit<Details, 'date'> {
-  const words = verbOf(row);
-  if (TRADE.test(words)) {
-    const cancel = /^\w+ CANCEL/.test(words);
-    const effect = isOption && !cancel && /(OPEN|CLOS)ING TRANS/.exec(words)?.[1];
+function details(row: FidelityRow, action: string, isOption: boolean, quantityAt: Column): Details {
+  if (TRADE.test(action)) {
+    const cancel = /^\w+ CANCEL/.test(action);
+    const effect = isOption && !cancel && /(OPEN|CLOS)ING TRANS/.exec(action)?.[1];
     return {
       action: effect ? (effect === 'OPEN' ? 'open' : 'close') : 'trade',
       quantity: row.amount(quantityAt),
       cash: row.amount('amount'),
       fees: exact((row.number('commission') ?? 0) + (row.number('fees') ?? 0)),
-      note: cancel
-        ? 'cancel'
-        : /SHORT SALE/.test(words) || row.words('action').endsWith('(SHORT)')
-          ? 'short'
-          : null,
+      note: cancel ? 'cancel' : !isOption && /SHORT SALE|\(SHORT\)$/.test(action) ? 'short' : null,
     };
   }
+  const words = verbOf(row, action);
   const quantity = row.number(quantityAt) ?? 0;
   const cash = row.number('amount') ?? 0;
   if (isOption && words.startsWith('EXPIRED')) return { action: 'expired', quantity, cash };
@@ -93,6 +88,7 @@ export const fidelity: Reader = {
       columns,
       knownBy: ['date'],
       needs: ['action', 'symbol', 'quantity', 'price', 'amount'],
+      dateOf: (row) => asOf(row.text('action'), row.date('date')),
       reader(rows) {
         const quantityAt = quantityColumn(rows);
         const settled = new Set(
@@ -106,20 +102,13 @@ export const fidelity: Reader = {
         return (row) => {
           const action = row.words('action');
           const symbol = symbolOf(row);
-          if (!action || !/\d/.test(row.text('date') + row.text('amount'))) return 'notATrade';
+          if (!action || !(symbol || /\d/.test(row.text('date')))) return 'notATrade';
           if (isPending(row) && settled.has(tradeKey(row))) return 'repeat';
           const instrument = instrumentOf(retired.get(symbol) ?? symbol);
           if (isCusip(symbol) && !instrument) return 'otherProduct';
           if (!instrument?.option && /(?:OPEN|CLOS)ING TRANS/.test(action)) row.fault('symbol');
           if (!instrument) return action.startsWith('YOU ') ? row.fault('symbol') : 'account';
-          return {
-            ...instrument,
-            currency: row.text(/^[A-Z]{3}$/.test(row.text('quantity')) ? 'quantity' : 'currency'),
-            details: () => ({
-              date: asOf(action, row.date('date')),
-              ...details(row, !!instrument.option, quantityAt),
-            }),
-          };
+          return { instrument, details: () => details(row, action, !!instrument.option, quantityAt) };
         };
       },
     }),

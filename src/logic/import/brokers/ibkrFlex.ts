@@ -1,8 +1,7 @@
 import type { Row } from '../file/row';
 import { exact } from '../fill';
-import { atOneLevel, corporateAction, payment, tradeByCodes, transfer } from './ibkr';
+import { atOneLevel, corporateAction, payment, tradeByCodes, traded, transfer } from './ibkr';
 import { table, type Reader, type Reading } from './reader';
-import { instrumentOf } from './symbols';
 
 const common = {
   currency: ['CurrencyPrimary', 'Currency'],
@@ -22,7 +21,6 @@ const detailed = (levels: string[], read: (row: Row) => Reading) => (rows: reado
 const tradeColumns = {
   ...common,
   product: ['AssetClass'],
-  description: ['Description'],
   date: ['TradeDate', 'DateTime'],
   quantity: ['Quantity'],
   amount: ['NetCash', 'Proceeds'],
@@ -38,27 +36,16 @@ const tradeColumns = {
 function trade(row: Row<keyof typeof tradeColumns>): Reading {
   const product = row.words('product');
   if (product && product !== 'STK' && product !== 'OPT') return 'otherProduct';
-  const currency = row.text('currency');
-  const instrument = instrumentOf(row.words('symbol'));
-  if (/^(?:USD)?$/.test(currency) && (!instrument || (product === 'OPT' && !instrument.option)))
-    row.fault('symbol');
+  const instrument = traded(row, product ? product === 'OPT' : null);
   return {
-    ticker: row.words('symbol'),
-    ...instrument,
-    currency,
+    instrument,
     details() {
-      const quantity = row.amount('quantity');
       const fees = exact(-(row.number('commission') ?? 0) - (row.number('taxes') ?? 0));
-      const cash = row.text('net') ? row.amount('net') : exact(row.amount('amount') - fees);
-      const cancel = row.words('booking').includes('CANCEL') ? 'CA' : '';
-      const codes = `${row.words('effect')};${row.words('codes')};${cancel}`;
-      return {
-        date: row.date('date'),
-        quantity,
-        cash,
-        fees,
-        ...tradeByCodes(codes, !!instrument?.option, quantity),
-      };
+      const cash = row.number('net') ?? exact(row.amount('amount') - fees);
+      const codes = /cancel/i.test(row.text('booking'))
+        ? 'CA'
+        : `${row.words('effect')};${row.words('codes')}`;
+      return tradeByCodes(codes, instrument, row.amount('quantity'), cash, fees);
     },
   };
 }

@@ -1,7 +1,6 @@
 import { exact } from '../fill';
-import { atOneLevel, corporateAction, payment, tradeByCodes, transfer } from './ibkr';
+import { atOneLevel, corporateAction, payment, tradeByCodes, traded, transfer } from './ibkr';
 import { table, type Reader } from './reader';
-import { instrumentOf } from './symbols';
 
 /** Each row starts with its section's name and its kind, so a header names those two columns as well. */
 const inSection = (...names: string[]) => ({ section: names, kind: ['Header'], currency: ['Currency'] });
@@ -29,20 +28,18 @@ const trades = table({
       const product = row.words('product');
       if (!/^(?:STOCKS|EQUITY AND INDEX OPTIONS)/.test(product))
         return product ? 'otherProduct' : row.fault('product');
-      const currency = row.text('currency');
-      const instrument = instrumentOf(row.words('symbol'));
-      if (currency === 'USD' && (!instrument || product.startsWith('STOCKS') === !!instrument.option))
-        row.fault('symbol');
+      const instrument = traded(row, !product.startsWith('STOCKS'));
       return {
-        ticker: row.words('symbol'),
-        ...instrument,
-        currency,
+        instrument,
         details() {
-          const quantity = row.amount('quantity');
           const fees = exact(-(row.number('fees') ?? 0));
-          const cash = exact(row.amount('amount') - fees);
-          const what = tradeByCodes(row.words('codes'), !!instrument?.option, quantity);
-          return { date: row.date('date'), quantity, cash, fees, ...what };
+          return tradeByCodes(
+            row.words('codes'),
+            instrument,
+            row.amount('quantity'),
+            exact(row.amount('amount') - fees),
+            fees,
+          );
         },
       };
     };

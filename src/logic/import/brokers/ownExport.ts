@@ -55,7 +55,7 @@ function ratio(row: OwnRow): string {
 }
 
 /** The cash counts where it is filled in and the price does not give it. */
-function details(row: OwnRow, { action, sign }: Meaning, option: Contract | null): Omit<Details, 'date'> {
+function details(row: OwnRow, { action, sign }: Meaning, option: Contract | null): Details {
   const size = Math.abs(row.number('quantity') ?? 0);
   const quantity = action === 'dividend' ? size : size * sign || 0;
   const fees = row.number('fees') ?? 0;
@@ -92,6 +92,7 @@ export const ownExport: Reader = {
       columns,
       knownBy: ['ticker', 'action', 'strike'],
       needs: ['date', 'quantity', 'price'],
+      dateOf: (row) => optionalDate(row, 'date'),
       reader: () => (row) => {
         const words = row.words('action').toLowerCase();
         if (!words) return row.text('ticker') ? row.fault('action') : 'notATrade';
@@ -106,10 +107,8 @@ export const ownExport: Reader = {
             }
           : null;
         return {
-          ticker,
-          option,
+          instrument: { ticker, option },
           details: () => ({
-            date: optionalDate(row, 'date'),
             // The export puts an apostrophe before a title that a spreadsheet would run.
             wheel: row.text('wheel').replace(/^'(?=\s*[=+\-@＝＋－＠])/, '') || null,
             ...details(row, meaning ?? row.fault('action'), option),

@@ -1,15 +1,15 @@
 import type { Row } from '../file/row';
-import type { Contract, Fill, Reason } from '../fill';
+import type { Fill, Reason } from '../fill';
+import type { Instrument } from './symbols';
 
-export type Details = Pick<Fill, 'date' | 'action'> &
+export type Details = Pick<Fill, 'action'> &
   Partial<Pick<Fill, 'quantity' | 'cash' | 'price' | 'fees' | 'note' | 'wheel'>>;
 
 /** What a row is about, or why it is left out. The rest is read only for a row that can be used. */
-export type Reading =
-  Reason | { ticker: string; option?: Contract | null; currency?: string; details(): Details };
+export type Reading = Reason | { instrument: Instrument; details(): Details };
 
 export interface Table<Column extends string = string> {
-  /** Each column's names, the usual one first. Faults of a trade are laid at `quantity` and `amount`. */
+  /** Each column's names, the usual one first. `date`, `currency`, `quantity` and `amount` mean the same in all. */
   columns: Record<Column, readonly string[]>;
   /** The columns that tell its header from any other. */
   knownBy: readonly NoInfer<Column>[];
@@ -19,6 +19,8 @@ export interface Table<Column extends string = string> {
   needs: readonly NoInfer<Column>[];
   /** A table that holds the same rows, and is read instead when the file has it. */
   repeats?: Table;
+  /** The day of a row's event, where that is not simply its `date`. */
+  dateOf?(row: Row<NoInfer<Column>>): Fill['date'];
   /** Sees all the rows first, for what one row cannot tell. */
   reader(rows: readonly Row<NoInfer<Column>>[]): (row: Row<NoInfer<Column>>) => Reading;
 }
@@ -42,11 +44,11 @@ export interface Reader {
 export const table = <Column extends string>(described: Table<Column>) => described as unknown as Table;
 
 /** For a row that names a ticker and is no trade. New words keep appearing, so it goes by the numbers. */
-export function otherRow(words: string, quantity: number, cash: number): Omit<Details, 'date'> {
+export function otherRow(words: string, quantity: number, cash: number): Details {
   if (quantity !== 0) {
     const merger = /MERGE|MRG|SPIN|SOFF|NAME|SYMBOL|EXCH|SXCH|TENDER|REORG/.test(words);
     return { action: 'moved', quantity, cash, note: merger ? 'merger' : 'other' };
   }
-  const dividend = cash > 0 && /DIV|CAP GAIN|RETURN OF CAP|^ROC$/.test(words) && !/TAX|FEE/.test(words);
+  const dividend = cash > 0 && /DIV|CAP GAIN|RETURN OF CAP|^ROC$/.test(words) && !/\bTAX|\bFEE/.test(words);
   return { action: dividend ? 'dividend' : 'cash', cash };
 }

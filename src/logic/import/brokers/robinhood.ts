@@ -19,7 +19,7 @@ const OPTION = /\S+ \S+ (?:CALL|PUT) \$\S+/;
 /** The regulators' fees on a sale of shares stay below this part of it. A wider gap is a rounded price. */
 const MOST_SHARE_FEES = 0.0002;
 
-function trade(row: RobinhoodRow, code: string, size: number): Omit<Details, 'date'> {
+function trade(row: RobinhoodRow, code: string, size: number): Details {
   const isOption = OPTION_CODES.test(code);
   const cancel = code.endsWith('CXL');
   const quantity = size * (code.startsWith('S') === !cancel ? -1 : 1);
@@ -35,7 +35,7 @@ function trade(row: RobinhoodRow, code: string, size: number): Omit<Details, 'da
   };
 }
 
-function details(row: RobinhoodRow, code: string): Omit<Details, 'date'> {
+function details(row: RobinhoodRow, code: string): Details {
   const written = row.text('quantity');
   const size = Math.abs(row.number('quantity', written.replace(/S$/i, '')) ?? 0);
   if (/^(?:BUY|SELL|SS|BC|[BS]T[OC]|[BS]CXL)$/.test(code)) return trade(row, code, size);
@@ -74,11 +74,12 @@ export const robinhood: Reader = {
         if (OPTION_CODES.test(code) && !instrument?.option) row.fault('description');
         if (!instrument)
           return ticker ? row.fault('ticker') : /^(?:BUY|SELL)$/.test(code) ? 'otherProduct' : 'account';
+        // A description may keep an old symbol, where Instrument has followed a new one.
+        const renamed =
+          named && !instrument.option?.adjusted && ticker !== instrument.ticker && instrumentOf(ticker);
         return {
-          // A description keeps the symbol of its day, where Instrument may have followed a new one.
-          ticker: (!instrument.option?.adjusted && instrumentOf(ticker)?.ticker) || instrument.ticker,
-          option: instrument.option,
-          details: () => ({ date: row.date('date'), ...details(row, code) }),
+          instrument: renamed ? { ticker: renamed.ticker, option: instrument.option } : instrument,
+          details: () => details(row, code),
         };
       },
     }),

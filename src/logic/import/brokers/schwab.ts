@@ -16,7 +16,7 @@ type SchwabRow = Row<keyof typeof columns>;
 
 const TRADE = /^(CANCEL )?(BUY|SELL|REINVEST SHARES)(?: TO (OPEN|CLOSE|COVER)| (SHORT))?$/;
 
-function details(row: SchwabRow, words: string, isOption: boolean): Omit<Details, 'date'> {
+function details(row: SchwabRow, words: string, isOption: boolean): Details {
   const [, cancel, side, effect, short] = TRADE.exec(words) ?? [];
   if (side) {
     return {
@@ -34,7 +34,13 @@ function details(row: SchwabRow, words: string, isOption: boolean): Omit<Details
     if (words === 'ASSIGNED') return { action: 'delivered', quantity: Math.abs(quantity), cash };
     if (words.includes('EXERCISE')) return { action: 'delivered', quantity: -Math.abs(quantity), cash };
   }
-  if (words.includes('SPLIT')) return { action: 'split', quantity, cash };
+  if (words.includes('SPLIT'))
+    return {
+      action: 'split',
+      quantity,
+      cash,
+      note: words.startsWith('REVERSE') && !isOption ? 'reverse' : null,
+    };
   if (quantity && words.startsWith('STOCK DIV')) return { action: 'trade', quantity };
   if (quantity && /JOURNAL|TRANSFER|STOCK PLAN/.test(words)) return { action: 'moved', quantity };
   return otherRow(words, quantity, cash);
@@ -66,8 +72,10 @@ export const schwab: Reader = {
       columns,
       knownBy: ['action', 'fees'],
       needs: ['date', 'symbol', 'quantity', 'amount'],
+      // A split takes effect after the close of its "as of" day.
+      dateOf: (row) => asOf(/split/i.test(row.text('action')) ? '' : row.text('date'), row.date('date')),
       reader(rows) {
-        const retired = retiredSymbols(rows.filter((row) => row.words('action') === 'REVERSE SPLIT'));
+        const retired = retiredSymbols(rows.filter((row) => /^reverse/i.test(row.text('action'))));
         return (row) => {
           const words = row.words('action');
           const symbol = row.words('symbol');
@@ -82,15 +90,7 @@ export const schwab: Reader = {
           }
           if (!instrument)
             return isCusip(symbol) ? 'otherProduct' : TRADE.test(words) ? row.fault('symbol') : 'account';
-          return {
-            ...instrument,
-            details: () => ({
-              // A split takes effect after the close of its "as of" day.
-              date: asOf(words.includes('SPLIT') ? '' : row.text('date'), row.date('date')),
-              ...details(row, words, !!instrument.option),
-              ...(words === 'REVERSE SPLIT' && { note: 'reverse' }),
-            }),
-          };
+          return { instrument, details: () => details(row, words, !!instrument.option) };
         };
       },
     }),

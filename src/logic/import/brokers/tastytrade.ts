@@ -18,7 +18,7 @@ const columns = {
   currency: ['Currency'],
 };
 
-function details(row: Row<keyof typeof columns>, isOption: boolean): Omit<Details, 'date'> {
+function details(row: Row<keyof typeof columns>, isOption: boolean): Details {
   const type = row.words('type');
   const fees = exact(-(row.number('commissions') ?? 0) - (row.number('fees') ?? 0));
   const cash = exact(row.amount('amount') - fees);
@@ -31,21 +31,21 @@ function details(row: Row<keyof typeof columns>, isOption: boolean): Omit<Detail
 
   const action = row.words('action');
   const size = Math.abs(row.amount('quantity'));
-  const moved = { quantity: action.startsWith('SELL') ? -size : size, cash, fees };
+  const quantity = action.startsWith('SELL') ? -size : size;
   const words = kind || row.words('description');
   if (type === 'TRADE' || /^(?:BUY|SELL) TO|^DIVIDEND|REINVEST/.test(words)) {
     if (!/^(?:BUY|SELL)/.test(action)) row.fault('action');
     const opens = action.endsWith('OPEN');
-    if (isOption) return { action: opens ? 'open' : 'close', ...moved };
-    return { action: 'trade', ...moved, note: opens && moved.quantity < 0 ? 'short' : null };
+    if (isOption) return { action: opens ? 'open' : 'close', quantity, cash, fees };
+    return { action: 'trade', quantity, cash, fees, note: opens && quantity < 0 ? 'short' : null };
   }
   if (words.startsWith('CASH SETTLE')) return { action: 'cash', cash };
-  if (words.includes('EXPIRATION')) return { action: 'expired', ...moved };
-  if (words.includes('ASSIGNMENT')) return { action: 'delivered', ...moved, quantity: size };
-  if (words.includes('EXERCISE')) return { action: 'delivered', ...moved, quantity: -size };
-  if (words.includes('SPLIT')) return { action: 'split', ...moved };
-  if (/ACAT|TRANSFER/.test(words)) return { action: 'moved', quantity: moved.quantity };
-  return otherRow(words, moved.quantity, cash);
+  if (words.includes('EXPIRATION')) return { action: 'expired', quantity, cash, fees };
+  if (words.includes('ASSIGNMENT')) return { action: 'delivered', quantity: size, cash, fees };
+  if (words.includes('EXERCISE')) return { action: 'delivered', quantity: -size, cash, fees };
+  if (words.includes('SPLIT')) return { action: 'split', quantity, cash, fees };
+  if (/ACAT|TRANSFER/.test(words)) return { action: 'moved', quantity };
+  return otherRow(words, quantity, cash);
 }
 
 export const tastytrade: Reader = {
@@ -65,11 +65,7 @@ export const tastytrade: Reader = {
         if (/FUTURE|CRYPTO|BOND|FIXED|WARRANT/.test(product)) return 'otherProduct';
         const instrument = instrumentOf(symbol);
         if (!instrument || (product.includes('OPTION') && !instrument.option)) return row.fault('symbol');
-        return {
-          ...instrument,
-          currency: row.text('currency'),
-          details: () => ({ date: row.date('date'), ...details(row, !!instrument.option) }),
-        };
+        return { instrument, details: () => details(row, !!instrument.option) };
       },
     }),
   ],

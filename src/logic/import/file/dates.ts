@@ -1,4 +1,6 @@
 import type { CalendarDate } from '../../dates/calendarDate';
+import { DAY_MS } from '../fill';
+import { remembered } from './remembered';
 import type { Readings } from './spelling';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -8,15 +10,17 @@ const NEW_YORK_MINUTES = -300;
 /** The day that spreadsheets number 0. */
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 
-const dayAt = (moment: number): CalendarDate => new Date(moment).toISOString().slice(0, 10);
+const numberedDay = remembered((day: number): CalendarDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
+const dayAt = (moment: number) => numberedDay(Math.floor(moment / DAY_MS));
 
 /** Takes a month by number or name and a year of two digits or four. Null for a day that does not exist. */
 export function dayOf(year = '', month = '', day = ''): CalendarDate | null {
   const y = Number(year) + (year.length === 2 ? 2000 : 0);
   const m = Number(month) || MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1;
   const d = Number(day);
-  const exists =
-    m >= 1 && m <= 12 && d >= 1 && (d <= 28 || new Date(Date.UTC(y, m - 1, d)).getUTCDate() === d);
+  const exists = m >= 1 && m <= 12 && d >= 1 && (d <= 28 || Date.UTC(y, m - 1, d) < Date.UTC(y, m));
   return exists && y >= 1970 && y < 2200 ? `${y}-${m < 10 ? 0 : ''}${m}-${d < 10 ? 0 : ''}${d}` : null;
 }
 
@@ -40,7 +44,7 @@ function plainDate(text: string): CalendarDate | null {
   if ((parts = YEAR_FIRST.exec(text))) return dayOf(parts[1], parts[2] ?? parts[4], parts[3] ?? parts[5]);
   if ((parts = DAY_THEN_NAME.exec(text))) return dayOf(parts[3], parts[2], parts[1]);
   if ((parts = NAME_THEN_DAY.exec(text))) return dayOf(parts[3], parts[1], parts[2]);
-  if ((parts = SERIAL.exec(text))) return dayAt(SERIAL_ZERO + Number(parts[1]) * 24 * 60 * MINUTE_MS);
+  if ((parts = SERIAL.exec(text))) return dayAt(SERIAL_ZERO + Number(parts[1]) * DAY_MS);
   return null;
 }
 
@@ -52,11 +56,13 @@ export function readDate(text: string): Readings<CalendarDate> {
   return { us: date, eu: date };
 }
 
+const statedDate = remembered(readDate);
+
 /** The day of an event that was booked later, from the words "as of" and a date in the broker's text. */
 export function asOf(text: string, booked: CalendarDate): CalendarDate {
-  const stated = /as of +(.*)/i.exec(text)?.[1];
+  const stated = /as\sof\s+(\S+)/i.exec(text)?.[1];
   if (!stated) return booked;
-  const { us, eu } = readDate(stated);
-  const possible = [us, eu].filter((date) => date !== null && date <= booked).sort();
-  return possible.pop() ?? booked;
+  const { us, eu } = statedDate(stated);
+  const [a, b] = [us && us <= booked ? us : '', eu && eu <= booked ? eu : ''];
+  return (a > b ? a : b) || booked;
 }

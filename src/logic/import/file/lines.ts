@@ -17,7 +17,10 @@ const HEAD = 30_000;
 
 /** Evens out what papaparse would misread: mixed line ends, and a space before an opening quote. */
 const tidy = (text: string, delimiter: Delimiter) =>
-  text.replace(/\r\n?/g, '\n').replace(new RegExp(`${delimiter} +"`, 'g'), `${delimiter}"`);
+  (text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text).replace(
+    new RegExp(`${delimiter} +"`, 'g'),
+    `${delimiter}"`,
+  );
 
 const parse = (text: string, delimiter: Delimiter, more: boolean) =>
   new Papa.Parser({ delimiter, newline: '\n' }).parse(text, 0, more) as Papa.ParseResult<string[]>;
@@ -29,10 +32,10 @@ export const firstRows = (text: string, delimiter: Delimiter): string[][] =>
 const breaksIn = (cells: readonly string[]) =>
   cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 0);
 
-/** The rows that hold anything. */
-export function* linesOf(file: string, delimiter: Delimiter): Work<Line[]> {
+/** Hands over each row that holds anything. */
+export function* readLines(file: string, delimiter: Delimiter, take: (line: Line) => void): Work<void> {
   const text = tidy(file, delimiter).trimEnd();
-  const lines: Line[] = [];
+
   let number = 1;
   for (let at = 0, more = true; more; yield at / text.length) {
     more = at + SLICE < text.length;
@@ -42,11 +45,10 @@ export function* linesOf(file: string, delimiter: Delimiter): Work<Line[]> {
       const breaks = breaksIn(cells);
       // A stray quote swallows the rows after it, which must not pass for a shorter file.
       if (breaks > 0 && misquoted.has(index)) throw new Refused({ cause: 'openQuote', line: number });
-      if (cells.some((cell) => cell.trim())) lines.push({ number, cells });
+      if (cells.some((cell) => cell.trim())) take({ number, cells });
       number += 1 + breaks;
     });
     if (more && meta.cursor === 0) throw new Refused({ cause: 'openQuote', line: number });
     at += meta.cursor;
   }
-  return lines;
 }

@@ -3,17 +3,22 @@ import { exact } from '../fill';
 import type { Readings } from './spelling';
 
 const NEITHER = { us: null, eu: null };
-/** As brokers write nearly all numbers. "1.234" is not among them, since its point may part thousands. */
-const AMERICAN = /^(\(|-)?\$?((?:\d+|\d{1,3}(?:,\d{3})+)\.(?:\d\d?|\d{4,})|0\.\d{3})\)?$/;
-const WHOLE = /^-?\d{1,12}$/;
+/** As brokers write nearly all numbers. "1.234" and "1,234" are not among them, since either can be thousands. */
+const BARE = /^-?(?:\d{1,12}(?:\.\d\d?|\.\d{4,8})?|0\.\d{3})$/;
+const DRESSED = /^[(-]?\$?\d{1,3}(?:,?\d{3}){0,3}\.\d\d\)?$/;
 const EXPONENT = /^[-+]?\d(?:[.,]\d+)?e[-+]?\d\d?$/i;
 const NEGATIVE = /^\$?\s*\((.*)\)$|^(.*\d)\s*[-−]$/;
 const LARGEST = 1e12;
 
+/** The quick way, for a number that can be read in one way only. Null for any other. */
+export function plainNumber(text: string): number | null {
+  if (BARE.test(text)) return Number(text) || 0;
+  return DRESSED.test(text) ? Number(text.replace('(', '-').replace(/[$,)]/g, '')) || 0 : null;
+}
+
 export function readNumber(text: string): Readings<number> {
-  if (WHOLE.test(text)) return both(Number(text));
-  const american = AMERICAN.exec(text);
-  if (american) return { us: held(Number(american[2]!.replace(/,/g, '')), !!american[1]), eu: null };
+  const plain = plainNumber(text);
+  if (plain !== null) return { us: plain, eu: text.includes('.') ? null : plain };
   if (EXPONENT.test(text)) return both(Number(text.replace(',', '.')));
   if (!/^[^a-z]*\d/i.test(text.replace(/^USD?/, ''))) return NEITHER;
 

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../dates/calendarDate';
 import { Refused } from '../refusal';
 import { readDate } from './dates';
 import type { Line } from './lines';
-import { readNumber } from './numbers';
+import { plainNumber, readNumber } from './numbers';
 import { remembered } from './remembered';
 import { spellingOf, type Readings, type Spelling } from './spelling';
 
@@ -17,6 +17,14 @@ export class BadCell {
 const BLANK = /^[-–—]*$/;
 const OTHER_CURRENCY = /[€£¥₹]|\b(?:EUR|GBP|CAD|AUD|CHF|JPY)\b/;
 
+/** What tells how a file is spelled where a column does not. */
+export interface FileHabits {
+  /** The cells of its first lines. */
+  sample: string[];
+  commas: boolean;
+  monthFirst: boolean;
+}
+
 /** One table of a file: where its columns stand, and how their numbers and dates are spelled. */
 export class Sheet {
   readonly rows: Row[] = [];
@@ -24,12 +32,11 @@ export class Sheet {
   guessedDate: { line: number; column: string; value: string } | null = null;
   private readonly spellings = new Map<string, Spelling | 'mixed' | null>();
   private readonly dates = remembered(readDate);
-  private readonly numbers = remembered(readNumber);
 
   constructor(
     readonly header: Line,
     readonly places: Partial<Record<string, number>>,
-    private readonly file: { lines: readonly Line[]; commas: boolean; monthFirst: boolean },
+    private readonly file: FileHabits,
   ) {}
 
   nameOf = (column: string): string => this.header.cells[this.places[column] ?? -1]?.trim() ?? column;
@@ -37,9 +44,9 @@ export class Sheet {
   number(row: Row, column: string, text: string): number | null {
     const currency = OTHER_CURRENCY.exec(text)?.[0];
     if (currency) throw new Refused({ cause: 'currency', currency });
-    const readings = this.numbers(text);
+    const readings = readNumber(text);
     if (!isAmbiguous(readings)) return readings.us ?? readings.eu;
-    const spelling = this.spelling(column, this.numbers) ?? (this.file.commas ? 'us' : 'mixed');
+    const spelling = this.spelling(column, readNumber) ?? (this.file.commas ? 'us' : 'mixed');
     if (spelling === 'mixed') throw new Refused({ cause: 'ambiguousNumber', ...this.cell(row, column) });
     return readings[spelling];
   }
@@ -64,21 +71,17 @@ export class Sheet {
     value: row.text(column),
   });
 
-  /** Goes by the column's other cells or, where they show nothing, by the whole file's. */
+  /** Goes by the column's other cells or, where they show nothing, by the file's first lines. */
   private spelling<Value>(column: string, read: (cell: string) => Readings<Value>) {
     if (!this.spellings.has(column)) {
-      const own = this.rows.map((row) => row.text(column));
-      this.spellings.set(column, spellingOf(own, read) ?? spellingOf(cellsOf(this.file.lines), read));
+      const own = new Set(this.rows.map((row) => row.text(column)));
+      this.spellings.set(column, spellingOf(own, read) ?? spellingOf(this.file.sample, read));
     }
     return this.spellings.get(column);
   }
 }
 
 const isAmbiguous = <Value>({ us, eu }: Readings<Value>) => us !== null && eu !== null && us !== eu;
-
-function* cellsOf(lines: readonly Line[]) {
-  for (const { cells } of lines) for (const cell of cells) yield cell.trim();
-}
 
 /** A row, read by column. A column that the file lacks is blank. */
 export class Row<Column extends string = string> {
@@ -89,12 +92,14 @@ export class Row<Column extends string = string> {
   ) {}
 
   text(column: Column): string {
-    return this.cells[this.sheet.places[column] ?? -1]?.trim() ?? '';
+    const place = this.sheet.places[column];
+    return place === undefined || place >= this.cells.length ? '' : this.cells[place]!.trim();
   }
 
   /** In capitals and with single spaces, to compare with a broker's words. */
   words(column: Column): string {
-    return wordsOf(this.text(column));
+    const text = this.text(column);
+    return (/\s\s|[^\S ]/.test(text) ? text.replace(/\s+/g, ' ') : text).toUpperCase();
   }
 
   /** Whether its first cell marks it as no row of the table. */
@@ -104,7 +109,11 @@ export class Row<Column extends string = string> {
 
   /** Null for a blank or a dash. */
   number(column: Column, text = this.text(column)): number | null {
-    return BLANK.test(text) ? null : (this.sheet.number(this, column, text) ?? this.fault(column));
+    if (!text) return null;
+    return (
+      plainNumber(text) ??
+      (BLANK.test(text) ? null : (this.sheet.number(this, column, text) ?? this.fault(column)))
+    );
   }
 
   /** A number that must be there. */
@@ -120,5 +129,3 @@ export class Row<Column extends string = string> {
     throw new BadCell(this.sheet.nameOf(column), this.text(column));
   }
 }
-
-const wordsOf = remembered((text: string) => text.replace(/\s+/g, ' ').toUpperCase());

@@ -1,7 +1,9 @@
 import type { Reader, Table } from '../brokers/reader';
 import { Refused } from '../refusal';
-import type { Line } from './lines';
-import { Row, Sheet } from './row';
+import type { Delimiter, Line } from './lines';
+import { Row, Sheet, type FileHabits } from './row';
+
+const SAMPLE_LINES = 300;
 
 /** Case, spaces, marks and a unit in brackets vary between exports of one column. */
 const plainName = (name: string) => name.toLowerCase().replace(/[(（].*|[^a-z]/g, '');
@@ -31,14 +33,19 @@ export const recognises = ({ tables, sections }: Reader, rows: readonly string[]
 export class Tables {
   readonly found: { table: Table; sheet: Sheet }[] = [];
   readonly rest: Line[] = [];
+  count = 0;
   private current: Sheet | null = null;
+  private readonly file: FileHabits;
 
   constructor(
     private readonly reader: Reader,
-    private readonly file: ConstructorParameters<typeof Sheet>[2],
-  ) {}
+    delimiter: Delimiter,
+  ) {
+    this.file = { sample: [], commas: delimiter === ',', monthFirst: !!reader.monthFirst };
+  }
 
   add(line: Line): void {
+    if ((this.count += 1) <= SAMPLE_LINES) for (const cell of line.cells) this.file.sample.push(cell.trim());
     if (mayBeHeader(line.cells)) {
       if (this.reader.tables.some((table) => this.start(table, line))) return;
       if (this.reader.sections) this.current = null;

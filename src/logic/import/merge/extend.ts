@@ -4,7 +4,9 @@ import { blankWheel, type WheelInputs } from '../../wheel/inputs';
 import type { Fill } from '../fill';
 import { takenText, type Taken } from '../taken';
 import { wheelsFrom, type Built, type BuiltWheel } from '../wheels/build';
+import { contentsOf } from '../wheels/contents';
 import { toEntries, toPortable, type Portable } from '../wheels/portable';
+import { inDateOrder } from '../wheels/step';
 import { entryWithEdits, inPlaceOf, isSameTrade } from './edits';
 
 export interface StoredWheel {
@@ -33,22 +35,13 @@ export interface Extended<Record> extends Omit<Built, 'wheels'> {
   wheels: Wheel<Record>[];
   /** Stored wheels that the new rows show to be part of another. */
   absorbed: Record[];
-  /** The entries that are new. */
-  added: Portable[];
+  /** What the old trades alone give. */
+  earlier: Built | null;
   /** How many entries made by hand have given way to the file's. */
   matched: number;
 }
 
 const byId = (entries: readonly Portable[]) => new Map(entries.map((entry) => [entry.id, entry]));
-
-/** In the order of their dates. One without a date stays behind the entry before it. */
-function inDateOrder(entries: readonly Portable[]): Portable[] {
-  let last = '';
-  return entries
-    .map((entry) => ({ entry, date: (last = entry.date ?? last) }))
-    .sort((a, b) => (a.date < b.date ? -1 : a.date > b.date ? 1 : 0))
-    .map(({ entry }) => entry);
-}
 
 /** Puts the user's own entries back where they stood, and keeps an order that the user has changed. */
 function arranged(
@@ -87,49 +80,69 @@ export function extend<Record extends StoredWheel>(
 ): Extended<Record> {
   const old = existing.flatMap(({ taken }) => taken.fills);
   const built = wheelsFrom([...old, ...fresh.fills], asWritten);
-  const earlier = old.length > 0 ? wheelsFrom(old, asWritten).wheels : [];
-  const before = byId(earlier.flatMap(({ entries }) => entries));
-  const now = byId(built.wheels.flatMap(({ entries }) => entries));
+  const blank = { ...blankWheel({ defaultContracts: 1 }), ticker: fresh.ticker || null };
+  const inputsOf = (base: WheelInputs, entries: readonly Portable[], { fills }: BuiltWheel): WheelInputs => ({
+    ...base,
+    cycles: toEntries(entries),
+    imported: takenText({ ...fresh, fills: fills() }),
+  });
+
+  if (existing.length === 0) {
+    // With nothing to compare, a wheel's entries wait until it is shown or saved.
+    const wheels = built.wheels.map((wheel): Wheel<Record> => {
+      const inputs = () => {
+        const { entries, fields } = contentsOf(wheel);
+        return inputsOf({ ...blank, ...fields }, entries, wheel);
+      };
+      return { record: null, inputs, length: wheel.length, title: fresh.wheel };
+    });
+    return { ...built, wheels, earlier: null, absorbed: [], matched: 0 };
+  }
+
+  const earlier = wheelsFrom(old, asWritten);
+  const [oldContents, contents] = [earlier.wheels.map(contentsOf), built.wheels.map(contentsOf)];
+  const before = byId(oldContents.flatMap(({ entries }) => entries));
+  const now = byId(contents.flatMap(({ entries }) => entries));
   const lists = new Map(existing.map(({ record }) => [record, toPortable(record.inputs.cycles, record.id)]));
   const stored = byId([...lists.values()].flat());
   const own = new Set([...stored.values()].filter(({ id }) => !before.has(id) && !now.has(id)));
   const ownCount = own.size;
-  const added: Portable[] = [];
 
   function merged(entry: Portable): Portable[] {
     const [was, kept] = [before.get(entry.id), stored.get(entry.id)];
     if (kept) return [entryWithEdits(was ?? entry, kept, entry)];
     // The user deleted it. Shares held before come back only when later sales need more of them.
     if (was && (entry.mark !== 'heldBefore' || was.shares === entry.shares)) return [];
-    added.push(entry);
+
     const typed = own.size > 0 ? [...own].find((each) => isSameTrade(each, entry)) : undefined;
     if (typed) own.delete(typed);
     return [typed ? inPlaceOf(typed, entry) : entry];
   }
-  const entries = built.wheels.map((wheel) => wheel.entries.flatMap(merged));
+  const entries = contents.map((wheel) => wheel.entries.flatMap(merged));
 
   const holder = new Map(
     existing.flatMap(({ record, taken }) => taken.fills.map((fill) => [fill, record] as const)),
   );
   const places = new Map([...before.keys()].map((id, at) => [id, at]));
+  const placesOf = (record: Record) => lists.get(record)!.flatMap(({ id }) => places.get(id) ?? []);
   const claimed = new Set<Record>();
 
-  function wheelOf({ fills, fields }: BuiltWheel, at: number): Wheel<Record> {
+  function wheelOf(wheel: BuiltWheel, at: number): Wheel<Record> {
+    const [fills, { fields }] = [wheel.fills(), contents[at]!];
     const records = [...new Set(fills.flatMap((fill) => holder.get(fill) ?? []))].filter(
       (each) => !claimed.has(each),
     );
-    records.forEach((each) => claimed.add(each));
+    records.sort((a, b) => placesOf(a)[0]! - placesOf(b)[0]!).forEach((each) => claimed.add(each));
     const [record = null] = records;
     const list = records.flatMap((each) => lists.get(each)!);
-    const order = list.flatMap(({ id }) => places.get(id) ?? []);
+    const order = records.flatMap(placesOf);
     const reordered = order.some((place, index) => place < (order[index - 1] ?? 0));
     const arrangement = record ? arranged(entries[at]!, list, own, reordered) : entries[at]!;
-    const inputs = (): WheelInputs => ({
-      ...(record?.inputs ?? { ...blankWheel({ defaultContracts: 1 }), ticker: fresh.ticker || null }),
-      ...(!(record && equal(fields, earlier[at]?.fields)) && fields),
-      cycles: toEntries(arrangement),
-      imported: takenText({ ...fresh, fills }),
-    });
+    const base = {
+      ...(record?.inputs ?? blank),
+      ...(!(record && equal(fields, oldContents[at]?.fields)) && fields),
+    };
+    const inputs = () => inputsOf(base, arrangement, wheel);
     const isSame =
       records.length === 1 && fills.every((fill) => holder.get(fill) === record) && equal(arrangement, list);
     return { record, inputs: isSame ? null : inputs, length: arrangement.length, title: fresh.wheel };
@@ -139,7 +152,7 @@ export function extend<Record extends StoredWheel>(
   return {
     ...built,
     wheels,
-    added,
+    earlier,
     absorbed: [...claimed].filter((record) => !continued.has(record)),
     matched: ownCount - own.size,
   };

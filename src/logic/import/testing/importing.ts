@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sum } from '../../numbers/decimal';
+import type { WheelRecord } from '../../records/calculation';
 import { recordOf } from '../../records/testing/samples';
 import { playWheel } from '../../wheel/calculator';
 import { allTicked, changesFor, type Choices } from '../changes';
 import { readFile } from '../file/readFile';
-import type { WheelRecord } from '../offer';
+
 import { planImport } from '../plan';
 import { Refused } from '../refusal';
 import type { Work } from '../work';

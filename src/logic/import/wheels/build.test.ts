@@ -122,6 +122,15 @@ test('a spread that is assigned and exercised leaves no shares, and is offered u
   expect(firstChoices(previewOf(text))).toEqual({});
 });
 
+test('a day’s closings share what was open, and the rest close that day’s openings', () => {
+  const call = (action: string, amount: number) => `01/21/2026,${action},ABC 02/20/2026 52.00 C,1,${amount}`;
+  const day = [call('Buy to Close', -60), call('Sell to Open', 35), call('Buy to Close', -27)];
+  expect(outcome(schwabFile(CALL, ...day))).toMatchObject({
+    warnings: [],
+    entries: [{ outcomes: [{ kind: 'boughtBack' }] }, { outcomes: [{ kind: 'boughtBack' }] }],
+  });
+});
+
 describe('a short sale', () => {
   const short = [CALL, CALLED[0], '02/20/2026,Sell Short,ABC,100,5200'];
   test('counts on the day that it is covered', () =>

@@ -1,20 +1,9 @@
 import { contractKey, daysBetween, grouped, SAME_EVENT_DAYS, total } from '../fill';
 import { splitsInto } from './lots';
-import { beside, combined, type Step } from './step';
+import { beside, byDate, changed, combined, runs, type Step } from './step';
 
 const isAction = ({ action }: Step) => action === 'split' || action === 'moved';
 const sizeOf = (steps: readonly Step[]) => total(steps, ({ quantity }) => quantity);
-
-/** The rows of one corporate action or transfer, which can be spread over some days. */
-function clusters(steps: readonly Step[]): Step[][] {
-  const found: Step[][] = [];
-  for (const step of steps) {
-    const last = found[found.length - 1];
-    if (last && daysBetween(last[0]!, step) <= SAME_EVENT_DAYS) last.push(step);
-    else found.push([step]);
-  }
-  return found;
-}
 
 /** With no shares held, only the options' rows show a split: each contract goes, and comes back as several. */
 function optionSplit(rows: readonly Step[]): number | undefined {
@@ -48,12 +37,11 @@ function settle(rows: readonly Step[]): Step[] {
     .map((side): Step => {
       const move = combined(side);
       const known = cash !== 0 && move.cash! * move.quantity < 0;
-      return {
-        ...move,
+      return changed(move, {
         action: move.option && move.action === 'split' ? 'split' : 'moved',
         cash: known ? move.cash : null,
         fees: 0,
-      };
+      });
     })
     .filter(({ quantity }) => quantity !== 0);
 
@@ -92,7 +80,9 @@ function settle(rows: readonly Step[]): Step[] {
 }
 
 /** Nets the rows of each split, merger or transfer, and marks what changed a position past modelling. */
-export const withActionsSettled = (steps: readonly Step[]): Step[] => [
-  ...steps.filter((step) => !isAction(step)),
-  ...clusters(steps.filter(isAction)).flatMap(settle),
-];
+export function withActionsSettled(steps: Step[]): Step[] {
+  const rows = steps.filter(isAction).sort(byDate);
+  if (rows.length === 0) return steps;
+  const events = runs(rows, (first, row) => daysBetween(first, row) <= SAME_EVENT_DAYS);
+  return steps.filter((step) => !isAction(step)).concat(events.flatMap(settle));
+}

@@ -76,13 +76,15 @@ export const portableOutcome = (kind: OutcomeKind, own: Partial<PortableOutcome>
   ...own,
 });
 
-/** `atStrike` is the cash that the ledger moves for it. What the file's cash differs by is its fees. */
-export function outcomeOf(step: Step, atStrike: number): PortableOutcome {
-  const own = { date: step.date, contracts: Math.abs(step.quantity) };
-  if (step.action === 'close') {
-    const { price, fees } = priced(step);
-    return portableOutcome('boughtBack', { ...own, buyback: price, fees });
+export function outcomeOf(step: Step): PortableOutcome {
+  // The last outcome takes what the others leave, and so follows a count that is mended.
+  const own = { date: step.date, contracts: step.isLast ? null : Math.abs(step.quantity) };
+  if (step.action !== 'close') {
+    return portableOutcome(step.action === 'expired' ? 'expired' : 'assigned', {
+      ...own,
+      fees: step.fees || null,
+    });
   }
-  const fees = (step.cash === null ? step.fees : exact(atStrike - step.cash)) || null;
-  return portableOutcome(step.action === 'expired' ? 'expired' : 'assigned', { ...own, fees });
+  const { price, fees } = priced(step);
+  return portableOutcome('boughtBack', { ...own, buyback: price, fees });
 }

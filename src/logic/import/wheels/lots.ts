@@ -2,10 +2,12 @@ import { contractKey, type Contract } from '../fill';
 import type { Step } from './step';
 
 /** What is still open of one opening, as the broker counts it now. */
-interface Lot {
+export interface Lot {
   opening: Step;
   option: Contract;
   quantity: number;
+  /** The contracts that splits have made of each one opened. */
+  multiple: number;
 }
 
 const afterSplit = (option: Contract, times: number): Contract => ({
@@ -23,61 +25,56 @@ export function splitsInto(old: Contract, fresh: Contract): number | null {
 const isSame = (a: Contract, b: Contract) =>
   a.strike === b.strike && a.type === b.type && (a.expiry === b.expiry || !a.expiry || !b.expiry);
 
-/** The open options, oldest first. */
+const closes = (option: Contract, quantity: number, lot: Lot) =>
+  lot.quantity * quantity < 0 &&
+  (isSame(lot.option, option) || (lot.multiple > 1 && isSame(lot.opening.option!, option)));
+
+/** The open options, oldest first. One that has been split answers to its old strike too. */
 export class Lots {
-  private all: Lot[] = [];
+  private readonly all: Lot[] = [];
 
   get anyAdjusted(): boolean {
     return this.all.some(({ option }) => option.adjusted);
   }
 
   add(opening: Step): void {
-    this.all.push({ opening, option: opening.option!, quantity: opening.quantity });
+    this.all.push({ opening, option: opening.option!, quantity: opening.quantity, multiple: 1 });
   }
 
   /** The contracts that a change of this sign would close. */
-  closable(change: Pick<Step, 'option' | 'quantity'>): number {
-    return this.against(change).reduce((count, { quantity }) => count + Math.abs(quantity), 0);
+  closable(option: Contract, quantity: number): number {
+    let count = 0;
+    for (const lot of this.all) if (closes(option, quantity, lot)) count += Math.abs(lot.quantity);
+    return count;
   }
 
-  /** Closes as much as it can of the change, and answers with what each opening took of it. */
-  close(change: Step): { opening: Step; quantity: number }[] {
-    const closed = [];
-    let left = change.quantity;
-    for (const lot of this.against(change)) {
-      if (left === 0) break;
-      const quantity = Math.abs(left) < Math.abs(lot.quantity) ? left : -lot.quantity;
-      closed.push({ opening: lot.opening, quantity });
-      lot.quantity += quantity;
-      left -= quantity;
-    }
-    this.all = this.all.filter(({ quantity }) => quantity !== 0);
-    return closed;
+  /** Closes what it can of a change from the oldest lot, and answers with that part of the change. */
+  close(option: Contract, quantity: number): { lot: Lot; quantity: number } | null {
+    const at = this.all.findIndex((each) => closes(option, quantity, each));
+    const lot = this.all[at];
+    if (!lot) return null;
+    const part = Math.abs(quantity) < Math.abs(lot.quantity) ? quantity : -lot.quantity;
+    lot.quantity += part;
+    if (lot.quantity === 0) this.all.splice(at, 1);
+    return { lot, quantity: part };
   }
 
   /** Only a split of so many for one makes more contracts. */
   split(times: number): void {
     if (!Number.isInteger(times)) return;
-    this.all = this.all.map((lot) => ({
-      ...lot,
-      option: afterSplit(lot.option, times),
-      quantity: lot.quantity * times,
-    }));
+    for (const lot of this.all) {
+      lot.option = afterSplit(lot.option, times);
+      lot.quantity *= times;
+      lot.multiple *= times;
+    }
   }
 
   /** The split that would add these contracts, under their new strike, to an open option. */
-  splitAdding({ option, quantity }: Step): number | null {
-    const sameSide = this.all.filter((lot) => lot.quantity * quantity > 0);
-    const splits = sameSide.map((lot) => ({ lot, times: splitsInto(lot.option, option!) }));
-    const adds = ({ lot, times }: (typeof splits)[number]) =>
-      times &&
-      this.closable({ option: lot.option, quantity: -quantity }) * (times - 1) === Math.abs(quantity);
-    return splits.find(adds)?.times ?? null;
-  }
-
-  private against({ option, quantity }: Pick<Step, 'option' | 'quantity'>): Lot[] {
-    const opposite = this.all.filter((lot) => lot.quantity * quantity < 0);
-    const named = opposite.filter((lot) => isSame(lot.option, option!));
-    return named.length > 0 ? named : opposite.filter(({ opening }) => isSame(opening.option!, option!));
+  splitAdding(option: Contract, quantity: number): number | null {
+    for (const lot of this.all) {
+      const times = splitsInto(lot.option, option);
+      if (times && this.closable(lot.option, -quantity) * (times - 1) === Math.abs(quantity)) return times;
+    }
+    return null;
   }
 }

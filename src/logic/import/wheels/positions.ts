@@ -1,6 +1,6 @@
 import { daysBetween, exact, SAME_EVENT_DAYS } from '../fill';
 import { Lots } from './lots';
-import { beside, shareChange, takePart, type Step } from './step';
+import { beside, changed, shareChange, takePart, type Step } from './step';
 
 /** The smallest whole numbers in the ratio of two share counts, or else the counts. */
 function ratioOf(from: number, to: number): [number, number] {
@@ -27,17 +27,17 @@ export class Positions {
     if (!option || action === 'cash') return action === 'split' ? this.split(step) : this.write(step);
     if (action === 'open') return this.open(step);
     if (action === 'split' && this.followsSplit(step)) return;
-    const open = this.lots.closable(step);
-    if (action === 'expired' && open === 0 && this.lots.closable({ option, quantity: -quantity }) > 0) {
-      // Not every broker signs an expiry.
-      return this.take({ ...step, quantity: -quantity });
-    }
 
     const moved = action === 'moved' || action === 'split';
     if (moved || action === 'trade') {
-      const rest = this.close({ ...step, action: 'close', cash: step.cash ?? 0 });
-      if (rest.quantity) this.open({ ...rest, action: 'open', note: moved ? 'adjusted' : null });
+      const rest = this.close(changed(step, { action: 'close', cash: step.cash ?? 0 }));
+      if (rest.quantity) this.open(changed(rest, { action: 'open', note: moved ? 'adjusted' : null }));
       return;
+    }
+    const open = this.lots.closable(option, quantity);
+    if (action === 'expired' && open === 0 && this.lots.closable(option, -quantity) > 0) {
+      // Not every broker signs an expiry.
+      return this.take(changed(step, { quantity: -quantity }));
     }
     if (open < Math.abs(quantity)) {
       const missing = open * Math.sign(quantity) - quantity;
@@ -51,12 +51,22 @@ export class Positions {
     this.write(step);
   }
 
-  /** Answers with what is left of the step. */
+  /** Uses the step up as far as there are contracts to close, and answers with it. */
   private close(step: Step): Step {
-    const rest = { ...step };
-    for (const { opening, quantity } of this.lots.close(step))
-      this.write({ ...takePart(rest, quantity), opening });
-    return rest;
+    for (let closed; step.quantity !== 0 && (closed = this.lots.close(step.option!, step.quantity));) {
+      const { opening, multiple, quantity } = closed.lot;
+      const part = takePart(step, closed.quantity);
+      part.opening = opening;
+      part.isLast = quantity === 0;
+      if (part.action !== 'close') {
+        // The ledger moves the cash of the strike. Whatever the file's cash differs by is a fee.
+        const atStrike = exact((-shareChange(part) * (opening.option!.strike ?? 0)) / multiple);
+        part.cash ??= exact(atStrike - part.fees);
+        part.fees = exact(atStrike - part.cash);
+      }
+      this.write(part);
+    }
+    return step;
   }
 
   private write(step: Step) {
@@ -68,11 +78,11 @@ export class Positions {
   private split(step: Step) {
     const held = this.shares;
     if (step.quantity !== 0 && (held <= 0 || held + step.quantity <= 0)) {
-      this.write({ ...step, action: 'trade' });
+      this.write(changed(step, { action: 'trade' }));
       return this.write(beside(step, { action: 'event', note: 'other' }));
     }
     const [from, to] = step.quantity === 0 ? step.ratio! : ratioOf(held, exact(held + step.quantity));
-    this.lastSplit = { ...step, ratio: [from, to], quantity: exact((held * to) / from - held) };
+    this.lastSplit = changed(step, { ratio: [from, to], quantity: exact((held * to) / from - held) });
     this.write(this.lastSplit);
     this.lots.split(to / from);
   }
@@ -80,7 +90,7 @@ export class Positions {
   /** For a row that gives only the contracts that a split added. */
   private followsSplit(step: Step): boolean {
     if (this.lastSplit && daysBetween(this.lastSplit, step) <= SAME_EVENT_DAYS) return true;
-    const times = this.lots.splitAdding(step);
+    const times = this.lots.splitAdding(step.option!, step.quantity);
     if (times) this.split(beside(step, { action: 'split', ratio: [1, times], from: step.from }));
     return times !== null;
   }
