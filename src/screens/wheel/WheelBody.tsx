@@ -1,13 +1,13 @@
 import { memo } from 'react';
 
 import { Card } from '@/components/layout/Card';
-import type { Problems } from '@/logic/forms/problem';
-import { hasStarted, type WheelResult } from '@/logic/wheel/calculator';
-import { isQuick, type WheelInputs } from '@/logic/wheel/inputs';
+
+import { hasStarted } from '@/logic/wheel/calculator';
+import { isQuick } from '@/logic/wheel/inputs';
 import { nextSteps } from '@/logic/wheel/nextSteps';
 import { format } from '@/state/format';
 import { CALCULATOR } from '@/wording/calculator';
-import type { WheelAnswer } from '@/wording/wheel/figures';
+
 import { WHEEL, WHEEL_FIELDS } from '@/wording/wheel/screen';
 
 import { NumberRow } from '../calculator/NumberRow';
@@ -15,20 +15,13 @@ import { RiskCard } from '../calculator/RiskCard';
 import { NextSteps } from './NextSteps';
 import { OpenOptions } from './OpenOptions';
 import { PlanCard } from './PlanCard';
+import type { Played } from './played';
 import { PositionCard } from './PositionCard';
 import { StepCard } from './StepCard';
 import { Timeline } from './timeline/Timeline';
 import type { Editing, Steps } from './useSteps';
 import { BasisRow, PriceCard } from './WheelInputRows';
 import { ImportLink, SavedWheelLinks } from './WheelLinks';
-
-/** One state of the wheel. `result` has its rows even while a problem leaves no `answer`. */
-export interface Played {
-  inputs: WheelInputs;
-  result: WheelResult;
-  answer: WheelAnswer | null;
-  problems: Problems;
-}
 
 interface Props {
   played: Played;

@@ -1,7 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
-import { playWheel, wheelCalculator } from '@/logic/wheel/calculator';
+import { wheelCalculator } from '@/logic/wheel/calculator';
 import { format } from '@/state/format';
 import { wheelBreakdown } from '@/wording/wheel/breakdown';
 import { KEEPING } from '@/wording/wheel/keeping';
@@ -11,35 +11,20 @@ import { WHEEL_HELP, wheelTitle } from '@/wording/wheel/screen';
 import { CalculatorPage } from '../calculator/CalculatorPage';
 import { useCalculator } from '../calculator/useCalculator';
 import { KeepingNotice } from './KeepingNotice';
+import { usePlayed } from './played';
 import { sharedWheel } from './shared';
 import { EntrySheet } from './sheet/EntrySheet';
-import { useSteps, type WheelSession } from './useSteps';
+import { useSteps } from './useSteps';
 import { duplicateWheel, newWheel } from './wheelActions';
-import { WheelBody, type Played } from './WheelBody';
-
-function usePlayed({ inputs, answer, problems }: WheelSession): Played {
-  return useMemo(() => {
-    const result = answer?.result ?? { ...playWheel(inputs).result, figures: null, breakeven: null };
-    return { inputs, answer, problems, result };
-  }, [inputs, answer, problems]);
-}
-
-/** Whether two states have the same fields and buttons, which are named after the entries' places. */
-const sameEntries = ({ inputs: { cycles: a } }: Played, { inputs: { cycles: b } }: Played) =>
-  a.length === b.length &&
-  a.every((entry, at) => {
-    const other = b[at]!;
-    return entry.key === other.key && entry.outcomes.length === other.outcomes.length;
-  });
+import { WheelBody } from './WheelBody';
 
 export function WheelScreen() {
   const session = useCalculator('wheel', wheelCalculator);
   const { draftId, recordId, inputs, answer } = session;
-  const played = usePlayed(session);
-  const { journal, steps, editing, addedKey } = useSteps(session, played.result);
+  const { now, shown } = usePlayed(session);
+  const { journal, steps, editing, addedKey } = useSteps(session, now.result);
   const canUndo = journal.useJournal((state) => state.steps.length > 0);
-  // A field shows its own text, so on a key all else can follow the result card. A change of entries cannot wait.
-  const before = useDeferredValue(played);
+  const report = wheelReport(answer, format);
 
   const actions = useMemo(() => {
     const undo = { name: 'undoStep', label: KEEPING.undo, disabled: !canUndo, onPress: journal.undo };
@@ -57,21 +42,17 @@ export function WheelScreen() {
       title={wheelTitle(inputs.ticker)}
       help={WHEEL_HELP}
       session={session}
-      report={wheelReport(answer, format)}
+      report={report}
       breakdown={(valid) => wheelBreakdown(valid, format)}
       share={sharedWheel}
       actions={actions}
       keepsItself={recordId !== null}>
       {recordId && <KeepingNotice draftId={draftId} inputs={inputs} />}
       {inputs.counted === false && <Notice tone="secondary" text={KEEPING.whatIf} testID="result-whatIf" />}
-      <WheelBody
-        played={sameEntries(before, played) ? before : played}
-        recordId={recordId}
-        editing={editing}
-        addedKey={addedKey}
-        steps={steps}
-      />
-      {editing && <EntrySheet played={played} values={session.values} editing={editing} steps={steps} />}
+      <WheelBody played={shown} recordId={recordId} editing={editing} addedKey={addedKey} steps={steps} />
+      {editing && (
+        <EntrySheet now={now} shown={shown} headline={report.headline} editing={editing} steps={steps} />
+      )}
     </CalculatorPage>
   );
 }

@@ -122,7 +122,12 @@ export const splitPriceQuestion = (price: number, format: Format) =>
     ],
   }) as const;
 
-export const entryTitle = (index: number, name: string): string => `${index + 1}. ${name}`;
+/** Names the step that a sheet is for or, without one, its entry. */
+export function sheetTitle({ index, entry }: Row, step: OutcomeKind | 'roll' | undefined): string {
+  const steps = OPTION_STEPS[isBought(entry) ? 'bought' : 'sold'];
+  return `${index + 1}. ${step && step !== 'open' ? steps[step] : ENTRY_NAMES[entry.type]}`;
+}
+
 export const allText = (count: number, format: Format): string => `All ${format.number(count)}`;
 export const restHeading = (contracts: number, format: Format): string =>
   `The other ${counted(contracts, 'contract', format)}`;

@@ -1,8 +1,9 @@
 import { Card } from '@/components/layout/Card';
 import { LineItem } from '@/components/results/LineItem';
 import type { Part } from '@/logic/wheel/rows';
-import type { Figure } from '@/wording/report';
+import { format } from '@/state/format';
 import { OUTCOME } from '@/wording/wheel/entries';
+import { rollFigures } from '@/wording/wheel/roll';
 
 import { OptionFields } from './OptionFields';
 import { OutcomeFields } from './OutcomeFields';
@@ -12,17 +13,16 @@ interface Props {
   closed: EntryPlace;
   part: Part;
   opened: EntryPlace;
-  figures: Figure[];
 }
 
 /** A buyback and the next option, on one date, with what the two come to. */
-export function RollFields({ closed, part, opened, figures }: Props) {
+export function RollFields({ closed, part, opened }: Props) {
   return (
     <>
       <OutcomeFields {...closed} part={part} heading={OUTCOME.rollClose} />
       <OptionFields {...opened} heading={OUTCOME.rollOpen} />
       <Card>
-        {figures.map((figure) => (
+        {rollFigures(opened.row, opened.played.result, format).map((figure) => (
           <LineItem key={figure.id} {...figure} />
         ))}
       </Card>

@@ -2,7 +2,7 @@ import { Button } from '@/components/controls/Button';
 import { DateInputRow } from '@/components/controls/DateInputRow';
 import type { CalendarDate } from '@/logic/dates/calendarDate';
 import { latestDate, placeByDate } from '@/logic/wheel/edits';
-import { datePath, partPath, type Part } from '@/logic/wheel/rows';
+import { closingDate, datePath, partPath, type Part } from '@/logic/wheel/rows';
 import { format } from '@/state/format';
 import { CALCULATOR } from '@/wording/calculator';
 import { comingFridays, recentDays } from '@/wording/dateShortcuts';
@@ -10,7 +10,7 @@ import { problemText } from '@/wording/problems';
 import { DATES, ENTRY_ACTIONS, openedLabel } from '@/wording/wheel/entries';
 
 import { DateRow } from '../../calculator/DateRow';
-import { useScope } from '../../calculator/formScope';
+import { useField } from '../../calculator/formScope';
 import { nameOf } from '../fieldNames';
 import type { Steps } from '../useSteps';
 import type { EntryPlace } from './place';
@@ -59,14 +59,15 @@ export function ExpiryDate({ row: { index, date, entry } }: EntryPlace) {
 }
 
 /** Shows the expiry for an option that closed with it, until another date is chosen. */
-export function ClosingDate({ played: { problems }, row, part }: EntryPlace & { part: Part }) {
-  const { setValue } = useScope();
+export function ClosingDate({ row, part }: EntryPlace & { part: Part }) {
   const path = partPath({ row, part }, 'date');
-  const problem = problems[path];
+  const own = useField<CalendarDate | null>(path);
+  const follows = useField<boolean>(partPath({ row, part }, 'atExpiry'));
+  const outcome = { kind: part.kind, date: own.value ?? null, atExpiry: follows.value ?? false };
   const change = (date: CalendarDate | null) => {
     const atExpiry = part.kind !== 'boughtBack' && date !== null && date === row.entry.expiry;
-    setValue(path, atExpiry ? null : date);
-    setValue(partPath({ row, part }, 'atExpiry'), atExpiry);
+    own.set(atExpiry ? null : date);
+    follows.set(atExpiry);
   };
   return (
     <DateInputRow
@@ -74,8 +75,8 @@ export function ClosingDate({ played: { problems }, row, part }: EntryPlace & { 
       label={part.outcome.rolledTo ? DATES.rolled : DATES.closed}
       {...OPTIONAL}
       {...after(part.kind === 'boughtBack' ? row.date : (row.entry.expiry ?? row.date))}
-      value={part.date}
-      error={problem && problemText(problem, format)}
+      value={closingDate(outcome, row.entry.expiry)}
+      error={own.problem && problemText(own.problem, format)}
       onChange={change}
     />
   );

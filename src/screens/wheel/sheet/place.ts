@@ -2,8 +2,8 @@ import type { WheelResult } from '@/logic/wheel/calculator';
 import type { TypedEntry } from '@/logic/wheel/edits';
 import type { Row } from '@/logic/wheel/rows';
 
+import type { Played } from '../played';
 import type { Editing } from '../useSteps';
-import type { Played } from '../WheelBody';
 
 /** An entry in a sheet: as the ledger played it, and as it is typed. */
 export interface EntryPlace {
