@@ -1,6 +1,8 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { tickerOf } from '../myWheels/copies';
 import type { Calculation, WheelRecord } from '../records/calculation';
 import type { Reader } from './brokers/reader';
+import { instrumentOf } from './brokers/symbols';
 import type { FileContents } from './file/readFile';
 import { grouped, type Fill, type LeftOut } from './fill';
 import type { Extensible } from './merge/extend';
@@ -37,7 +39,7 @@ export function* planImport(
     stored
       .filter((wheel) => !isOwn(wheel) && wheel.record.inputs.counted !== false)
       .map(({ record }) => record),
-    ({ inputs }) => inputs.ticker ?? '',
+    (record) => instrumentOf(tickerOf(record))?.ticker ?? tickerOf(record),
   );
   const unreadable = grouped(
     leftOut.filter(({ reason }) => reason === 'unreadable'),

@@ -31,6 +31,8 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
         ? 'help-circle-outline'
         : 'ellipse-outline';
 
+  const toggle = () => onChoice(ticked ? 'skip' : 'add');
+
   const summary = (
     <>
       <Icon name={icon} size={TICK} tone={ticked ? 'blue' : 'secondary'} />
@@ -68,7 +70,7 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
           role="checkbox"
           aria-checked={ticked}
           testID={`choice-import-${offer.ticker}`}
-          onPress={() => onChoice(ticked ? 'skip' : 'add')}
+          onPress={toggle}
           style={styles.row}>
           {summary}
         </Touchable>

@@ -14,7 +14,7 @@ const REASONS: Record<Reason, string> = {
   moneyFund: 'Money funds',
   account: 'Deposits, interest and account fees',
   repeat: 'Repeats of other rows',
-  notATrade: 'Titles, totals and other sections',
+  notATrade: 'Titles, totals and notes',
 };
 
 export const leftOutGroups = (rows: readonly LeftOut[]) =>

@@ -67,7 +67,7 @@ function warningText(warning: Warning, format: Format): string {
     case 'spreads':
       return 'Traded only as spreads.';
     case 'heldBefore':
-      return `${warning.count ? `${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. The wheel asks for their cost, and shows no breakeven or profit until then.`;
+      return `${warning.count ? `${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. Their wheel asks what they cost, and shows no figures until then.`;
     case 'transferred':
       return 'Shares came or went without a price. The wheel asks for it.';
     case 'openedBefore':

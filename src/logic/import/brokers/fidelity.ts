@@ -107,7 +107,7 @@ export const fidelity: Reader = {
           const instrument = instrumentOf(retired.get(symbol) ?? symbol);
           if (isCusip(symbol) && !instrument) return 'otherProduct';
           if (!instrument?.option && /(?:OPEN|CLOS)ING TRANS/.test(action)) row.fault('symbol');
-          if (!instrument) return action.startsWith('YOU ') ? row.fault('symbol') : 'account';
+          if (!instrument) return symbol || action.startsWith('YOU ') ? row.fault('symbol') : 'account';
           return { instrument, details: () => details(row, action, !!instrument.option, quantityAt) };
         };
       },

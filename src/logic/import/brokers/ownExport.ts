@@ -1,8 +1,8 @@
 import { OPTION_ACTIONS, OTHER_ACTIONS, SPLIT_WORD } from '../../myWheels/tradeColumns';
 import { SHARES_PER_CONTRACT } from '../../numbers/yields';
 import type { Row } from '../file/row';
-import { exact, type Action, type Contract } from '../fill';
-import { table, type Details, type Reader } from './reader';
+import { exact, grouped, type Action, type Contract } from '../fill';
+import { table, type Details, type Reader, type Reading } from './reader';
 import { instrumentOf } from './symbols';
 
 const columns = {
@@ -82,6 +82,40 @@ function details(row: OwnRow, { action, sign }: Meaning, option: Contract | null
 
 const optionalDate = (row: OwnRow, column: 'date' | 'expiry') => (row.text(column) ? row.date(column) : null);
 
+function reader(rows: readonly OwnRow[]) {
+  const tickers = new Map(
+    [...grouped(rows, (row) => row.text('wheel'))].map(([wheel, own]) => [
+      wheel,
+      new Set(own.map((row) => row.words('ticker'))),
+    ]),
+  );
+  // A wheel's ticker may be any text, but one that is no symbol and differs from its other rows is a slip.
+  const freeTicker = (row: OwnRow) =>
+    tickers.get(row.text('wheel'))!.size === 1 ? row.words('ticker') : row.fault('ticker');
+  return (row: OwnRow): Reading => {
+    const words = row.words('action').toLowerCase();
+    if (!words) return row.text('ticker') ? row.fault('action') : 'notATrade';
+    const ticker = instrumentOf(row.words('ticker'))?.ticker ?? freeTicker(row);
+    const meaning = MEANINGS.get(words);
+    const option = meaning?.type
+      ? {
+          type: meaning.type,
+          strike: row.number('strike'),
+          expiry: optionalDate(row, 'expiry'),
+          adjusted: false,
+        }
+      : null;
+    return {
+      instrument: { ticker, option },
+      details: () => ({
+        // The export puts an apostrophe before a title that a spreadsheet would run.
+        wheel: row.text('wheel').replace(/^'(?=\s*[=+\-@＝＋－＠])/, '') || null,
+        ...details(row, meaning ?? row.fault('action'), option),
+      }),
+    };
+  };
+}
+
 export const ownExport: Reader = {
   id: 'trades',
   name: 'Export trades',
@@ -93,28 +127,7 @@ export const ownExport: Reader = {
       knownBy: ['ticker', 'action', 'strike'],
       needs: ['date', 'quantity', 'price'],
       dateOf: (row) => optionalDate(row, 'date'),
-      reader: () => (row) => {
-        const words = row.words('action').toLowerCase();
-        if (!words) return row.text('ticker') ? row.fault('action') : 'notATrade';
-        const ticker = instrumentOf(row.words('ticker'))?.ticker ?? row.words('ticker');
-        const meaning = MEANINGS.get(words);
-        const option = meaning?.type
-          ? {
-              type: meaning.type,
-              strike: row.number('strike'),
-              expiry: optionalDate(row, 'expiry'),
-              adjusted: false,
-            }
-          : null;
-        return {
-          instrument: { ticker, option },
-          details: () => ({
-            // The export puts an apostrophe before a title that a spreadsheet would run.
-            wheel: row.text('wheel').replace(/^'(?=\s*[=+\-@＝＋－＠])/, '') || null,
-            ...details(row, meaning ?? row.fault('action'), option),
-          }),
-        };
-      },
+      reader,
     }),
   ],
 };

@@ -15,7 +15,7 @@ const columns = {
 type RobinhoodRow = Row<keyof typeof columns>;
 
 const OPTION_CODES = /^(?:[BS]T[OC]|OEXP|OASGN|OEXCS|OEXER|OCA)$/;
-const OPTION = /\S+ \S+ (?:CALL|PUT) \$\S+/;
+const OPTION = /(?:^| )(\S+ [\d/]+ (?:CALL|PUT) \$\S+)/;
 /** The regulators' fees on a sale of shares stay below this part of it. A wider gap is a rounded price. */
 const MOST_SHARE_FEES = 0.0002;
 
@@ -37,10 +37,10 @@ function trade(row: RobinhoodRow, code: string, size: number): Details {
 
 function details(row: RobinhoodRow, code: string): Details {
   const written = row.text('quantity');
-  const size = Math.abs(row.number('quantity', written.replace(/S$/i, '')) ?? 0);
+  const size = Math.abs(row.number('quantity', written.endsWith('S') ? written.slice(0, -1) : written) ?? 0);
   if (/^(?:BUY|SELL|SS|BC|[BS]T[OC]|[BS]CXL)$/.test(code)) return trade(row, code, size);
 
-  const quantity = /S$|^-/i.test(written) ? -size : size;
+  const quantity = /S$|^-/.test(written) ? -size : size;
   const cash = row.number('amount') ?? 0;
   if (code === 'OEXP') return { action: 'expired', quantity, cash };
   if (code === 'OASGN') return { action: 'delivered', quantity: size, cash };
@@ -69,7 +69,7 @@ export const robinhood: Reader = {
         const code = row.words('code');
         const ticker = row.words('ticker');
         if (!code) return ticker ? row.fault('code') : 'notATrade';
-        const named = /^O|^[BS]T|^ACAT|^CONV|CXL$/.test(code) && OPTION.exec(row.words('description'))?.[0];
+        const named = /^O|^[BS]T|^ACAT|^CONV|CXL$/.test(code) && OPTION.exec(row.words('description'))?.[1];
         const instrument = instrumentOf(named || ticker);
         if (OPTION_CODES.test(code) && !instrument?.option) row.fault('description');
         if (!instrument)

@@ -88,8 +88,10 @@ export const schwab: Reader = {
           ) {
             row.fault('symbol');
           }
-          if (!instrument)
-            return isCusip(symbol) ? 'otherProduct' : TRADE.test(words) ? row.fault('symbol') : 'account';
+          if (!instrument) {
+            if (isCusip(symbol)) return 'otherProduct';
+            return /^(?:NO NUMBER)?$/.test(symbol) && !TRADE.test(words) ? 'account' : row.fault('symbol');
+          }
           return { instrument, details: () => details(row, words, !!instrument.option) };
         };
       },

@@ -29,8 +29,12 @@ const parse = (text: string, delimiter: Delimiter, more: boolean) =>
 export const firstRows = (text: string, delimiter: Delimiter): string[][] =>
   parse(tidy(text.slice(0, HEAD), delimiter), delimiter, false).data;
 
-const breaksIn = (cells: readonly string[]) =>
-  cells.reduce((count, cell) => (cell.includes('\n') ? count + cell.split('\n').length - 1 : count), 0);
+function breaksIn(cells: readonly string[]): number {
+  let count = 0;
+  for (const cell of cells)
+    for (let at = cell.indexOf('\n'); at >= 0; at = cell.indexOf('\n', at + 1)) count += 1;
+  return count;
+}
 
 /** Hands over each row that holds anything. */
 export function* readLines(file: string, delimiter: Delimiter, take: (line: Line) => void): Work<void> {

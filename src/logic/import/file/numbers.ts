@@ -8,12 +8,20 @@ const BARE = /^-?(?:\d{1,12}(?:\.\d\d?|\.\d{4,8})?|0\.\d{3})$/;
 const DRESSED = /^[(-]?\$?\d{1,3}(?:,?\d{3}){0,3}\.\d\d\)?$/;
 const EXPONENT = /^[-+]?\d(?:[.,]\d+)?e[-+]?\d\d?$/i;
 const NEGATIVE = /^\$?\s*\((.*)\)$|^(.*\d)\s*[-−]$/;
+/** Every mark that `DRESSED` allows comes before it. */
+const ZERO_CODE = '0'.charCodeAt(0);
 const LARGEST = 1e12;
 
 /** The quick way, for a number that can be read in one way only. Null for any other. */
 export function plainNumber(text: string): number | null {
-  if (BARE.test(text)) return Number(text) || 0;
-  return DRESSED.test(text) ? Number(text.replace('(', '-').replace(/[$,)]/g, '')) || 0 : null;
+  if (text[0] !== '$' && BARE.test(text)) return Number(text) || 0;
+  if (!DRESSED.test(text)) return null;
+  let cents = 0;
+  for (let at = 0; at < text.length; at += 1) {
+    const digit = text.charCodeAt(at) - ZERO_CODE;
+    if (digit >= 0) cents = cents * 10 + digit;
+  }
+  return (text[0] === '(' || text[0] === '-' ? -cents : cents) / 100 || 0;
 }
 
 export function readNumber(text: string): Readings<number> {

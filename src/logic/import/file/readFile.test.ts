@@ -111,6 +111,16 @@ test.each([
   expect(offers[0].warnings).toEqual([{ kind: 'unreadable', count: 1 }]);
 });
 
+test('a payment under a mangled symbol is not taken for the account’s own', () => {
+  const { leftOut } = previewOf(fixture('schwab').replace('"NRA Tax Adj","ABC"', '"NRA Tax Adj","ABC."'));
+  expect(leftOut).toContainEqual({
+    line: 4,
+    reason: 'unreadable',
+    ticker: null,
+    cell: { column: 'Symbol', value: 'ABC.' },
+  });
+});
+
 test.each([
   ['empty', ''],
   ['empty', '\ufeff\r\n,,,\r\n'],

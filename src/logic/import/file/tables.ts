@@ -48,7 +48,10 @@ export class Tables {
     if ((this.count += 1) <= SAMPLE_LINES) for (const cell of line.cells) this.file.sample.push(cell.trim());
     if (mayBeHeader(line.cells)) {
       if (this.reader.tables.some((table) => this.start(table, line))) return;
-      if (this.reader.sections) this.current = null;
+      // Right under a header and as wide as it, such a row holds units and starts no other table.
+      const isUnits =
+        this.current?.rows.length === 0 && this.current.header.cells.length === line.cells.length;
+      if (this.reader.sections && !isUnits) this.current = null;
     }
     if (this.current) this.current.rows.push(new Row(this.current, line.number, line.cells));
     else this.rest.push(line);

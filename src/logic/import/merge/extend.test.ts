@@ -114,7 +114,10 @@ describe('a later file', () => {
 });
 
 describe.each([
-  ['entered by hand', () => edited(BOTH, (_, inputs) => (inputs.imported = null))],
+  [
+    'entered by hand',
+    () => edited(BOTH, (_, inputs) => Object.assign(inputs, { imported: null, ticker: 'abc ' })),
+  ],
   ['from another broker', () => imported(fixture('robinhood'))],
   [
     'whose note of its trades is damaged',

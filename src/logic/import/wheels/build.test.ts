@@ -257,6 +257,20 @@ test('a pending row that is there again, settled, counts once', () => {
   ]);
 });
 
+test('a wheel that never holds shares ends before it is full, and one that cannot end is not taken', () => {
+  const day = (at: number) => new Date(Date.UTC(2015, 0, 13 + at)).toISOString().slice(0, 10);
+  const rows = Array.from({ length: 2001 }, (_, at) => [
+    `${day(at)},Sell to Open,ABC 01/16/2026 50.00 P,1,100`,
+    `${day(at)},Buy to Close,ABC 01/16/2026 50.00 P,1,-90`,
+  ]).flat();
+  expect(imported(schwabFile(...rows)).map(({ outputs }) => outputs.netProfit)).toEqual([18_000, 2010]);
+  const holding = schwabFile(`${day(0)},Buy,ABC,100,-5000`, ...rows);
+  expect([previewOf(holding).offers[0].warnings, imported(holding)]).toEqual([
+    [{ kind: 'tooLong', count: 1 }],
+    [],
+  ]);
+});
+
 test('a share class has one ticker for its shares and its options', () => {
   const text = schwabFile('01/05/2026,Buy,BRK/B,100,-5000', CALL.replace('ABC', 'BRKB'));
   expect(outcome(text, 'BRK.B').breakeven).toBe(49);

@@ -31,41 +31,65 @@ const closes = (option: Contract, quantity: number, lot: Lot) =>
 
 /** The open options, oldest first. One that has been split answers to its old strike too. */
 export class Lots {
-  private readonly all: Lot[] = [];
+  private byStrike = new Map<Contract['strike'], Lot[]>();
+  /** What splits have made of each strike. */
+  private readonly newStrikes = new Map<Contract['strike'], Contract['strike']>();
+
+  private get all(): Lot[] {
+    return [...this.byStrike.values()].flat();
+  }
+
+  private at({ strike }: Contract): Lot[] {
+    const lots = this.byStrike.get(strike) ?? [];
+    return lots.length > 0 || !this.newStrikes.has(strike)
+      ? lots
+      : (this.byStrike.get(this.newStrikes.get(strike)!) ?? []);
+  }
+
+  private file(lot: Lot) {
+    const lots = this.byStrike.get(lot.option.strike);
+    if (lots) lots.push(lot);
+    else this.byStrike.set(lot.option.strike, [lot]);
+  }
 
   get anyAdjusted(): boolean {
     return this.all.some(({ option }) => option.adjusted);
   }
 
   add(opening: Step): void {
-    this.all.push({ opening, option: opening.option!, quantity: opening.quantity, multiple: 1 });
+    this.file({ opening, option: opening.option!, quantity: opening.quantity, multiple: 1 });
   }
 
   /** The contracts that a change of this sign would close. */
   closable(option: Contract, quantity: number): number {
     let count = 0;
-    for (const lot of this.all) if (closes(option, quantity, lot)) count += Math.abs(lot.quantity);
+    for (const lot of this.at(option)) if (closes(option, quantity, lot)) count += Math.abs(lot.quantity);
     return count;
   }
 
   /** Closes what it can of a change from the oldest lot, and answers with that part of the change. */
   close(option: Contract, quantity: number): { lot: Lot; quantity: number } | null {
-    const at = this.all.findIndex((each) => closes(option, quantity, each));
-    const lot = this.all[at];
+    const lots = this.at(option);
+    const at = lots.findIndex((each) => closes(option, quantity, each));
+    const lot = lots[at];
     if (!lot) return null;
     const part = Math.abs(quantity) < Math.abs(lot.quantity) ? quantity : -lot.quantity;
     lot.quantity += part;
-    if (lot.quantity === 0) this.all.splice(at, 1);
+    if (lot.quantity === 0) lots.splice(at, 1);
     return { lot, quantity: part };
   }
 
   /** Only a split of so many for one makes more contracts. */
   split(times: number): void {
     if (!Number.isInteger(times)) return;
-    for (const lot of this.all) {
+    const { all } = this;
+    this.byStrike = new Map();
+    for (const lot of all) {
       lot.option = afterSplit(lot.option, times);
       lot.quantity *= times;
       lot.multiple *= times;
+      this.newStrikes.set(lot.opening.option!.strike, lot.option.strike);
+      this.file(lot);
     }
   }
 

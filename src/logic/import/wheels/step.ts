@@ -101,7 +101,7 @@ const byKind = (a: Step, b: Step) =>
   byText(a.note ?? '', b.note ?? '');
 
 export const byDate = (a: Pick<Step, 'date'>, b: Pick<Step, 'date'>): number =>
-  byText(a.date ?? '', b.date ?? '');
+  a.date === b.date ? 0 : (a.date ?? '') < (b.date ?? '') ? -1 : 1;
 
 /** An item without a date stays behind the one before it. */
 export function inDateOrder<Item extends Pick<Step, 'date'>>(items: readonly Item[]): Item[] {
