@@ -73,7 +73,8 @@ const FIGURES = {
   },
   // The post gives no days. Its rate is that of 31.
   box({ pricePoints, ...inputs }) {
-    const { deal } = box({ ...inputs, premium: pricePoints, premiumUnit: 'points', dte: 31 }).result;
+    const { deal } = box({ ...inputs, expiry: null, premium: pricePoints, premiumUnit: 'points', dte: 31 })
+      .result.loan;
     return { simple365RatePct: Number(deal.simple365.times(100).toFixed(3)) };
   },
 };

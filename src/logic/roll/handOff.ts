@@ -49,9 +49,13 @@ export function rollOf(option: OpenOption, today: CalendarDate): Partial<RollInp
     origStrike: strike,
     origPremium: premium,
     margin: given([cover], (each) => roundHalfUp(each.times(SHARES_PER_CONTRACT), 2).toNumber() || null),
-    wheel: link,
+    wheel: { ...link, ticker },
   };
 }
+
+/** Under another ticker it is another trade, whose price must not reach the wheel. */
+export const isFromWheel = ({ wheel, ticker }: RollInputs): boolean =>
+  wheel !== null && (wheel.ticker === null || wheel.ticker === ticker);
 
 /** Whether nothing was typed about the roll itself since a wheel handed its option over. */
 export const isUntouchedHandOff = ({ wheel, buyback, newStrike, newPremium, newDte }: RollInputs): boolean =>

@@ -36,7 +36,7 @@ export interface RollInputs {
   fees: number | null;
   feeUnit: FeeUnit;
   /** The wheel that the option came from, until the roll is recorded there. */
-  wheel: WheelLink | null;
+  wheel: (WheelLink & { ticker: string | null }) | null;
 }
 
 export const ROLL_LIMITS: Limits<RollInputs> = {

@@ -4,7 +4,12 @@ import { storedFeeUnit } from '../forms/fees';
 import { storedQuote } from '../quote';
 import { storedNumbers, type StoredNumber } from '../records/definition';
 
-const wheelLink = z.object({ draftId: z.string(), recordId: z.nullable(z.string()), entryKey: z.number() });
+const wheelLink = z.object({
+  draftId: z.string(),
+  recordId: z.nullable(z.string()),
+  entryKey: z.number(),
+  ticker: z.nullable(z.string()),
+});
 
 /** Format 1 had none of the fields that have a default. */
 export const storedRoll = (number: StoredNumber) =>

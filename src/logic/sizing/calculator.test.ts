@@ -12,6 +12,7 @@ test('contracts, the split of capital and the stress test need no strike', () =>
   expect(size(100_000, 20, 3000)).toEqual({
     budget: 20_000,
     maxContracts: 6,
+    tradable: 6,
     committed: 18_000,
     available: 2000,
     reserve: 80_000,

@@ -1,4 +1,5 @@
 import type { Calculator } from '../forms/calculator';
+import { COUNT } from '../forms/fields';
 import { given, larger, ratio, type Decimal } from '../numbers/decimal';
 import { blankSizing, SIZING_LIMITS, type SizingInputs } from './inputs';
 
@@ -16,6 +17,8 @@ function figures({ capital, riskPct, marginPerContract, strike, multiplier }: Si
   return {
     budget,
     maxContracts,
+    /** The count to take back to a trade, where its form can hold it. */
+    tradable: maxContracts?.gt(0) && maxContracts.lte(COUNT.max) ? maxContracts.toNumber() : null,
     committed,
     available: given([budget, committed], (all, used) => all.minus(used)),
     reserve: given([capital, budget], (all, atRisk) => all.minus(atRisk)),

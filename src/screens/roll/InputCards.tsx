@@ -9,6 +9,7 @@ import { CALCULATOR, FIELDS } from '@/wording/calculator';
 import { defaultFeesOffer, OPTION_TYPES, ROLL, ROLL_FIELDS } from '@/wording/roll/screen';
 
 import { ChoiceField } from '../calculator/ChoiceField';
+import { FeesRow } from '../calculator/FeesRow';
 import { useField, useScope } from '../calculator/formScope';
 import { NumberRow } from '../calculator/NumberRow';
 import { DaysRow, ExpiryRow } from '../calculator/TermRows';
@@ -65,13 +66,13 @@ function DefaultFees() {
   );
 }
 
-export function CostsCard() {
+export function CostsCard({ feesNote }: { feesNote?: string }) {
   return (
     <Card rows heading={ROLL.costs}>
       <NumberRow path="margin" {...ROLL_FIELDS.margin} />
-      <NumberRow path="fees" {...FIELDS.fees} placeholder={CALCULATOR.none}>
+      <FeesRow note={feesNote}>
         <DefaultFees />
-      </NumberRow>
+      </FeesRow>
     </Card>
   );
 }

@@ -1,21 +1,26 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
+import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { LineItem } from '@/components/results/LineItem';
 import { hapticChanged } from '@/device/haptics';
 import { rollCalculator, type Verdict } from '@/logic/roll/calculator';
+import { isFromWheel } from '@/logic/roll/handOff';
 import { daysLeftOf } from '@/logic/roll/inputs';
 import { format } from '@/state/format';
 import { withTicker } from '@/wording/calculator';
+import { feesNote } from '@/wording/feesNote';
 import { rollBreakdown } from '@/wording/roll/breakdown';
 import { rollPosition } from '@/wording/roll/position';
 import { rollReport, rollTrade } from '@/wording/roll/report';
-import { ROLL, ROLL_HELP } from '@/wording/roll/screen';
+import { RECORD_ROLL, ROLL, ROLL_HELP } from '@/wording/roll/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
 import { priceSource } from '../calculator/priceSource';
 import { useCalculator } from '../calculator/useCalculator';
+import { useLatest } from '../calculator/useLatest';
 import { CostsCard, NewOptionCard, OldOptionCard } from './InputCards';
+import { recordInWheel } from './recordInWheel';
 
 /** A field that is empty for a moment on the way to its next value does not count as a change. */
 function useVerdictHaptic(verdict: Verdict | null) {
@@ -31,12 +36,20 @@ export function RollScreen() {
   const session = useCalculator('roll', rollCalculator);
   const { inputs, answer } = session;
   useVerdictHaptic(answer?.result.verdict ?? null);
+  const latest = useLatest(session);
+  const fromWheel = isFromWheel(inputs);
+  const actions = useMemo(() => {
+    const { label, spoken } = RECORD_ROLL;
+    const onPress = () => recordInWheel(latest());
+    return fromWheel ? [{ name: 'recordRoll', label, spoken, needsAnswer: true, onPress }] : [];
+  }, [fromWheel, latest]);
 
   return (
     <CalculatorPage
       title={ROLL.title}
       help={ROLL_HELP}
       session={session}
+      actions={actions}
       report={rollReport(answer, format)}
       breakdown={(valid) => rollBreakdown(valid, format)}
       share={(valid) => ({
@@ -44,9 +57,10 @@ export function RollScreen() {
         trade: [...rollTrade(valid, format), ...rollPosition(valid, format)],
         source: priceSource(valid.inputs),
       })}>
+      {fromWheel && <Notice text={RECORD_ROLL.linked} />}
       <OldOptionCard />
       <NewOptionCard days={inputs.newDte} daysLeft={daysLeftOf(inputs)} />
-      <CostsCard />
+      <CostsCard feesNote={feesNote(inputs, answer?.result, format)} />
       <Card heading={ROLL.position}>
         {rollPosition(answer, format).map((line) => (
           <LineItem key={line.id} {...line} />

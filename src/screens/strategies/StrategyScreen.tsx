@@ -8,12 +8,14 @@ import { countBehindMargin, marginMismatch } from '@/logic/strategies/margin';
 import type { Strategy } from '@/logic/strategies/strategy';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
+import { feesNote } from '@/wording/feesNote';
 import { strategyBreakdown } from '@/wording/strategies/breakdown';
 import { strategyNeeds } from '@/wording/strategies/needs';
 import { strategyReport, strategyTrade } from '@/wording/strategies/report';
 import { COST_BASIS_FIELD, marginField, strategyHelp } from '@/wording/strategies/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
+import { FeesRow } from '../calculator/FeesRow';
 import { NumberRow } from '../calculator/NumberRow';
 import { priceSource } from '../calculator/priceSource';
 import { RiskCard } from '../calculator/RiskCard';
@@ -21,6 +23,8 @@ import { SHARED_CHART_WIDTH } from '../calculator/ShareCard';
 import { DaysRow, ExpiryRow } from '../calculator/TermRows';
 import { TickerRow } from '../calculator/TickerRow';
 import { useCalculator } from '../calculator/useCalculator';
+import { useLatest } from '../calculator/useLatest';
+import { handOffs } from './handOffs';
 import { LegRows } from './LegRows';
 import { MarginQuestion } from './MarginQuestion';
 
@@ -34,6 +38,8 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
   const { inputs, answer, scope } = session;
   const { legs, capital } = strategy;
   const only = legs.length === 1 ? legs[0]?.role : undefined;
+  const latest = useLatest(session);
+  const actions = useMemo(() => handOffs(strategy, latest), [strategy, latest]);
   const needs = strategyNeeds(strategy, inputs);
   const [countBefore, mismatch] = [countBehindMargin(inputs), marginMismatch(inputs)];
 
@@ -42,6 +48,8 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
       title={strategy.name}
       help={help}
       session={session}
+      actions={actions}
+      shareWaitsFor={needs.share}
       report={strategyReport(strategy, session, format)}
       breakdown={(valid) => strategyBreakdown(strategy, valid, format)}
       share={(valid) => ({
@@ -82,7 +90,7 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
         {capital === 'shares' && (
           <NumberRow path="costBasis" {...COST_BASIS_FIELD} placeholder={CALCULATOR.optional} />
         )}
-        <NumberRow path="fees" {...FIELDS.fees} placeholder={CALCULATOR.none} />
+        <FeesRow note={feesNote(inputs, answer?.result, format)} />
       </Card>
       <RiskCard risk={answer?.result.risk ?? null} waitsFor={needs.chart} />
     </CalculatorPage>

@@ -16,9 +16,10 @@ export function rollNeeds(inputs: RollInputs) {
   return {
     netCredit: firstBlank(buyback, premium, count),
     verdict: firstBlank(sold, term, buyback, premium, days, count),
-    original: firstBlank(sold, term, margin),
+    // Under a label that already says "Original".
+    original: firstBlank(['premium', inputs.origPremium], ['term', inputs.origDaysTotal], margin),
     rolled: firstBlank(buyback, premium, days, margin, count),
-    holdPerDay: firstBlank(term, ['days held', inputs.origDaysHeld], buyback, count),
+    holdPerDay: firstBlank(['days held', inputs.origDaysHeld], term, buyback, count),
     rollPerDay: firstBlank(premium, days, count),
     closed: firstBlank(sold, buyback, count),
     total: firstBlank(sold, buyback, premium, count),

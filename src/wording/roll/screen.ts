@@ -47,13 +47,12 @@ export const defaultFeesOffer = ({ defaultFees, defaultFeeUnit }: Defaults, form
   `Use your default: ${format.exact(defaultFees)}${defaultFeeUnit === 'perContract' ? ' per contract' : ''}`;
 
 export const RECORD_ROLL = {
-  label: 'Record',
+  label: 'Record in wheel',
   spoken: 'Record this roll in its wheel',
-  linked: 'This option is from a wheel. Once the roll is filled, Record adds it there.',
+  linked: 'This option is from your wheel. Once your order has filled, record the roll there.',
   incomplete: 'Enter the buyback cost, the new premium and the contracts first.',
   gone: 'That wheel is no longer here, so nothing was recorded.',
   changed: 'Nothing was recorded: the wheel no longer has this option open, as it is entered here.',
-  notKept: 'Not recorded: this device’s storage is full or unavailable.',
 };
 
 export const refusedRoll = (reason: string): string => `Not recorded. ${reason}`;

@@ -34,13 +34,8 @@ export const SIZING_HELP: Help[] = [
   },
 ];
 
-export const sizedTradeNote = (title: string): string => `Sizing: ${title}`;
+export const sizedTradeNote = (title: string): string => `For your trade: ${title}`;
 
 /** The action that takes the count back to the trade. */
-export const resizeWords = (count: Amount | null, format: Format) =>
-  count === null
-    ? { label: 'Use in trade' }
-    : {
-        label: `Trade ${format.number(count)}`,
-        spoken: `Use ${counted(count, 'contract', format)} in the trade`,
-      };
+export const resizeLabel = (count: Amount | null, format: Format): string =>
+  count === null ? 'Use in the trade' : `Use ${counted(count, 'contract', format)}`;

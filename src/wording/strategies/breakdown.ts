@@ -42,7 +42,7 @@ export function strategyBreakdown(
           working: `${exact(result.incomePerShare)} ${shares}${feesTerm('−', fees, format)}`,
         },
         {
-          label: profitLabel(strategy),
+          label: profitLabel(strategy, result),
           value: money(result.netProfit),
           working: `${covered ? `(${strike} − ${exact(price)} + ${credit})` : credit} ${shares}${feesTerm('−', fees, format)}`,
           total: true,

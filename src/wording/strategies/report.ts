@@ -16,8 +16,10 @@ export const breakevensText = (result: StrategyResult | undefined, format: Forma
     ? result.breakevens.map((price) => format.money(price)).join(' and ') || 'None'
     : NO_FIGURE;
 
-export const profitLabel = ({ capital }: Strategy) =>
-  capital === 'shares' ? 'Net profit if assigned' : 'Net profit';
+export function profitLabel({ capital }: Strategy, result: StrategyResult | undefined) {
+  if (capital === 'shares') return 'Net profit if assigned';
+  return result?.intrinsic?.gt(0) ? 'Net profit if it expires worthless' : 'Net profit';
+}
 
 /** `inputs` are those that could be read, and there is no `answer` while a field is refused. */
 export function strategyReport(
@@ -45,15 +47,20 @@ export function strategyReport(
       : figure('capital', 'Capital', money(result?.capital), needs?.capital);
   const onBasis = [
     {
-      ...figure('againstBasis', 'Assigned, vs. basis', money(result?.againstBasis), needs?.againstBasis),
+      ...figure('againstBasis', 'P&L vs. basis', money(result?.againstBasis), needs?.againstBasis),
       tone: profitTone(result?.againstBasis),
     },
-    figure('basisBreakeven', 'Breakeven on basis', money(result?.basisBreakeven), needs?.credit),
+    figure('basisBreakeven', 'Adjusted basis', money(result?.basisBreakeven), needs?.credit),
   ];
 
   return {
     headline: {
-      ...figure('netProfit', profitLabel(strategy), money(result?.netProfit), needs ? needs.profit : A_FIX),
+      ...figure(
+        'netProfit',
+        profitLabel(strategy, result),
+        money(result?.netProfit),
+        needs ? needs.profit : A_FIX,
+      ),
       tone: partTone(result?.netProfit, result?.againstBasis),
       second: annualized,
     },

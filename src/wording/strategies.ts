@@ -1,1 +1,0 @@
-export const PICKER = { oneOption: 'Single options', spreads: 'Spreads', campaigns: 'Campaigns' };
