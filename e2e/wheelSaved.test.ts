@@ -25,6 +25,8 @@ test('a saved wheel keeps each step, undoes each, and takes no other ticker', as
   await screen.press('save');
   await expectAbsent(screen, 'action-save');
 
+  await step(screen, 'dividend', 1);
+  await expectAbsent(screen, 'action-cycles.1.details');
   await step(screen, 'sellCall', 1, { strike: 52, premium: '0.80' });
   await expectSaved(screen, ['KO -320']);
   await step(screen, 'dividend', 2, { price: '0.50' });

@@ -68,6 +68,14 @@ test('a roll of some contracts into more leaves the others open', () => {
   ]);
 });
 
+test('a roll from an older price leaves the wheel its later one', () => {
+  const quote = (price, asOf) => ({ symbol: 'KO', price, asOf, fetchedAt: `${asOf}T21:00:00Z` });
+  const { inputs, result } = threePuts.set({ quote: quote(51, '2026-11-16') });
+  const priceAfter = (asOf) =>
+    withDoneRoll(inputs, result.open[0], { ...ROLL, quote: quote(49, asOf) }).underlyingPrice;
+  expect(['2026-11-13', '2026-11-17'].map(priceAfter)).toEqual([51, 49]);
+});
+
 test('the likely next steps follow the wheel', () => {
   const holding = threePuts.close(0, 'assigned');
   const wheels = [lived(), threePuts, holding, holding.add('call', { strike: 52, premium: 1 })];

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { ratio } from '../numbers/decimal';
+import { quoteBehind } from '../quote';
 import type { DoneRoll, OpenOption as OptionForRoll, WheelLink } from '../roll/handOff';
 import type { SoldOption } from '../strategies/handOff';
 import { playWheel, type WheelResult } from './calculator';
@@ -64,7 +65,7 @@ export function optionRolled(inputs: WheelInputs, entryKey: number, roll: DoneRo
   );
 }
 
-/** The roll's fees, which are for both legs, go with the new option. */
+/** The roll's fees, which are for both legs, go with the new option. The wheel takes its price, unless it has a later one. */
 export function withDoneRoll(inputs: WheelInputs, open: OpenOption, roll: DoneRoll): WheelInputs {
   const buyback = {
     date: roll.date,
@@ -78,7 +79,8 @@ export function withDoneRoll(inputs: WheelInputs, open: OpenOption, roll: DoneRo
     expiry: roll.newExpiry,
     fees: roll.fees,
   };
-  const { underlyingPrice, quote } = roll.underlyingPrice === null ? inputs : roll;
+  const outdated = (quoteBehind(inputs)?.asOf ?? '') > (roll.quote?.asOf ?? roll.date);
+  const { underlyingPrice, quote } = roll.underlyingPrice === null || outdated ? inputs : roll;
   const cycles = withRoll(inputs.cycles, open, contextOf(inputs, roll.date), buyback, next);
   return { ...inputs, underlyingPrice, quote, cycles };
 }

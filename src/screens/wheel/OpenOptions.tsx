@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Inline } from '@/components/layout/Inline';
+import { useCardWidth } from '@/components/layout/useCardWidth';
 import { useToday } from '@/device/today';
 import type { WheelResult } from '@/logic/wheel/calculator';
 import type { OptionPlace } from '@/logic/wheel/openOptions';
@@ -16,6 +17,8 @@ import { TIMELINE } from '@/wording/wheel/timeline';
 import { TwoLines } from './TwoLines';
 import type { Steps } from './useSteps';
 
+const ROOM_FOR_FOUR = 305;
+
 interface ButtonsProps extends OptionPlace {
   bought: boolean;
   steps: Steps;
@@ -23,6 +26,7 @@ interface ButtonsProps extends OptionPlace {
 
 const OptionButtons = memo(function OptionButtons({ index, outcome, bought, steps }: ButtonsProps) {
   const place = { index, outcome };
+  const inPairs = useCardWidth() / useWindowDimensions().fontScale < ROOM_FOR_FOUR;
   const labels = OPTION_STEPS[bought ? 'bought' : 'sold'];
   return (
     <View style={bought && styles.last}>
@@ -34,7 +38,7 @@ const OptionButtons = memo(function OptionButtons({ index, outcome, bought, step
             look="tinted"
             label={labels[step]}
             onPress={() => (step === 'roll' ? steps.roll(place) : steps.close(place, step))}
-            style={styles.step}
+            style={[styles.step, inPairs && styles.half]}
           />
         ))}
       </Inline>
@@ -76,5 +80,6 @@ export function OpenOptions({ result: { open, price }, steps }: { result: WheelR
 const styles = StyleSheet.create({
   buttons: { gap: SPACE.xs + SPACE.hair },
   step: { flexGrow: 1, paddingHorizontal: SPACE.s },
+  half: { flexBasis: '40%' },
   last: { paddingBottom: SPACE.m },
 });

@@ -146,6 +146,7 @@ test('a step that storage refuses says so, and stays in the form', async () => {
   const { journal } = await savedWheel();
   storage.full = true;
   expect(await journal.take(withCall('1'))).toBe('notKept');
+  expect(toast).toHaveBeenLastCalledWith(expect.objectContaining({ failed: true }));
   storage.full = false;
   expect(await journal.keep(false)).toBe('kept');
   expect((await stored()).outputs.breakevens).toEqual([49]);

@@ -10,7 +10,7 @@ import type { WheelInputs } from '@/logic/wheel/inputs';
 import { desk } from '@/state/drafts';
 import { format } from '@/state/format';
 import { formOf } from '@/state/forms';
-import { resizedText } from '@/wording/wheel/keeping';
+import { KEEPING, resizedText } from '@/wording/wheel/keeping';
 
 import { keepWheel, savedInputsOf, type Keeping } from './keepWheel';
 
@@ -46,6 +46,9 @@ function createJournal(draftId: string) {
     const values = settled;
     saving = saving.then(async () => {
       const keeping = await keepWheel(draftId, values, renaming);
+      // The notice may be far up the page. A field in red speaks for itself.
+      const news = keeping !== useJournal.getState().keeping && keeping !== 'kept' && keeping !== 'invalid';
+      if (news) toast({ text: KEEPING.seeNotice, failed: true });
       useJournal.setState({ keeping });
       return keeping;
     });

@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { useEffect, useMemo, useState } from 'react';
 
 import { today } from '@/logic/dates/calendarDate';
@@ -30,7 +31,8 @@ export type WheelSession = Session<WheelInputs, WheelResult>;
 
 /** What the sheet is open on: all of an entry, or only the fields of one step. */
 export type Editing = { draftId: string; index: number; said: string } & (
-  { mode: 'entry' } | { mode: 'closing' | 'roll'; outcome: number }
+  | { mode: 'entry'; /** A new entry as it was offered. */ offered?: TypedEntry }
+  | { mode: 'closing' | 'roll'; outcome: number }
 );
 
 type Change = (entries: TypedEntry[]) => TypedEntry[];
@@ -73,6 +75,11 @@ export function useSteps(session: WheelSession, result: WheelResult) {
       journal.end(said);
     };
 
+    const cancel = () => {
+      setEditing(null);
+      journal.cancel();
+    };
+
     return {
       addCycle() {
         const type = quickCycleType(latest().inputs, latest().result);
@@ -87,9 +94,8 @@ export function useSteps(session: WheelSession, result: WheelResult) {
           ...prefill(type, inputs, fee(), ''),
           date: dateOfNewStep(now, recordId !== null, today()),
         };
-        inSheet({ draftId, mode: 'entry', index: entries().length, said: SAID.added }, (cycles) =>
-          withEntry(cycles, type, '', filled),
-        );
+        const [index, cycles] = [entries().length, withEntry(entries(), type, '', filled)];
+        inSheet({ draftId, mode: 'entry', index, said: SAID.added, offered: cycles[index] }, () => cycles);
       },
 
       close(place: OptionPlace, kind: ClosingKind) {
@@ -126,13 +132,14 @@ export function useSteps(session: WheelSession, result: WheelResult) {
         end(entryDeletedText(index));
       },
 
-      /** Only a saved wheel says that a step was taken, since it has just been kept there. */
-      done: ({ said }: Editing) => end(latest().recordId ? said : undefined),
-
-      cancel() {
-        setEditing(null);
-        journal.cancel();
+      /** A saved wheel keeps the step and says so, unless it is a new entry in which nothing was typed. */
+      done(sheet: Editing) {
+        if (!latest().recordId) end();
+        else if (sheet.mode === 'entry' && equal(entries()[sheet.index], sheet.offered)) cancel();
+        else end(sheet.said);
       },
+
+      cancel,
     };
   }, [draftId, edit, journal, latest]);
 

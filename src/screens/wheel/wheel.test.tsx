@@ -5,7 +5,12 @@ import {
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { desk } from '@/state/drafts';
+
 import { expectResults, fill, keypads, launchApp, press, settle, type } from '../../../jest/app';
+
+// Open work outlives a launch within one test file.
+beforeEach(() => desk.discardAll());
 
 /** Android answers from a dialog; iOS shows a control in the row once the row has a date. */
 async function pickDate(field, date) {
@@ -54,5 +59,5 @@ test('backing out of the picker leaves the entry without a date', async () => {
 
   await pickDate('cycles.0.date', new Date(2026, 0, 5, 12));
   await press('action-done');
-  expect(screen.getByText(/5\sJan/)).toBeTruthy();
+  expect(screen.getByTestId('action-cycles.0.details')).toHaveTextContent(/5\sJan/);
 });

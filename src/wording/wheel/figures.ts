@@ -44,7 +44,7 @@ export function namedFigures(result: WheelResult | undefined, format: Format) {
     shares: { id: 'shares', label: 'Shares held', value: format.number(figures?.books.shares) },
     netProfit: {
       id: 'netProfit',
-      label: unpriced && stage === 'holding' ? 'Net profit, before share gain or loss' : 'Net profit',
+      label: unpriced && stage === 'holding' ? 'Net profit, before the shares' : 'Net profit',
       value: format.money(figures?.netProfit),
     },
     realized: { id: 'realized', label: 'Realized', value: format.money(figures?.realized) },

@@ -13,6 +13,7 @@ export const KEEPING = {
   save: 'Save',
   saveAsNew: 'Save as a new wheel',
   discard: 'Back to the saved wheel',
+  seeNotice: 'Not kept in the saved wheel. The notice at the top says why.',
   notKept: 'The last step is not in the saved wheel: this device’s storage is full or unavailable.',
   movedOn: 'The saved wheel was changed elsewhere, so what you see here has not been kept in it.',
   pending: 'This page has changes that are not in the saved wheel yet.',

@@ -20,7 +20,7 @@ test('the all-in breakeven stands beside the adjusted one, which says that it is
   expect(words.footnote.text).toMatch(/before fees/);
   expect(report(wheel([call(null, 3)], { costBasis: 50 }))).toMatchObject({
     headline: { label: 'Adjusted breakeven', value: '$47.00' },
-    footnote: undefined,
+    footnote: { text: 'Net profit is before the shares’ gain or loss.' },
   });
 });
 

@@ -34,6 +34,7 @@ function footnote(answer: WheelAnswer, format: Format): Remark | undefined {
   const { breakeven, books, stage, everHeldShares, missingDate, total } = figures;
   const text = present(
     total && stage !== 'closed' && priceText(answer, format),
+    stage === 'holding' && answer.result.price === null && 'Net profit is before the shares’ gain or loss.',
     breakeven && books.fees.gt(0) && 'The breakeven is before fees; all-in counts them.',
     stage === 'closed' &&
       (everHeldShares ? 'This wheel is closed.' : 'No shares are held. Enter a cost basis if you hold some.'),

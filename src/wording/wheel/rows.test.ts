@@ -61,7 +61,7 @@ describe('a wheel that is down with a net profit', () => {
   test('says without a price that the shares’ gain or loss is left out', () => {
     expect(wheelReport(campaign, US).figures.find(({ id }) => id === 'netProfit')).toEqual({
       id: 'netProfit',
-      label: 'Net profit, before share gain or loss',
+      label: 'Net profit, before the shares',
       value: '$1,103.70',
     });
   });
