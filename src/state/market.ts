@@ -50,5 +50,3 @@ function watchBarrier(onChange: () => void) {
 
 /** Why no request may leave now, or null when one may. */
 export const useBarrier = (): Barrier | null => useSyncExternalStore(watchBarrier, barrier);
-
-export const useMayConnect = (): boolean => useBarrier() === null;
