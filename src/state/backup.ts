@@ -1,5 +1,6 @@
 import { chooseDocument, shareText } from '@/device/files';
 import { newRecordId } from '@/device/recordId';
+import { storageRoom } from '@/device/storageRoom';
 import {
   backupText,
   MAX_BACKUP_BYTES,
@@ -12,6 +13,7 @@ import { preferenceChanges, type Preferences } from '@/logic/preferences';
 import type { Merge } from '@/logic/records/merge';
 import { byteLength } from '@/logic/text';
 
+import { readHoldings } from './deviceData';
 import { desk } from './drafts';
 import { format } from './format';
 import { historyStorage, library } from './history';
@@ -34,13 +36,26 @@ export async function shareBackup(): Promise<{ restorable: boolean }> {
   return { restorable: byteLength(text) <= MAX_BACKUP_BYTES };
 }
 
-export interface RestorePlan {
+export interface Restored {
+  merge: Merge;
+  /** The pieces of unsaved work that it adds. */
+  unsaved: number;
+}
+
+export interface RestorePlan extends Restored {
   fileName: string;
   backup: Backup;
-  merge: Merge;
-  /** The pieces of unsaved work that it would add. */
-  unsaved: number;
+  /** In bytes, where the device says that it has less room than the restore needs. */
+  shortOfRoom: { needed: number; free: number } | null;
   preferences: Partial<Preferences>;
+}
+
+const total = (sizes: number[]) => sizes.reduce((sum, size) => sum + size, 0);
+
+async function shortfall(writes: readonly { text: string }[]): Promise<RestorePlan['shortOfRoom']> {
+  const needed = total(writes.map(({ text }) => byteLength(text)));
+  const free = await storageRoom(total((await readHoldings()).map(({ bytes }) => bytes)));
+  return free !== null && needed > free ? { needed, free } : null;
 }
 
 /** Null when the user backs out of the picker. Writes nothing. */
@@ -51,11 +66,14 @@ export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
     if (file.size > MAX_BACKUP_BYTES) return { fault: 'tooLarge' };
     const backup = await file.text().then(readBackup, (): BackupFault => ({ fault: 'notOpened' }));
     if ('fault' in backup) return backup;
+    const merge = await historyStorage.planMerge(backup.records);
+    const drafts = draftsLacking(desk, backup.drafts, format);
     return {
       fileName: file.name,
       backup,
-      merge: await historyStorage.planMerge(backup.records),
-      unsaved: draftsLacking(desk, backup.drafts, format).length,
+      merge,
+      unsaved: drafts.length,
+      shortOfRoom: await shortfall([...merge.writes, ...drafts]),
       preferences: preferenceChanges(useStoredSettings.getState(), backup.preferences),
     };
   } finally {
@@ -64,9 +82,10 @@ export async function planRestore(): Promise<RestorePlan | BackupFault | null> {
 }
 
 /** Merges against what is stored now, not what the preview saw. After a failure it can be run again. */
-export async function applyRestore({ backup, preferences }: RestorePlan): Promise<Merge> {
+export async function applyRestore({ backup, preferences }: RestorePlan): Promise<Restored> {
   const merge = await library.restore(backup.records);
-  await takeInDrafts(desk, draftsLacking(desk, backup.drafts, format), newRecordId);
+  const drafts = draftsLacking(desk, backup.drafts, format);
+  await takeInDrafts(desk, drafts, newRecordId);
   if (Object.keys(preferences).length > 0) await changeSettings(preferences);
-  return merge;
+  return { merge, unsaved: drafts.length };
 }

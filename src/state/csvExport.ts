@@ -1,7 +1,7 @@
 import { shareText } from '@/device/files';
 import { csvText } from '@/logic/export/csv';
 import { datedName } from '@/logic/export/fileName';
-import { ofKind } from '@/logic/records/filter';
+import { filtered } from '@/logic/records/filter';
 
 import { format } from './format';
 import { useHistoryView } from './historyView';
@@ -14,6 +14,6 @@ export async function shareCsv(): Promise<void> {
   await loadSavedList();
   const { status, records } = useSavedList.getState();
   if (status !== 'ready') throw new Error('History could not be read.');
-  const listed = ofKind(records, useHistoryView.getState().kind);
+  const listed = filtered(records, useHistoryView.getState());
   await shareText(csvText(listed, format.separators), csvName(), 'text/csv');
 }

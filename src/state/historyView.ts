@@ -1,10 +1,17 @@
 import { create } from 'zustand';
 
-import type { ShownKind } from '@/logic/records/filter';
+import type { Filter } from '@/logic/records/filter';
+
+import { useSavedList } from './savedList';
 
 /** Which records History lists, and so which ones Export CSV writes. */
-export const useHistoryView = create<{ kind: ShownKind }>(() => ({ kind: 'all' }));
+export const useHistoryView = create<Filter>(() => ({ kind: 'all', search: '' }));
 
-export const showKind = (kind: ShownKind) => useHistoryView.setState({ kind });
+export const narrowTo = (filter: Partial<Filter>) => useHistoryView.setState(filter);
 
-export const showAll = () => useHistoryView.setState(useHistoryView.getInitialState());
+export const showAll = () => narrowTo(useHistoryView.getInitialState());
+
+// A filter left on an emptied history would hide the next Save.
+useSavedList.subscribe((now, before) => {
+  if (now.records.length === 0 && before.records.length > 0) showAll();
+});

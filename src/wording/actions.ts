@@ -1,3 +1,5 @@
+import type { Format } from '@/logic/numbers/format';
+
 export const ACTIONS = {
   cancel: 'Cancel',
   done: 'Done',
@@ -11,3 +13,5 @@ export const ACTIONS = {
 export const copiedText = (what: string): string => `Copied ${what}`;
 
 export const NOT_COPIED = 'Not copied. This device did not allow it.';
+
+export const showAllText = (count: number, format: Format): string => `Show all ${format.number(count)}`;

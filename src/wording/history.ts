@@ -8,13 +8,14 @@ import type { Question } from './question';
 import { calculatorName } from './records';
 
 export const HISTORY = {
+  search: 'Title or ticker',
   filter: 'Type of calculation',
   empty: 'No saved calculations yet',
   emptyHint: 'Tap Save on any calculator and it will be kept here, on this device only.',
   toCalculators: 'Open a calculator',
   toRestore: 'Restore from a backup',
-  noMatch: 'None of this type',
-  noMatchHint: 'Your other calculations are under All.',
+  noMatch: 'No saved calculation matches',
+  noMatchHint: 'Try another title, ticker or type.',
   showAll: 'Show all',
   loading: 'Reading history',
   failed: 'History could not be read',
@@ -64,5 +65,5 @@ export const rowActionsLabel = ({ title }: Calculation) => `Rename or delete ${t
 export const deletedText = (count: number, format: Format) =>
   count > 1 ? `${calculationsText(count, format)} deleted` : 'Calculation deleted';
 
-export const unreadableText = (count: number, format: Format) =>
-  `${counted(count, 'record', format)} cannot be opened: damaged, or saved by a newer version of the app. ${count === 1 ? 'It is' : 'They are'} kept untouched and included in backups.`;
+export const unreadableText = (count: number, what: 'record' | 'draft', format: Format) =>
+  `${counted(count, what, format)} cannot be opened: damaged, or saved by a newer version of the app. ${count === 1 ? 'It is' : 'They are'} kept untouched and included in backups.`;

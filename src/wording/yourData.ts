@@ -2,6 +2,7 @@ import { format as formatDate } from 'date-fns/format';
 
 import type { Format } from '@/logic/numbers/format';
 
+import { bytesText } from './bytes';
 import { counted } from './counts';
 import type { Question } from './question';
 
@@ -52,8 +53,7 @@ export function holdingText(
 ): string {
   const { group, count, bytes } = holding;
   if (count === 0) return 'None';
-  const size =
-    bytes < 1e6 ? `${format.number(Math.ceil(bytes / 1e3))} KB` : `${format.number(bytes / 1e6, 1, 1)} MB`;
+  const size = bytesText(bytes, format);
   return group === 'settings' ? size : `${counted(count, 'item', format)} · ${size}`;
 }
 
@@ -61,5 +61,3 @@ export const requestLine = ({ url, at }: { url: string; at: string }) => ({
   title: `GET ${url}`,
   detail: formatDate(new Date(at), 'd MMM, HH:mm:ss'),
 });
-
-export const allRequestsText = (count: number, format: Format): string => `Show all ${format.number(count)}`;

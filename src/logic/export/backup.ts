@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { preferencesSchema, type Preferences } from '../preferences';
 import { calculatorIdOf, MAX_TITLE, type Calculation } from '../records/calculation';
 import { CALCULATORS } from '../records/calculators';
+import type { Draft } from '../records/draft';
 import { FORMAT, moment } from '../records/shapes';
 import { fromStored, readable, toStored, unwrap, wrap, type Stored } from '../records/stored';
 import { jsonOrNull } from '../text';
@@ -34,11 +35,14 @@ export interface Backup {
 }
 
 export type BackupFault =
-  | { fault: 'empty' | 'tooLarge' | 'csv' | 'notABackup' | 'cutOff' | 'newer' | 'notOpened' }
+  | { fault: 'empty' | 'tooLarge' | 'csv' | 'notABackup' | 'cutOff' | 'newer' | 'notOpened' | 'garbled' }
   | { fault: 'damagedPart'; part: string }
   | { fault: 'damagedRecord'; position: number }
   | { fault: 'longTitle' | 'manyEntries'; position: number; max: number };
 
+const escaped = (character: string) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** In ASCII alone, so that an editor which saves it again as ANSI changes nothing. */
 export function backupText({ createdAt, preferences, records, drafts }: Backup): string {
   return JSON.stringify({
     app: APP,
@@ -49,7 +53,17 @@ export function backupText({ createdAt, preferences, records, drafts }: Backup):
     records: readable(records).map(wrap),
     unreadable: records.filter(({ record }) => !record).map(({ id, text }) => ({ id, text })),
     drafts: drafts.map(({ id, text }) => ({ id, text })),
-  });
+  }).replace(/[\u0080-\uffff]/g, escaped);
+}
+
+/** How many records and pieces of unsaved work a backup made at that time lacks. */
+export function changesSince(
+  madeAt: string | null,
+  records: readonly Calculation[],
+  unsaved: readonly Draft[],
+): number {
+  const times = [...records.map(({ updatedAt }) => updatedAt), ...unsaved.map(({ touchedAt }) => touchedAt)];
+  return times.filter((time) => madeAt === null || Date.parse(time) > Date.parse(madeAt)).length;
 }
 
 /** What a text that is not JSON most likely is. */
@@ -77,6 +91,8 @@ export function readBackup(fileText: string): Backup | BackupFault {
   const format = header.safeParse(json).data?.format;
   if (format === undefined) return { fault: 'notABackup' };
   if (format > FORMAT) return { fault: 'newer' };
+  // What bytes that are not UTF-8 are read as.
+  if (text.includes('\ufffd')) return { fault: 'garbled' };
   const { data, error } = body.safeParse(json);
   if (!data) return { fault: 'damagedPart', part: error.issues[0]?.path.join('.') ?? '' };
 

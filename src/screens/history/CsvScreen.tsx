@@ -1,40 +1,35 @@
-import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
-import { Choice } from '@/components/controls/Choice';
 import { Icon } from '@/components/controls/Icon';
 import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { Grid } from '@/components/layout/Grid';
 import { ListRow } from '@/components/layout/ListRow';
 import { csvSample } from '@/logic/export/csv';
-import { ofKind } from '@/logic/records/filter';
+import { filtered } from '@/logic/records/filter';
 import { csvName, shareCsv } from '@/state/csvExport';
 import { format } from '@/state/format';
-import { showKind, useHistoryView } from '@/state/historyView';
-import { loadSavedList, useSavedList } from '@/state/savedList';
+import { useHistoryView } from '@/state/historyView';
 import { CSV_EXPORT, csvSummary, sampleNote } from '@/wording/csvExport';
-import { FILTER_OPTIONS, HISTORY } from '@/wording/history';
 
 import { goBack } from '../shell/BackButton';
 import { InnerPage } from '../shell/InnerPage';
 import { Outcome } from '../shell/Outcome';
 import { useTask } from '../shell/useTask';
+import { HistoryFilter } from './HistoryFilter';
 import { NothingListed } from './NothingListed';
+import { useRecords } from './useHistory';
 
 const SAMPLE_ROWS = 5;
 
-const refresh = () => void loadSavedList();
-
 export function CsvScreen() {
-  const { status, records } = useSavedList();
-  const { kind } = useHistoryView();
+  const { status, records } = useRecords();
+  const filter = useHistoryView();
   const [failed, setFailed] = useState(false);
   const [busy, run] = useTask();
-  useFocusEffect(refresh);
 
-  const rows = status === 'ready' ? ofKind(records, kind) : [];
+  const rows = status === 'ready' ? filtered(records, filter) : [];
   const sample = rows.slice(0, SAMPLE_ROWS);
   const share = () =>
     run(() =>
@@ -46,13 +41,7 @@ export function CsvScreen() {
 
   return (
     <InnerPage title={CSV_EXPORT.title} parent="/history">
-      <Choice
-        name="export"
-        label={HISTORY.filter}
-        options={FILTER_OPTIONS}
-        value={kind}
-        onChange={showKind}
-      />
+      <HistoryFilter name="export" />
       {rows.length === 0 ? (
         <NothingListed />
       ) : (

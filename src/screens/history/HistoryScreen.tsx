@@ -1,73 +1,100 @@
-import { FlashList } from '@shopify/flash-list';
-import { router, useFocusEffect, useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useIsFocused } from 'expo-router';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
-import { Choice } from '@/components/controls/Choice';
 import { SwipeArea } from '@/components/controls/SwipeRow';
 import { Text } from '@/components/controls/Text';
 import { Notice } from '@/components/feedback/Notice';
 import { Inline } from '@/components/layout/Inline';
 import type { Calculation } from '@/logic/records/calculation';
-import { ofKind } from '@/logic/records/filter';
+import { filtered } from '@/logic/records/filter';
 import { format } from '@/state/format';
-import { showKind, useHistoryView } from '@/state/historyView';
-import { loadSavedList, useSavedList } from '@/state/savedList';
+import { useHistoryView } from '@/state/historyView';
 import { SIZE, SPACE } from '@/theme/measures';
-import { calculationsText, FILTER_OPTIONS, HISTORY, unreadableText } from '@/wording/history';
+import { calculationsText, HISTORY, unreadableText } from '@/wording/history';
 import { TABS } from '@/wording/navigation';
+import { unsavedRow } from '@/wording/unsaved';
 
 import { TabHeader } from '../shell/TabHeader';
 import { askToClearHistory } from './actions';
+import { BackupStatus } from './BackupStatus';
+import { HistoryFilter } from './HistoryFilter';
 import { NothingListed } from './NothingListed';
 import { RenameDialog } from './RenameDialog';
 import { SavedRow } from './SavedRow';
-
-const refresh = () => void loadSavedList();
+import { UnsavedCard } from './UnsavedCard';
+import { useRecords, useUnsaved } from './useHistory';
+import { useReopening } from './useReopening';
 
 /** The list would otherwise hold its place, and leave a new first row above the fold. */
 const FROM_THE_TOP = { disabled: true };
 
 export function HistoryScreen() {
-  const { status, records, unreadable } = useSavedList();
-  const { kind } = useHistoryView();
+  const { status, records, unreadable } = useRecords();
+  const unsaved = useUnsaved();
+  const filter = useDeferredValue(useHistoryView());
+  const { reopen, resume } = useReopening();
   const [renaming, setRenaming] = useState<Calculation | null>(null);
-  useFocusEffect(refresh);
+  const list = useRef<FlashListRef<Calculation>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [filter]);
 
   // In a hidden browser tab every row measures nothing, and the list would draw them all to fill itself.
   const drawn = useIsFocused() || Platform.OS !== 'web';
   const any = status !== 'failed' && records.length > 0;
-  const shown = any ? ofKind(records, kind) : [];
+  const whole = filter.kind === 'all' && filter.search === '';
+  const shown = any ? filtered(records, filter) : [];
+  const setAside = filtered(
+    unsaved.setAside.map((draft) => unsavedRow(draft, format)),
+    filter,
+  );
+
+  const header = (
+    <View style={styles.header}>
+      {unreadable > 0 && (
+        <Notice
+          tone="orange"
+          testID="history-unreadable"
+          text={unreadableText(unreadable, 'record', format)}
+        />
+      )}
+      {unsaved.unreadable > 0 && (
+        <Notice
+          tone="orange"
+          testID="history-unreadableDrafts"
+          text={unreadableText(unsaved.unreadable, 'draft', format)}
+        />
+      )}
+      {any && whole && <BackupStatus records={records} drafts={unsaved.all} />}
+      {setAside.length > 0 && <UnsavedCard rows={setAside} onOpen={resume} />}
+      {shown.length > 0 && (
+        <Inline spread style={styles.summary}>
+          <Text testID="history-count" variant="heading" tone="secondary" aria-live="polite">
+            {status === 'ready' ? calculationsText(shown.length, format) : HISTORY.loading}
+          </Text>
+          <Button
+            name="exportCsv"
+            icon="share-outline"
+            label={HISTORY.exportCsv}
+            onPress={() => router.push('/history/export')}
+          />
+        </Inline>
+      )}
+    </View>
+  );
 
   return (
     <SwipeArea style={styles.column}>
       <TabHeader title={TABS.history} />
       {any && (
         <View style={styles.tools}>
-          <Choice
-            name="filter"
-            label={HISTORY.filter}
-            options={FILTER_OPTIONS}
-            value={kind}
-            onChange={showKind}
-          />
-          <Inline spread style={styles.summary}>
-            <Text testID="history-count" variant="heading" tone="secondary">
-              {status === 'ready' ? calculationsText(shown.length, format) : HISTORY.loading}
-            </Text>
-            <Button
-              name="exportCsv"
-              icon="share-outline"
-              label={HISTORY.exportCsv}
-              onPress={() => router.push('/history/export')}
-            />
-          </Inline>
+          <HistoryFilter name="filter" />
         </View>
       )}
       {drawn && (
         <FlashList
-          key={kind}
+          ref={list}
           data={shown}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
@@ -75,21 +102,18 @@ export function HistoryScreen() {
               record={item}
               first={index === 0}
               last={index === shown.length - 1}
+              onOpen={reopen}
               onRename={setRenaming}
             />
           )}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           maintainVisibleContentPosition={FROM_THE_TOP}
-          ListHeaderComponent={
-            unreadable > 0 ? (
-              <View style={[styles.notice, !any && styles.tools]}>
-                <Notice tone="orange" testID="history-unreadable" text={unreadableText(unreadable, format)} />
-              </View>
-            ) : null
-          }
+          ListHeaderComponent={header}
           ListEmptyComponent={<NothingListed />}
           ListFooterComponent={
             <View style={styles.footer}>
-              {any && kind === 'all' && (
+              {any && whole && (
                 <Button name="clearHistory" destructive label={HISTORY.clear} onPress={askToClearHistory} />
               )}
             </View>
@@ -103,8 +127,8 @@ export function HistoryScreen() {
 
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
-  tools: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l },
-  summary: { paddingLeft: SPACE.l, paddingRight: SPACE.s },
-  notice: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.l },
+  tools: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: SPACE.xs, gap: SPACE.s },
+  header: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s, gap: SPACE.m },
+  summary: { paddingLeft: SPACE.l, paddingRight: SPACE.s, marginTop: -SPACE.s },
   footer: { alignItems: 'center', paddingTop: SPACE.s, paddingBottom: SIZE.floatingRoom },
 });

@@ -18,16 +18,17 @@ import { HISTORY, rowActionsLabel, rowDetail } from '@/wording/history';
 import { keyFigure } from '@/wording/records';
 import type { KeyFigure } from '@/wording/report';
 
-import { deleteWithUndo, reopen } from './actions';
+import { deleteWithUndo } from './actions';
 
 interface Props {
   record: Calculation;
   first: boolean;
   last: boolean;
+  onOpen: (record: Calculation) => void;
   onRename: (record: Calculation) => void;
 }
 
-export function SavedRow({ record, first, last, onRename }: Props) {
+export function SavedRow({ record, first, last, onOpen, onRename }: Props) {
   const styles = useStyles();
   const [unfolded, setUnfolded] = useRecyclingState(false, [record.id, record.title]);
   const figure: KeyFigure = keyFigure(record, format);
@@ -44,7 +45,7 @@ export function SavedRow({ record, first, last, onRename }: Props) {
       {/* The key closes a swiped row when the list recycles it for another record. */}
       <SwipeRow key={record.id} onDelete={remove}>
         <View style={styles.row}>
-          <Touchable testID="history-row" onPress={() => reopen(record)} style={styles.summary}>
+          <Touchable testID="history-row" onPress={() => onOpen(record)} style={styles.summary}>
             <Text variant="rowTitle" numberOfLines={3}>
               {record.title}
             </Text>

@@ -1,11 +1,12 @@
 import { toast, UNDO_MS } from '@/components/feedback/toast';
 import type { Calculation } from '@/logic/records/calculation';
+import type { Draft } from '@/logic/records/draft';
+import { desk } from '@/state/drafts';
 import { format } from '@/state/format';
 import { ask } from '@/state/questions';
 import { clearHistory, deleteCalculation, undoDeletions } from '@/state/savedList';
 import { CLEAR_HISTORY, deletedText, HISTORY } from '@/wording/history';
-
-export { openRecord as reopen } from '../calculator/openWork';
+import { UNSAVED } from '@/wording/unsaved';
 
 function undo() {
   undoDeletions().catch(() => toast({ text: HISTORY.notUndone, failed: true, onUndo: undo }));
@@ -16,6 +17,14 @@ export function deleteWithUndo({ id }: Calculation) {
     (count) => toast({ text: deletedText(count, format), onUndo: undo }),
     () => toast({ text: HISTORY.notDeleted, failed: true }),
   );
+}
+
+export function discardWithUndo({ id }: Draft) {
+  const draft = desk.discard(id);
+  if (!draft) return;
+  const onUndo = () =>
+    void desk.putBack(draft).catch(() => toast({ text: HISTORY.notUndone, failed: true, onUndo }));
+  toast({ text: UNSAVED.discarded, onUndo });
 }
 
 export async function askToClearHistory() {

@@ -1,27 +1,17 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Text } from '@/components/controls/Text';
-import { Dialog } from '@/components/feedback/Dialog';
 import { Card } from '@/components/layout/Card';
 import { IconRow } from '@/components/layout/IconRow';
-import { LineItem } from '@/components/results/LineItem';
 import { applyRestore, planRestore, shareBackup, type RestorePlan } from '@/state/backup';
 import { format } from '@/state/format';
 import { useStoredSettings } from '@/state/settings';
-import {
-  BACKUP,
-  backupFaultText,
-  lastBackupText,
-  mergeLines,
-  restoredText,
-  restoreNote,
-  restoreQuestion,
-} from '@/wording/backup';
+import { BACKUP, backupFaultText, lastBackupText, restoredText } from '@/wording/backup';
 import type { OutcomeText } from '@/wording/outcome';
 
 import { Outcome } from '../shell/Outcome';
 import { useTask } from '../shell/useTask';
+import { RestorePreview } from './RestorePreview';
 
 const failure = (text: string): OutcomeText => ({ tone: 'red', text });
 
@@ -75,19 +65,13 @@ export function BackupCard({ onStored }: { onStored: () => void }) {
       {busy && <ActivityIndicator accessibilityLabel={BACKUP.working} />}
       {outcome && <Outcome {...outcome} />}
       {plan && (
-        <Dialog
-          question={restoreQuestion(plan.fileName, plan.backup.createdAt)}
+        <RestorePreview
+          plan={plan}
           onReply={(reply) => {
             setPlan(null);
             if (reply === 'confirm') attempt(() => restore(plan), BACKUP.interrupted);
-          }}>
-          {mergeLines(plan.merge, format).map((line) => (
-            <LineItem key={line.id} {...line} />
-          ))}
-          <Text variant="note" tone="secondary">
-            {restoreNote(plan.preferences)}
-          </Text>
-        </Dialog>
+          }}
+        />
       )}
     </>
   );

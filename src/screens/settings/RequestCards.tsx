@@ -7,7 +7,8 @@ import { ListRow } from '@/components/layout/ListRow';
 import { format } from '@/state/format';
 import { useSentRequests } from '@/state/market';
 import { useStoredSettings } from '@/state/settings';
-import { allRequestsText, POSSIBLE_REQUESTS, requestLine, YOUR_DATA } from '@/wording/yourData';
+import { showAllText } from '@/wording/actions';
+import { POSSIBLE_REQUESTS, requestLine, YOUR_DATA } from '@/wording/yourData';
 
 import { keepSetting } from './keepSetting';
 
@@ -58,7 +59,7 @@ export function RequestCards() {
           <ListRow
             name="allRequests"
             tone="blue"
-            title={allRequestsText(sent.length, format)}
+            title={showAllText(sent.length, format)}
             onPress={() => setAll(true)}
           />
         )}
