@@ -8,6 +8,7 @@ import { box, recordOf, roll, sizing } from '@/logic/records/testing/samples';
 
 import { launchApp, press, settle, type } from '../../../jest/app';
 import { receiveShare, storedRecords, storeRecords } from '../../../jest/phone';
+import { fillStorage, makeRoom } from '../../../jest/storage';
 
 const RECORDS = [roll(), box(), sizing()].map((content, number) => recordOf(content, number));
 const rowCount = () => screen.queryAllByTestId('history-row').length;
@@ -56,16 +57,19 @@ test('one Undo brings back several deletions, but none whose five seconds are ov
 test('a failed Undo can be tried again', async () => {
   await openHistory();
   await deleteFirstRow();
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  fillStorage();
   await press('action-undo');
   expect(screen.getByText(/Not brought back/)).toBeTruthy();
+  makeRoom();
   await press('action-undo');
   expect(await storedRecords()).toEqual(RECORDS);
 });
 
 test('a history that cannot be read is not shown as empty', async () => {
+  await storeRecords(RECORDS);
+  await launchApp('/sizing');
   AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('database is locked'));
-  await openHistory();
+  await press('tab-history');
   expect(screen.getByText('History could not be read')).toBeTruthy();
   await press('action-retry');
   expect(rowCount()).toBe(3);

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Paths } from 'expo-file-system';
 import { screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { box, detailedWheel, recordOf, roll } from '@/logic/records/testing/samples';
 
 import { launchApp, press } from '../../../jest/app';
-import { offerFile, receiveShare, storedRecords, storeRecords } from '../../../jest/phone';
+import { failToPick, offerFile, receiveShare, storedRecords, storeRecords } from '../../../jest/phone';
+import { fillStorage, makeRoom } from '../../../jest/storage';
 
 const RECORDS = [roll(), box(), detailedWheel()].map((content, number) => recordOf(content, number));
 
@@ -44,22 +47,30 @@ test('backing out of the picker or the preview changes nothing', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-test('an interrupted restore says so, and running it again finishes it', async () => {
-  const text = await backUpAndErase();
-  AsyncStorage.setItem
-    .mockImplementationOnce(AsyncStorage.setItem.getMockImplementation())
-    .mockRejectedValueOnce(new Error('database or disk is full'));
+test('a picker that is denied the file says so', async () => {
+  await launchApp('/settings/data');
+  failToPick();
+  await press('action-restore');
+  expect(screen.getByTestId('outcome')).toHaveTextContent(/Nothing was changed/);
+});
 
-  for (const [unchanged, outcome] of [
-    ['0', /stopped part-way/],
-    ['1', /2 new calculations/],
-  ]) {
-    offerFile('backup.json', text);
-    await press('action-restore');
-    expect(screen.getByTestId('result-unchanged')).toHaveTextContent(unchanged);
-    await press('action-confirm');
-    expect(screen.getByTestId('outcome')).toHaveTextContent(outcome);
-  }
+test('a backup that will not fit says so first, and once there is room a second try finishes it', async () => {
+  const text = await backUpAndErase();
+  const disk = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1000);
+  fillStorage(1);
+  offerFile('backup.json', text);
+  await press('action-restore');
+  expect(screen.getByTestId('result-noRoom')).toHaveTextContent(/will not fit.*about 1 KB is free/);
+  await press('action-confirm');
+  expect(screen.getByTestId('outcome')).toHaveTextContent(/stopped part-way/);
+
+  disk.mockRestore();
+  makeRoom();
+  offerFile('backup.json', text);
+  await press('action-restore');
+  expect(screen.queryByTestId('result-noRoom')).toBeNull();
+  expect(screen.getByTestId('result-unchanged')).toHaveTextContent(Platform.OS === 'ios' ? '1' : '0');
+  await press('action-confirm');
   expect(await storedRecords()).toEqual(RECORDS);
 });
 

@@ -44,6 +44,14 @@ test('with no mail app, the message can be copied', async () => {
   expect(setStringAsync).toHaveBeenCalledWith(expect.stringContaining(BODY));
 });
 
+test('a composer that fails to open keeps the message', async () => {
+  await write();
+  composeAsync.mockRejectedValueOnce(new Error('Mail services are not available.'));
+  await press('action-send');
+  expect(screen.getByTestId('outcome')).toHaveTextContent(/help@example\.com/);
+  expect(inField()).toBe(MESSAGE);
+});
+
 test('a blank message opens nothing', async () => {
   await write();
   await type('message', ' ');
