@@ -9,8 +9,10 @@ import {
   type BackupFault,
 } from '@/logic/export/backup';
 import { datedName } from '@/logic/export/fileName';
+import { afterRestoring } from '@/logic/export/lastBackup';
 import { preferenceChanges, type Preferences } from '@/logic/preferences';
 import type { Merge } from '@/logic/records/merge';
+import { readable } from '@/logic/records/stored';
 import { byteLength } from '@/logic/text';
 
 import { readHoldings } from './deviceData';
@@ -32,7 +34,7 @@ export async function shareBackup(): Promise<{ restorable: boolean }> {
   });
   await shareText(text, datedName('backup', 'json', now), 'application/json');
   // A full device is just when a backup matters, so failing to note its date is no failure.
-  await changeSettings({ lastBackupAt: createdAt }).catch(() => {});
+  await changeSettings({ lastBackupAt: createdAt, restoredSince: 0 }).catch(() => {});
   return { restorable: byteLength(text) <= MAX_BACKUP_BYTES };
 }
 
@@ -86,6 +88,7 @@ export async function applyRestore({ backup, preferences }: RestorePlan): Promis
   const merge = await library.restore(backup.records);
   const drafts = draftsLacking(desk, backup.drafts, format);
   await takeInDrafts(desk, drafts, newRecordId);
-  if (Object.keys(preferences).length > 0) await changeSettings(preferences);
+  const brought = [...readable(merge.writes), ...drafts.flatMap(({ draft }) => draft ?? [])];
+  await changeSettings({ ...preferences, ...afterRestoring(useStoredSettings.getState(), brought) });
   return { merge, unsaved: drafts.length };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import type { LastBackup } from '@/logic/export/lastBackup';
 import { FIRST_PREFERENCES, preferencesSchema, type Preferences } from '@/logic/preferences';
 import { jsonOrNull } from '@/logic/text';
 
@@ -7,13 +8,15 @@ import { KEYS } from './keys';
 import type { KeyValueStore } from './keyValueStore';
 import { createQueue } from './queue';
 
-export interface StoredSettings extends Preferences {
-  lastBackupAt: string | null;
-}
+export type StoredSettings = Preferences & LastBackup;
 
-export const FIRST_SETTINGS: StoredSettings = { ...FIRST_PREFERENCES, lastBackupAt: null };
+export const FIRST_SETTINGS: StoredSettings = { ...FIRST_PREFERENCES, lastBackupAt: null, restoredSince: 0 };
 
-const FIELDS = { ...preferencesSchema.shape, lastBackupAt: z.nullable(z.iso.datetime()) };
+const FIELDS = {
+  ...preferencesSchema.shape,
+  lastBackupAt: z.nullable(z.iso.datetime()),
+  restoredSince: z.int(),
+};
 
 /** What is damaged may have said "Stay offline", so that is what it is taken to say. */
 const IF_DAMAGED: Record<string, unknown> = { ...FIRST_SETTINGS, stayOffline: true };

@@ -28,7 +28,7 @@ export const lastBackupText = (at: string | null): string =>
 
 export function backupStatus(madeAt: string | null, lacking: number, format: Format): string {
   const changes = counted(lacking, 'change', format);
-  if (madeAt === null) return `No backup yet: ${changes} on this device only`;
+  if (madeAt === null) return `${changes}, and no backup yet`;
   return lacking === 0 ? 'The last backup holds everything' : `The last backup lacks ${changes}`;
 }
 

@@ -117,7 +117,7 @@ export function ToastHost() {
   );
 }
 
-const useStyles = themedStyles(({ inner, divider }) => ({
+const useStyles = themedStyles(({ inner, fill }) => ({
   frame: { width: '100%', maxWidth: SIZE.column, paddingHorizontal: SPACE.l, gap: SPACE.s },
   bar: {
     flexDirection: 'row',
@@ -127,7 +127,7 @@ const useStyles = themedStyles(({ inner, divider }) => ({
     paddingHorizontal: SPACE.l,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: divider,
+    borderColor: fill.secondary,
     backgroundColor: inner,
   },
   text: { flex: 1, paddingVertical: SPACE.m },

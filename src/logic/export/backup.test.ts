@@ -26,6 +26,12 @@ test.each([
   expect(readable(readBackup(file).records)).toEqual(records);
 });
 
+test('any title outlives being saved again as ANSI', () => {
+  const titled = { ...records[0], title: 'Küche € 🏠' };
+  const resaved = Buffer.from(backupOf([toStored(titled)]), 'latin1').toString();
+  expect(readable(readBackup(resaved).records)).toEqual([titled]);
+});
+
 test('holds the preferences and not the purchase', () => {
   const file = backupOf([], { ...FIRST_PREFERENCES, theme: 'dark', adsRemoved: true });
   expect(file).not.toContain('adsRemoved');
@@ -44,6 +50,11 @@ test.each([
   ['a CSV', csvText(records, { decimal: '.', group: ',' }), { fault: 'csv' }],
   ['a German CSV', csvText(records, { decimal: ',', group: '.' }), { fault: 'csv' }],
   ['a PDF', '%PDF-1.7', { fault: 'notABackup' }],
+  [
+    'a title in another encoding',
+    Buffer.from(text.replace('Trade', 'Küche'), 'latin1').toString(),
+    { fault: 'garbled' },
+  ],
   ['other JSON', '{"records":[]}', { fault: 'notABackup' }],
   [
     'a newer file',

@@ -3,7 +3,6 @@ import * as z from 'zod/mini';
 import { preferencesSchema, type Preferences } from '../preferences';
 import { calculatorIdOf, MAX_TITLE, type Calculation } from '../records/calculation';
 import { CALCULATORS } from '../records/calculators';
-import type { Draft } from '../records/draft';
 import { FORMAT, moment } from '../records/shapes';
 import { fromStored, readable, toStored, unwrap, wrap, type Stored } from '../records/stored';
 import { jsonOrNull } from '../text';
@@ -54,16 +53,6 @@ export function backupText({ createdAt, preferences, records, drafts }: Backup):
     unreadable: records.filter(({ record }) => !record).map(({ id, text }) => ({ id, text })),
     drafts: drafts.map(({ id, text }) => ({ id, text })),
   }).replace(/[\u0080-\uffff]/g, escaped);
-}
-
-/** How many records and pieces of unsaved work a backup made at that time lacks. */
-export function changesSince(
-  madeAt: string | null,
-  records: readonly Calculation[],
-  unsaved: readonly Draft[],
-): number {
-  const times = [...records.map(({ updatedAt }) => updatedAt), ...unsaved.map(({ touchedAt }) => touchedAt)];
-  return times.filter((time) => madeAt === null || Date.parse(time) > Date.parse(madeAt)).length;
 }
 
 /** What a text that is not JSON most likely is. */

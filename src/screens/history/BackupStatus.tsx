@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Icon } from '@/components/controls/Icon';
 import { Text } from '@/components/controls/Text';
 import { Touchable } from '@/components/controls/Touchable';
-import { changesSince } from '@/logic/export/backup';
+import { changesLacking } from '@/logic/export/lastBackup';
 import type { Calculation } from '@/logic/records/calculation';
 import type { Draft } from '@/logic/records/draft';
 import { format } from '@/state/format';
@@ -13,16 +13,10 @@ import { themedStyles } from '@/theme/scheme';
 import { backupStatus } from '@/wording/backup';
 
 /** How much the last backup lacks, and the way to a new one. */
-export function BackupStatus({
-  records,
-  drafts,
-}: {
-  records: readonly Calculation[];
-  drafts: readonly Draft[];
-}) {
+export function BackupStatus({ work }: { work: readonly (Calculation | Draft)[] }) {
   const styles = useStyles();
-  const madeAt = useStoredSettings((settings) => settings.lastBackupAt);
-  const lacking = changesSince(madeAt, records, drafts);
+  const settings = useStoredSettings();
+  const lacking = changesLacking(settings, work);
   return (
     <Touchable testID="action-toBackup" onPress={() => router.push('/settings/data')} style={styles.row}>
       <Icon
@@ -30,7 +24,7 @@ export function BackupStatus({
         tone={lacking > 0 ? 'orange' : 'green'}
       />
       <Text testID="history-backup" variant="detail" style={styles.text}>
-        {backupStatus(madeAt, lacking, format)}
+        {backupStatus(settings.lastBackupAt, lacking, format)}
       </Text>
       <Icon name="chevron-forward" size={16} tone="secondary" />
     </Touchable>

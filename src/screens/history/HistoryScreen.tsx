@@ -66,7 +66,7 @@ export function HistoryScreen() {
           text={unreadableText(unsaved.unreadable, 'draft', format)}
         />
       )}
-      {any && whole && <BackupStatus records={records} drafts={unsaved.all} />}
+      {any && whole && <BackupStatus work={[...records, ...unsaved.all]} />}
       {setAside.length > 0 && <UnsavedCard rows={setAside} onOpen={resume} />}
       {shown.length > 0 && (
         <Inline spread style={styles.summary}>

@@ -13,6 +13,7 @@ import type { Calculation } from '@/logic/records/calculation';
 import { format } from '@/state/format';
 import { RADIUS, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
+import { TYPE } from '@/theme/type';
 import { ACTIONS } from '@/wording/actions';
 import { HISTORY, rowActionsLabel, rowDetail } from '@/wording/history';
 import { keyFigure } from '@/wording/records';
@@ -26,6 +27,20 @@ interface Props {
   last: boolean;
   onOpen: (record: Calculation) => void;
   onRename: (record: Calculation) => void;
+}
+
+function Labelled({ label, value, tone, variant }: KeyFigure & { variant: 'amount' | 'smallValue' }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Text variant="note" tone="secondary">
+        {label}
+      </Text>
+      <Text variant={variant} tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
 }
 
 export function SavedRow({ record, first, last, onOpen, onRename }: Props) {
@@ -53,25 +68,11 @@ export function SavedRow({ record, first, last, onOpen, onRename }: Props) {
               <Text variant="note" tone="secondary" style={styles.detail}>
                 {rowDetail(record)}
               </Text>
-              <View style={styles.line}>
-                <Text variant="note" tone="secondary">
-                  {figure.label}
-                </Text>
-                <Text variant="amount" tone={figure.tone}>
-                  {figure.value}
-                </Text>
+              <View style={styles.figures}>
+                <Labelled {...figure} variant="amount" />
+                {second && second.value !== NO_FIGURE && <Labelled {...second} variant="smallValue" />}
               </View>
             </View>
-            {second && second.value !== NO_FIGURE && (
-              <View style={styles.line}>
-                <Text variant="note" tone="secondary">
-                  {second.label}
-                </Text>
-                <Text variant="smallValue" tone={second.tone}>
-                  {second.value}
-                </Text>
-              </View>
-            )}
           </Touchable>
           <Touchable
             testID="action-rowActions"
@@ -123,7 +124,8 @@ const useStyles = themedStyles(({ card }) => ({
     columnGap: SPACE.s,
     maxWidth: '100%',
   },
-  detail: { flexGrow: 1, maxWidth: '100%' },
+  detail: { flexGrow: 1, flexBasis: TYPE.note.fontSize * 8, maxWidth: '100%' },
+  figures: { gap: SPACE.hair, maxWidth: '100%' },
   more: { alignItems: 'center' },
   actions: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
   action: { flexGrow: 1 },
