@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { everyKind, recordOf } from '../src/logic/records/testing/samples';
 import { download, entriesOf, everythingStored, fillStorage, offerBackup, store } from './support/stored';
-import { appForSuite, expectResults } from './support/suite';
+import { appForSuite, expectPhrase, expectResults, expectValues } from './support/suite';
 
 const app = appForSuite();
 
@@ -36,7 +36,7 @@ async function figuresOfEveryRecord(screen) {
   const figures = {};
   for (const { title } of RECORDS) {
     await screen.byId('history-row').filter({ hasText: title }).click();
-    await screen.byId('action-save').waitFor();
+    await screen.byId('action-breakdown').waitFor();
     figures[title] = await settledFigures(screen);
     await screen.tab('history');
   }
@@ -66,6 +66,39 @@ test('a backup moved to a fresh profile reopens every kind of record with identi
   expect(figures['Saved deposit']['result-spreadBps']).toMatch(/^\+6\.0/);
 });
 
+test('a wheel changed on both phones is kept in both versions, and unsaved work comes along', async () => {
+  const [a, b] = [await app.open('/history'), await app.open('/history')];
+  for (const phone of [a, b]) {
+    await store(phone, entriesOf([recordOf(everyKind().wheel, 1, { title: 'KO' })]));
+    await phone.go('/history');
+  }
+  await b.byId('history-row').click();
+  await b.press('addCycle');
+  await b.page.keyboard.type('1');
+  await b.tab('history');
+  await expectPhrase(b, 'history-row', '$43.40');
+
+  await a.press('rowActions');
+  await a.press('rename');
+  await a.fill({ title: 'Cola' });
+  await a.press('confirm');
+  await a.tab('roll');
+  await a.fill({ buyback: '0.77' });
+  await a.go('/settings/data');
+
+  await b.press('toBackup');
+  await offerBackup(b, (await download(a, 'backup')).text);
+  await expectResults(b, { keptBoth: '1', unsaved: '1' });
+  await expectPhrase(b, 'result-keptBothNames', '• KO');
+  await b.press('confirm');
+  await b.byId('outcome').waitFor();
+  await b.press('back');
+  for (const row of [/^KO.*\$43\.40/, /^Cola \(from backup\).*\$44\.40/])
+    await b.byId('history-row').filter({ hasText: row }).waitFor();
+  await b.tab('roll');
+  await expectValues(b, { buyback: '0.77' });
+});
+
 test('twice is the same as once, whatever the file’s name, mark and line ends', async () => {
   const { backup } = await oldPhone();
   const screen = await app.open('/settings/data');
@@ -91,7 +124,7 @@ test('a wrong file gets its cause named, and changes nothing', async () => {
   for (const [text, cause] of [
     ['\ufeffid,kind,strategy,title\r\n1,roll,,A\r\n', 'CSV'],
     [backup.text.slice(0, 3000), 'cut off'],
-    [JSON.stringify({ ...JSON.parse(backup.text), format: 2 }), 'newer version'],
+    [JSON.stringify({ ...JSON.parse(backup.text), format: 99 }), 'newer version'],
     [backup.text.padEnd(21 * 1024 * 1024), 'over 20 MB'],
   ]) {
     await offerBackup(screen, text);

@@ -10,7 +10,7 @@ import {
   sizing,
 } from '../src/logic/records/testing/samples';
 import { download, entriesOf, everythingStored, fillStorage, store } from './support/stored';
-import { appForSuite, expectResults } from './support/suite';
+import { appForSuite, expectPhrase, expectResults, expectValues } from './support/suite';
 
 const app = appForSuite({ sofr: 3.5 });
 
@@ -38,6 +38,15 @@ const rowOf = (screen, title) => screen.byId('history-row').filter({ hasText: ti
 async function onRow(screen, title, action) {
   await screen.page.getByRole('button', { name: `Rename or delete ${title}` }).click();
   await screen.press(action);
+}
+
+const ROLL_TITLE = 'Roll $1.00 to $3.00, 30 days';
+
+async function saveRoll(screen) {
+  await screen.tab('roll');
+  await screen.fill(ROLL_INPUTS);
+  await screen.press('save');
+  await screen.tab('history');
 }
 
 test('a German export has semicolons and decimal commas', async () => {
@@ -79,7 +88,7 @@ test('a rename refuses a blank title, and lasts through an update and a restart'
 });
 
 test('an update refreshes a default title, and Save as new leaves the record alone', async () => {
-  const screen = await historyOf([recordOf(roll(), 1, { title: 'Roll $1.00 to $3.00, 30 days' })]);
+  const screen = await historyOf([recordOf(roll(), 1, { title: ROLL_TITLE, named: false })]);
   await screen.byId('history-row').click();
   for (const [newPremium, reply] of [
     [4, 'confirm'],
@@ -138,7 +147,7 @@ test('a restart during Undo brings nothing back', async () => {
   await expectTitles(screen, ['Trade 3', 'Trade 1']);
 });
 
-test('Clear all asks first', async () => {
+test('Clear all asks first, and the next Save is listed', async () => {
   const screen = await historyOf(THREE);
   await screen.press('clearHistory');
   await screen.press('cancel');
@@ -147,28 +156,66 @@ test('Clear all asks first', async () => {
   await screen.press('confirm');
   await screen.page.getByText('No saved calculations yet').waitFor();
   expect(await everythingStored(screen)).toEqual({});
+  await saveRoll(screen);
+  await expectTitles(screen, [ROLL_TITLE]);
 });
 
-test('a draft outlives a restart, and opening a record asks before replacing it', async () => {
+test('a filter goes with the last record', async () => {
+  const screen = await historyOf([THREE[1]]);
+  await screen.choose('filter', 'box');
+  await onRow(screen, 'Trade 2', 'delete');
+  await saveRoll(screen);
+  await expectTitles(screen, [ROLL_TITLE]);
+});
+
+test('the export holds what History finds at that moment', async () => {
+  const screen = await historyOf([...THREE, recordOf(everyKind().wheel, 4)]);
+  await screen.fill({ search: 'ko' });
+  await expectTitles(screen, ['Trade 4']);
+  await screen.fill({ search: '' });
+  await screen.choose('filter', 'roll');
+  await screen.press('exportCsv');
+  await saveRoll(screen);
+  const { text } = await download(screen, 'confirm');
+  expect(text.match(/Trade \d|Roll \$1/g)).toEqual(['Roll $1', 'Trade 1']);
+});
+
+test('History counts the changes that the last backup lacks, another tab’s too', async () => {
+  const screen = await historyOf(THREE);
+  await expectPhrase(screen, 'history-backup', '3 changes, and no backup yet');
+  await screen.press('toBackup');
+  await download(screen, 'backup');
+  await screen.press('back');
+  await expectPhrase(screen, 'history-backup', 'holds everything');
+  await saveRoll(await screen.otherTab('/roll'));
+  await expectPhrase(screen, 'history-backup', 'lacks 1 change');
+});
+
+test('opening a record sets a draft aside, where it outlives a restart and a mistaken discard', async () => {
   const screen = await historyOf(THREE);
   await screen.tab('roll');
   await screen.fill({ buyback: '0.77' });
   await screen.go('/history');
-
   await rowOf(screen, 'Trade 1').click();
-  await screen.press('alternative');
-  expect(await screen.byId('input-buyback').inputValue()).toBe('0.77');
-  await screen.tab('history');
-  await rowOf(screen, 'Trade 1').click();
-  await screen.press('confirm');
   await expectResults(screen, { netCredit: '$200.00' });
+
+  await screen.go('/history');
+  await screen.press('discard');
+  await screen.press('undo');
+  await screen.byId('unsaved-row').click();
+  await expectValues(screen, { buyback: '0.77', newPremium: '' });
 });
 
-test('a reopened strategy has a way back to the picker', async () => {
+test('one Back leads to the picker, however many strategies were reopened', async () => {
+  const { coveredCall, nakedPut, wheel } = everyKind();
   const screen = await app.open('/history');
-  await store(screen, entriesOf([recordOf(everyKind().coveredCall, 1)]));
+  await store(screen, entriesOf([wheel, nakedPut, coveredCall].map((each, at) => recordOf(each, at))));
   await screen.go('/history');
-  await screen.byId('history-row').click();
+  for (const title of ['Trade 0', 'Trade 1', 'Trade 2']) {
+    await screen.tab('history');
+    await rowOf(screen, title).click();
+    await screen.byId('action-breakdown').waitFor();
+  }
   await expectResults(screen, { annualized: '24.33%' });
   await screen.press('back');
   await screen.byId('action-iron-condor').waitFor();
@@ -184,11 +231,17 @@ test('a box keeps the reference that it was saved with', async () => {
   await expectResults(screen, { spreadBps: '+79.7 bp' });
 });
 
-test('unreadable records are counted and left alone', async () => {
-  const odd = { 'record:cut': '{"format":1,"rec', 'record:newer': '{"format":2,"record":{}}' };
+test('unreadable records and drafts are counted and left alone', async () => {
+  const odd = {
+    'record:cut': '{"format":1,"rec',
+    'record:newer': '{"format":99,"record":{}}',
+    'draft:wheel': '{"format":1,"val',
+  };
   const screen = await historyOf(THREE, {}, odd);
   await expectTitles(screen, ['Trade 3', 'Trade 2', 'Trade 1']);
   expect(await screen.text('history-unreadable')).toContain('2 records cannot be opened');
+  await screen.go('/history');
+  await expectPhrase(screen, 'history-unreadableDrafts', '1 draft cannot be opened');
   expect(await everythingStored(screen)).toMatchObject(odd);
 });
 

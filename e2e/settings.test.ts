@@ -95,6 +95,13 @@ test('feedback outlives a restart and can be copied', async () => {
   );
 });
 
+test('browser tabs share the feedback draft', async () => {
+  const first = await app.open('/settings/feedback');
+  const second = await first.otherTab('/settings/feedback');
+  await first.fill({ message: 'Add calendars' });
+  await expect.poll(() => second.value('message')).toBe('Add calendars');
+});
+
 test('Erase everything empties storage and the open calculators', async () => {
   const screen = await app.open('/box');
   await store(screen, entriesOf([recordOf(roll(), 1)]));

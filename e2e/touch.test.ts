@@ -12,6 +12,7 @@ const recordCount = async (screen) =>
 
 /** The clock stands still between the halves, so a slow machine cannot stretch them into two taps. */
 async function doubleTap({ page }, target, broughtUp: () => Promise<unknown>) {
+  await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const now = await page.evaluate(() => Date.now());

@@ -1,5 +1,9 @@
 import { everyKind, recordOf } from '../../src/logic/records/testing/samples';
-import { entriesOf, store } from './stored';
+import { addQuote } from './box';
+import { fixture, offerTrades } from './importing';
+import { startClockAt } from './market';
+import { tourMyWheels } from './myWheelsTour';
+import { download, entriesOf, offerBackup, store } from './stored';
 
 const NINE_DIGITS = '987,654,321';
 
@@ -66,12 +70,26 @@ export const TOURS = {
     await look('a closed wheel');
   },
 
+  async 'my wheels and import'(screen, look) {
+    await tourMyWheels(screen, look);
+    await screen.go('/strategies/import');
+    await look('import');
+    await offerTrades(screen, fixture('schwab'));
+    await screen.press('leftOut.noOptionSold');
+    await look('an import’s preview');
+  },
+
   async 'roll, box and sizing'(screen, look) {
+    await startClockAt(screen, '2027-01-06T15:00:00Z');
     await calculator(screen, look, '/roll', {
       ...{ origPremium: 20, origDaysTotal: 30, origDaysHeld: 21, buyback: 10, newPremium: 32.5 },
       ...{ newDte: 30, margin: '12,000', contracts: '99,999' },
+      ...{ underlyingPrice: '1,195', origStrike: '1,200', newStrike: '1,190' },
     });
     await calculator(screen, look, '/box', { lowK: 5000, highK: 6000, dte: 547, premium: '93,700' });
+    await addQuote(screen, 0, '2027-12-17', 963.5);
+    await addQuote(screen, 1, '2031-12-19', 815);
+    await look('quotes');
     await screen.press('moreInputs');
     await screen.choose('mode', 'inverse');
     await screen.fill({ targetRate: -0.549, contracts: '9,000', amountWanted: NINE_DIGITS });
@@ -86,7 +104,13 @@ export const TOURS = {
     await screen.go('/history');
     await look('history, empty');
     await store(screen, entriesOf(Object.values(everyKind()).map((each, at) => recordOf(each, at))));
+    await screen.go('/sizing');
+    await screen.fill({ capital: NINE_DIGITS });
+    await screen.tab('history');
+    await screen.byId('history-row').filter({ hasText: 'Trade 12' }).click();
+    await screen.byId('input-capital').waitFor();
     await screen.go('/history');
+    await screen.byId('unsaved-row').waitFor();
     await screen.byId('action-rowActions').first().click();
     await look('history');
     await inSheet(screen, look, 'rename', () => screen.press('rename'), 'cancel');
@@ -103,5 +127,8 @@ export const TOURS = {
       await screen.go(route);
       await look(route);
     }
+    await screen.go('/settings/data');
+    const backup = await download(screen, 'backup');
+    await inSheet(screen, look, 'a restore’s preview', () => offerBackup(screen, backup.text), 'cancel');
   },
 };
