@@ -76,6 +76,10 @@ test('six wheels fit one screen, an expiry takes two taps, and this month’s in
   await screen.press('chooseWheel');
   await screen.byId('action-oneWheel').filter({ hasText: /^KO/ }).click();
   await expectResults(screen, { yearIncome: '$992.20', 'income.2026-05': '$298.70' });
+
+  await screen.page.clock.setSystemTime('2026-11-19T19:00:00Z');
+  await screen.go('/strategies');
+  await expectPhrase(screen, 'wheels-card', '5 open · 2 under water · 4 stale prices');
 });
 
 test('prices are asked for only on the tap, stay with their wheels, and obey Stay offline', async () => {

@@ -15,6 +15,7 @@ import { SPACE } from '@/theme/measures';
 import { summary } from '@/wording/myWheels/list';
 import type { OutcomeText } from '@/wording/outcome';
 
+import { isStaleQuote } from '../calculator/priceSource';
 import { Outcome } from '../shell/Outcome';
 import { openIncome } from './actions';
 import { WheelTools } from './WheelTools';
@@ -22,7 +23,7 @@ import { WheelTools } from './WheelTools';
 export function SummaryCard({ overview, today }: { overview: Overview; today: CalendarDate }) {
   const [outcome, setOutcome] = useState<OutcomeText | null>(null);
   const width = useCardWidth();
-  const { total, counts, income } = summary(overview, today, format);
+  const { total, counts, income } = summary(overview, { today, format, isStale: isStaleQuote });
 
   return (
     <View style={styles.frame}>

@@ -6,15 +6,14 @@ import { Hairline } from '@/components/layout/Hairline';
 import type { CalendarDate } from '@/logic/dates/calendarDate';
 import type { Uncounted } from '@/logic/myWheels/copies';
 import { awaitingOutcome } from '@/logic/myWheels/overview';
-import type { DatedQuote } from '@/logic/quote';
 import type { WheelRecord } from '@/logic/records/calculation';
-import { isStale } from '@/market/staleness';
 import { format } from '@/state/format';
 import { RADIUS, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 import { wheelRow } from '@/wording/myWheels/row';
 
 import { openRecord } from '../calculator/openWork';
+import { isStaleQuote } from '../calculator/priceSource';
 import { PairLine } from './PairLine';
 import { CountPrompt, OutcomePrompt } from './Prompts';
 
@@ -28,11 +27,9 @@ export interface Listed {
 /** An import can leave dozens waiting. The rest come up as these are answered. */
 const MOST_ASKED = 3;
 
-const isOld = ({ fetchedAt, asOf }: DatedQuote) => isStale(fetchedAt, asOf, new Date());
-
 export function WheelRow({ record, uncounted, first, last, today }: Listed & { today: CalendarDate }) {
   const styles = useStyles();
-  const { name, title, badge, amount, lines } = wheelRow(record, { format, today, isStale: isOld });
+  const { name, title, badge, amount, lines } = wheelRow(record, { format, today, isStale: isStaleQuote });
   const waiting = uncounted ? [] : awaitingOutcome(record, today).slice(0, MOST_ASKED);
 
   return (

@@ -11,6 +11,7 @@ import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
 import { MY_WHEELS, summary, upNext } from '@/wording/myWheels/list';
 
+import { isStaleQuote } from '../calculator/priceSource';
 import { openIncome } from './actions';
 import { PairLine } from './PairLine';
 import { useWheels } from './useWheels';
@@ -21,7 +22,7 @@ export function WheelsCard() {
   const today = useToday();
   if (wheels.counted.length + wheels.uncounted.length === 0) return null;
 
-  const { total, counts, income } = summary(wheels, today, format);
+  const { total, counts, income } = summary(wheels, { today, format, isStale: isStaleQuote });
   const chevron = <Icon name="chevron-forward" tone="secondary" />;
 
   return (

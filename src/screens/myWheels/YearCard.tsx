@@ -11,13 +11,7 @@ import type { Month } from '@/logic/myWheels/months';
 import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
 import { axisMoney } from '@/wording/charts';
-import {
-  averageText,
-  barsDescription,
-  monthBars,
-  stillHeldText,
-  yearHeadline,
-} from '@/wording/myWheels/income';
+import { averageText, barsDescription, chartNote, monthBars, yearHeadline } from '@/wording/myWheels/income';
 
 import { Stepper } from './Stepper';
 
@@ -26,7 +20,7 @@ export function YearCard({ view, onMonth }: { view: IncomeView; onMonth: (month:
   const { label, ...figure } = yearHeadline(view, format);
 
   return (
-    <Card note={stillHeldText(view.book, format)} style={styles.card}>
+    <Card note={chartNote(view.book, format)} style={styles.card}>
       <View>
         <Stepper unit="Year" steps={view.yearSteps} onMonth={onMonth}>
           <Text tone="secondary" align="center">

@@ -9,6 +9,7 @@ import { wheelReport } from '@/wording/wheel/report';
 import { WHEEL_HELP, wheelTitle } from '@/wording/wheel/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
+import { isStaleQuote } from '../calculator/priceSource';
 import { useCalculator } from '../calculator/useCalculator';
 import { KeepingNotice } from './KeepingNotice';
 import { usePlayed } from './played';
@@ -24,7 +25,7 @@ export function WheelScreen() {
   const { now, shown } = usePlayed(session);
   const { journal, steps, editing, addedKey } = useSteps(session, now.result);
   const canUndo = journal.useJournal((state) => state.steps.length > 0);
-  const report = wheelReport(answer, format);
+  const report = wheelReport(answer, format, isStaleQuote);
 
   const actions = useMemo(() => {
     const undo = { name: 'undoStep', label: KEEPING.undo, disabled: !canUndo, onPress: journal.undo };

@@ -73,13 +73,20 @@ export const averageText = ({ average, listed }: IncomeView, format: Format): st
     : 'No wheel ran in this year';
 
 /** Keeps a year of premiums from passing for a profit while the shares have lost more. */
-export function stillHeldText({ stillHeld }: IncomeBook, format: Format): string | undefined {
+function stillHeldText({ stillHeld }: IncomeBook, format: Format): string | undefined {
   if (stillHeld === null)
     return 'Before the gain or loss on what you still hold, some of which has no price.';
   const direction = profitTone(stillHeld);
   if (direction === 'primary') return undefined;
   return `Before a ${direction === 'red' ? 'loss' : 'gain'} of ${format.money(stillHeld.abs())} on what you still hold.`;
 }
+
+/** What the chart leaves out. */
+export const chartNote = (book: IncomeBook, format: Format): string | undefined =>
+  present(
+    stillHeldText(book, format),
+    book.undated && `Entries without a date add ${format.money(book.undated.total)}, in no month.`,
+  ).join(' ') || undefined;
 
 /** The month's income and its kinds, each beside the month before and the year. */
 export function kindLines({ book, month, year, income }: IncomeView, format: Format): Line[] {

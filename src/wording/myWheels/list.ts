@@ -3,12 +3,13 @@ import { incomeIn } from '@/logic/myWheels/income';
 import { monthOf } from '@/logic/myWheels/months';
 import { dueSoon, standingOf, type Overview, type Standing } from '@/logic/myWheels/overview';
 import type { Format } from '@/logic/numbers/format';
+import { quoteBehind } from '@/logic/quote';
 
 import { counted } from '../counts';
 import { present, profitTone, type Figure, type Help } from '../report';
 import { monthName } from './income';
 import { PICKER } from './picker';
-import { expiryWords, nameOf, optionsText, type Words } from './row';
+import { expiryWords, nameOf, optionsText, type RowContext, type Words } from './row';
 
 export const MY_WHEELS = {
   title: PICKER.myWheels,
@@ -64,10 +65,15 @@ function totalFigure({ amount, complete, anyPriced }: Standing, format: Format):
   };
 }
 
-const countsText = ({ open, closed, underWater, unpriced, unknown }: Standing): string =>
+const countsText = (
+  { open, closed, underWater, unpriced, unknown }: Standing,
+  stale: number,
+  format: Format,
+): string =>
   present(
     open > 0 ? `${open} open` : `${closed} closed`,
     underWater > 0 && `${underWater} under water`,
+    stale > 0 && counted(stale, 'stale price', format),
     unpriced > 0 && `${unpriced} without a price`,
     unknown > 0 && `${unknown} without figures`,
   )
@@ -75,12 +81,13 @@ const countsText = ({ open, closed, underWater, unpriced, unknown }: Standing): 
     .join(' · ');
 
 /** The top of My wheels, and its card on Strategies. */
-export function summary({ counted: records }: Overview, today: CalendarDate, format: Format) {
+export function summary({ counted: records, open }: Overview, { today, format, isStale }: RowContext) {
+  const stale = open.flatMap(({ inputs }) => quoteBehind(inputs) ?? []).filter(isStale).length;
   const standing = standingOf(records);
   const month = monthOf(today);
   return {
     total: totalFigure(standing, format),
-    counts: records.length > 0 ? countsText(standing) : 'None counted',
+    counts: records.length > 0 ? countsText(standing, stale, format) : 'None counted',
     income: {
       id: 'monthIncome',
       label: `${monthName(month)} income`,

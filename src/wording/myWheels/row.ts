@@ -10,6 +10,7 @@ import {
   nextToExpire,
   type SavedOption,
 } from '@/logic/myWheels/overview';
+import { given } from '@/logic/numbers/decimal';
 import { NO_FIGURE, type Format } from '@/logic/numbers/format';
 import { quoteBehind, type DatedQuote } from '@/logic/quote';
 import type { WheelRecord } from '@/logic/records/calculation';
@@ -18,6 +19,7 @@ import { isInTheMoney, isPastExpiry } from '@/logic/wheel/openOptions';
 import { counted } from '../counts';
 import { present, profitTone, type FigureTone } from '../report';
 import { dayText } from '../wheel/day';
+import { standingText } from '../wheel/rows';
 
 export interface Words {
   text: string;
@@ -73,13 +75,6 @@ function priceWords({ inputs, outputs: { price } }: WheelRecord, context: RowCon
   return isStale(quote) ? { text: `${dated} (stale)`, tone: 'orange' } : { text: dated };
 }
 
-function breakevenText({ outputs: { breakevens, stage } }: WheelRecord, format: Format): string {
-  const breakeven = breakevens?.[0];
-  if (breakeven === undefined) return 'No breakeven';
-  if (breakeven <= 0) return 'Cost recovered';
-  return `${stage === 'putOpen' ? 'If assigned' : 'Breakeven'} ${format.money(breakeven)}`;
-}
-
 function closedText({ outputs: { income = [] } }: WheelRecord): string {
   const months = income.flatMap(({ month }) => month ?? []).sort();
   const ends = new Set([...months.slice(0, 1), ...months.slice(-1)]);
@@ -110,7 +105,7 @@ export interface RowContext {
 /** Each line has words on its left and on its right. */
 function linesOf(record: WheelRecord, context: RowContext): [Words, Words?][] {
   const { format, today } = context;
-  const { stage, withheld, annualized, shares = 0 } = record.outputs;
+  const { stage, withheld, annualized, breakevens, shares = 0 } = record.outputs;
   if (!stage) return [[{ text: 'Open it to mend an entry', tone: 'orange' }]];
   const needs: [Words] | undefined = withheld && [{ text: WITHHELD[withheld], tone: 'orange' }];
   if (isClosed(record)) {
@@ -119,10 +114,14 @@ function linesOf(record: WheelRecord, context: RowContext): [Words, Words?][] {
   }
   const next = nextToExpire(record);
   const holding = holdingText(record, format);
+  const breakeven = given([breakevens?.[0] ?? null], (known) => known);
   const due = next ? expiryWords(next, today) : shares > 0 ? { text: 'No call open' } : undefined;
   return present<[Words, Words?]>(
     holding !== '' && [{ text: holding, tone: 'primary' }, due],
-    needs ?? [{ text: breakevenText(record, format) }, priceWords(record, context)],
+    needs ?? [
+      { text: standingText({ stage, breakeven }, format) || 'No breakeven' },
+      priceWords(record, context),
+    ],
   );
 }
 

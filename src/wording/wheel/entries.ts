@@ -72,6 +72,7 @@ export const FEES = {
 } as const;
 
 export const DATES = {
+  hint: 'For monthly income',
   date: 'Date',
   sold: 'Sold on',
   bought: 'Bought on',

@@ -3,6 +3,7 @@ import type { Decimal } from '@/logic/numbers/decimal';
 import type { Format } from '@/logic/numbers/format';
 import type { WheelResult } from '@/logic/wheel/calculator';
 import type { WheelInputs } from '@/logic/wheel/inputs';
+import type { Span } from '@/logic/wheel/span';
 
 import { daysText, profitTone, returnFigures, type Figure } from '../report';
 
@@ -13,6 +14,9 @@ export const breakevenText = (value: Decimal | null | undefined, format: Format)
 
 export const totalLabel = (closed: boolean): string => (closed ? 'Final result' : 'Total');
 
+export const missingDateText = ({ row, date }: NonNullable<Span['missing']>): string =>
+  `Annualizing needs entry ${row.index + 1}’s ${date === 'end' ? 'end date' : 'date'}`;
+
 /** A wheel's figures in words. Only the total, which is the whole campaign, is coloured as a gain or a loss. */
 export function namedFigures(result: WheelResult | undefined, format: Format) {
   const figures = result?.figures;
@@ -20,10 +24,12 @@ export function namedFigures(result: WheelResult | undefined, format: Format) {
   const closed = stage === 'closed';
   const unpriced = Boolean(figures) && !closed && result?.price === null;
   const [annualized, periodReturn] = returnFigures(figures, format) as [Figure, Figure];
+  const [leading, beside] =
+    stage === 'putOpen' ? ['Breakeven if assigned', 'If assigned'] : ['Adjusted breakeven', 'Breakeven'];
   return {
     breakeven: {
       id: 'breakevens',
-      label: stage === 'putOpen' ? 'Breakeven if assigned' : total ? 'Breakeven' : 'Adjusted breakeven',
+      label: total ? beside : leading,
       value: breakevenText(result?.breakeven, format),
       tone: result?.breakeven?.lte(0) && profitTone(total) !== 'red' ? 'green' : 'primary',
     },

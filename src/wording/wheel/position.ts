@@ -4,7 +4,7 @@ import { isCycle } from '@/logic/wheel/inputs';
 
 import { limitText, maxLossFigure, present, type Line } from '../report';
 import { partTone } from '../tones';
-import { leadingFigures, namedFigures, type FigureName, type WheelAnswer } from './figures';
+import { leadingFigures, missingDateText, namedFigures, type FigureName, type WheelAnswer } from './figures';
 
 function distanceNote(
   { distance, distanceShare, movesBreakeven, risk }: WheelFigures,
@@ -33,7 +33,7 @@ const BELOW: FigureName[] = ['realized', 'premiumsKept', 'periodReturn', 'annual
 export function positionLines(answer: WheelAnswer | null, format: Format): Line[] {
   const result = answer?.result;
   const figures = result?.figures;
-  const { unrealized, optionsInTheMoney, distance, total } = figures ?? {};
+  const { unrealized, optionsInTheMoney, distance, total, missingDate } = figures ?? {};
   const open = figures?.stage !== 'closed';
   const named = namedFigures(result, format);
   const onTop = leadingFigures(result);
@@ -61,7 +61,12 @@ export function positionLines(answer: WheelAnswer | null, format: Format): Line[
       },
     ...BELOW.filter((name) => !onTop.includes(name)).map((name) => ({
       ...named[name],
-      working: open ? WORKING[name] : undefined,
+      working:
+        name === 'annualized' && missingDate
+          ? missingDateText(missingDate)
+          : open
+            ? WORKING[name]
+            : undefined,
     })),
     open && {
       id: 'maxProfit',

@@ -1,14 +1,18 @@
 import type { Format } from '@/logic/numbers/format';
-import { quoteBehind } from '@/logic/quote';
+import { quoteBehind, type DatedQuote } from '@/logic/quote';
 import type { WheelResult } from '@/logic/wheel/calculator';
+import { isQuick } from '@/logic/wheel/inputs';
 import type { Need } from '@/logic/wheel/ledger';
 
 import { asOfText } from '../dates';
 import { present, type KeyFigure, type Remark, type Report } from '../report';
-import { leadingFigures, namedFigures, type WheelAnswer } from './figures';
+import { leadingFigures, missingDateText, namedFigures, type WheelAnswer } from './figures';
 
 const WAITING: Partial<Record<Need, string>> = {
   lot: 'needs an answer',
+  premium: 'needs its premium',
+  price: 'needs its amount',
+  amount: 'needs its amount',
   strike: 'needs its strike',
   buyback: 'needs its closing price',
   shares: 'needs its number of shares',
@@ -16,33 +20,32 @@ const WAITING: Partial<Record<Need, string>> = {
   unmodelled: 'cannot be modelled, so there is no breakeven or profit',
 };
 
-/** The price that the total stands at, with its date if it was looked up. */
-function priceText({ inputs, result }: WheelAnswer, format: Format): string {
-  const quote = quoteBehind(inputs);
-  return `${present(`At a price of ${format.money(result.price)}`, quote && asOfText(quote.asOf, false)).join(', ')}.`;
-}
+type IsStale = (quote: DatedQuote) => boolean;
 
-function footnote(answer: WheelAnswer, format: Format): Remark | undefined {
-  const { figures, needs, rows } = answer.result;
+function footnote({ inputs, result }: WheelAnswer, format: Format, isStale?: IsStale): Remark | undefined {
+  const { figures, needs, rows, price } = result;
   const note = (text: string, tone: Remark['tone']): Remark => ({ id: 'note', text, tone });
   for (const { index, entry } of rows) {
     const need = needs.get(index);
+    // The card keeps still while a premium is typed on the page.
+    if (need === 'premium' && isQuick(entry)) continue;
     const waiting = need === 'price' && entry.mark ? 'needs the price of its shares' : need && WAITING[need];
     if (waiting) return note(`Entry ${index + 1} ${waiting}.`, 'orange');
   }
   if (!figures) return undefined;
   const { breakeven, books, stage, everHeldShares, missingDate, total } = figures;
+  const priced = total !== null && stage !== 'closed';
+  const quote = priced && quoteBehind(inputs);
+  const stale = Boolean(quote && isStale?.(quote));
   const text = present(
-    total && stage !== 'closed' && priceText(answer, format),
-    stage === 'holding' && answer.result.price === null && 'Net profit is before the shares’ gain or loss.',
+    priced && `At a price of ${format.money(price)}${quote ? `, ${asOfText(quote.asOf, stale)}` : ''}.`,
+    stage === 'holding' && price === null && 'Net profit is before the shares’ gain or loss.',
     breakeven && books.fees.gt(0) && 'The breakeven is before fees; all-in counts them.',
     stage === 'closed' &&
       (everHeldShares ? 'This wheel is closed.' : 'No shares are held. Enter a cost basis if you hold some.'),
-    missingDate &&
-      (!total || stage === 'closed') &&
-      `Annualizing needs entry ${missingDate.row.index + 1}’s ${missingDate.date === 'end' ? 'end date' : 'date'}.`,
+    missingDate && !priced && `${missingDateText(missingDate)}.`,
   ).join(' ');
-  return text ? note(text, 'secondary') : undefined;
+  return text ? note(text, stale ? 'orange' : 'secondary') : undefined;
 }
 
 /** The large figure, with the one that the slim bar shows beside it. */
@@ -52,7 +55,7 @@ function headlineOf(result: WheelResult | undefined, named: ReturnType<typeof na
   return { ...named.total, second: result?.breakeven ? named.breakeven : named.annualized };
 }
 
-export function wheelReport(answer: WheelAnswer | null, format: Format): Report {
+export function wheelReport(answer: WheelAnswer | null, format: Format, isStale?: IsStale): Report {
   const result = answer?.result;
   const named = namedFigures(result, format);
   return {
@@ -60,7 +63,7 @@ export function wheelReport(answer: WheelAnswer | null, format: Format): Report 
     figures: leadingFigures(result)
       .slice(1)
       .map((name) => named[name]),
-    footnote: answer ? footnote(answer, format) : undefined,
+    footnote: answer ? footnote(answer, format, isStale) : undefined,
     remarks: [],
   };
 }

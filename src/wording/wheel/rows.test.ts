@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
+import { pricedAt } from '@/logic/myWheels/testing/portfolio';
 import { solvedContent } from '@/logic/records/content';
 import { lived } from '@/logic/testing/livedWheel';
 import { US } from '@/logic/testing/solving';
@@ -82,5 +83,21 @@ test('the planner says that an open call is about to take the shares at a loss',
   const { result } = lived({ costBasis: 50, underlyingPrice: 44 }).add('call', { strike: 42, premium: 1 });
   expect(assignedFirstText(result.figures.plan, US)).toMatch(
     /open 42 call .* about to go at a loss of \$700\.00/,
+  );
+});
+
+test('a total at a stale price says so', () => {
+  expect(wheelReport(campaign.set(pricedAt('PFE', 21.5)), US, () => true).footnote).toMatchObject({
+    text: expect.stringContaining('$21.50, as of 16 Oct 2026 (stale)'),
+    tone: 'orange',
+  });
+});
+
+test('a figure that is a dash names the blank that it waits for', () => {
+  expect(wheelReport(underWater.add('put', { strike: 20 }), US).footnote.text).toBe(
+    'Entry 4 needs its premium.',
+  );
+  expect(positionLines(underWater.add('put', { strike: 20, premium: 1 }), US)).toContainEqual(
+    expect.objectContaining({ id: 'annualized', working: 'Annualizing needs entry 4’s end date' }),
   );
 });

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
-import { hasBreakeven } from '@/logic/wheel/books';
 import type { WheelResult } from '@/logic/wheel/calculator';
 import { partsInUse } from '@/logic/wheel/counts';
 import type { WheelEvent } from '@/logic/wheel/events';
@@ -81,7 +80,7 @@ function endings(row: Row, today: CalendarDate, format: Format): string[] {
       part.date && part.date !== row.entry.expiry && dayText(part.date, today),
       part.kind === 'boughtBack' &&
         part.outcome.buyback !== null &&
-        `at ${format.number(part.outcome.buyback, 2)}`,
+        `at\u00a0${format.number(part.outcome.buyback, 2)}`,
     ).join(' '),
   );
 }
@@ -99,14 +98,14 @@ function detailOf(row: Row, first: WheelEvent, today: CalendarDate, format: Form
     return present(...start, each && quantity && `${each} × ${counted(quantity, 'share', format)}`).join(
       ' · ',
     );
-  const traded = present(start.join(' · '), each && `at ${each}`).join(' ');
+  const traded = present(start.join(' · '), each && `at\u00a0${each}`).join(' ');
   return present(traded, entry.mark === 'adjusted' && 'new terms', ...endings(row, today, format)).join(
     ' · ',
   );
 }
 
-export function standingText({ stage, breakeven }: Standing, format: Format): string {
-  if (!hasBreakeven(stage) || !breakeven) return '';
+export function standingText({ stage, breakeven }: Omit<Standing, 'shares'>, format: Format): string {
+  if (!breakeven) return '';
   if (breakeven.lte(0)) return 'Cost recovered';
   return `${stage === 'putOpen' ? 'If assigned' : 'Breakeven'} ${format.money(breakeven)}`;
 }

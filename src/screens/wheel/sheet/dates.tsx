@@ -15,9 +15,9 @@ import { nameOf } from '../fieldNames';
 import type { Steps } from '../useSteps';
 import type { EntryPlace } from './place';
 
-const OPTIONAL = { hint: CALCULATOR.optional, clearable: true };
-
 const after = (previous: CalendarDate | null) => ({
+  hint: DATES.hint,
+  clearable: true,
   shortcuts: recentDays(previous),
   suggestion: previous ?? undefined,
 });
@@ -30,7 +30,6 @@ export function EntryDate({ played: { result, problems }, row, steps }: EntryPla
       path={datePath(row)}
       name={name}
       label={row.rolledFrom ? DATES.rolled : openedLabel(row.entry)}
-      {...OPTIONAL}
       {...after(latestDate(rows.slice(0, rows.indexOf(row))))}>
       {name in problems && (
         <Button
@@ -51,7 +50,8 @@ export function ExpiryDate({ row: { index, date, entry } }: EntryPlace) {
       path={`cycles.${index}.expiry`}
       name={`cycles.${index}.${entry.outcomes[0]?.kind === 'open' ? 'closeDate' : 'expiry'}`}
       label={DATES.expires}
-      {...OPTIONAL}
+      hint={CALCULATOR.optional}
+      clearable
       shortcuts={comingFridays(date)}
       suggestion={date ?? undefined}
     />
@@ -73,7 +73,6 @@ export function ClosingDate({ row, part }: EntryPlace & { part: Part }) {
     <DateInputRow
       name={nameOf(path)}
       label={part.outcome.rolledTo ? DATES.rolled : DATES.closed}
-      {...OPTIONAL}
       {...after(part.kind === 'boughtBack' ? row.date : (row.entry.expiry ?? row.date))}
       value={closingDate(outcome, row.entry.expiry)}
       error={own.problem && problemText(own.problem, format)}

@@ -40,10 +40,12 @@ interface Props {
 /** The entries of one linked wheel, the latest unless the user has gone back, in the order in which they happened. */
 export const Timeline = memo(function Timeline({ result, problems, editing, addedKey, steps }: Props) {
   const today = useToday();
-  const [wheelsBack, setWheelsBack] = useState(0);
+  const [turned, setTurned] = useState({ to: 1, entries: -1 });
   const [unfolded, setUnfolded] = useState(false);
   const wheels = linkedWheels(result);
-  const number = Math.max(1, wheels.length - wheelsBack);
+  const entries = result.rows.length;
+  // A new entry brings back the latest wheel, where it is.
+  const number = entries > turned.entries ? wheels.length : Math.min(turned.to, wheels.length);
   const { rows, carried } = wheels[number - 1]!;
   const folded = foldedCount(rows);
   const inSight = new Set(unfolded ? rows : rows.slice(folded));
@@ -77,7 +79,7 @@ export const Timeline = memo(function Timeline({ result, problems, editing, adde
           name="earlierWheel"
           {...carriedWords(number - 1, carried, format)}
           trailing={chevron}
-          onPress={() => setWheelsBack(wheels.length - number + 1)}
+          onPress={() => setTurned({ to: number - 1, entries })}
         />
       )}
       {folded > 0 && (
@@ -99,7 +101,7 @@ export const Timeline = memo(function Timeline({ result, problems, editing, adde
           name="laterWheel"
           title={continuesText(number + 1)}
           trailing={chevron}
-          onPress={() => setWheelsBack(wheels.length - number - 1)}
+          onPress={() => setTurned({ to: number + 1, entries })}
         />
       ) : (
         <Button name="addCycle" icon="add-circle" label={TIMELINE.addCycle} onPress={steps.addCycle} />
