@@ -28,6 +28,7 @@ test('a saved wheel keeps each step, undoes each, and takes no other ticker', as
   await step(screen, 'dividend', 1);
   await expectAbsent(screen, 'action-cycles.1.details');
   await step(screen, 'sellCall', 1, { strike: 52, premium: '0.80' });
+  await step(screen, 'cycles.1.roll', 1);
   await expectSaved(screen, ['KO -320']);
   await step(screen, 'dividend', 2, { price: '0.50' });
   await expectSaved(screen, ['KO -270']);
@@ -48,6 +49,14 @@ test('a saved wheel keeps each step, undoes each, and takes no other ticker', as
   await screen.fill({ underlyingPrice: 55 });
   await screen.press('newWheel');
   await expectValues(screen, { ticker: '', underlyingPrice: '' });
+  await expectSaved(screen, ['KO -400', 'KO 600']);
+
+  await screen.go('/strategies/wheels');
+  await screen.byId('wheel-row').first().click();
+  await screen.fill({ ticker: 'PEP' });
+  await screen.press('startWheel');
+  await expectAbsent(screen, 'action-cycles.0.details');
+  await expectValues(screen, { ticker: 'PEP', underlyingPrice: '' });
   await expectSaved(screen, ['KO -400', 'KO 600']);
 });
 

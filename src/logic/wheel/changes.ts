@@ -25,3 +25,16 @@ export const isOtherTicker = (saved: WheelInputs, now: WheelInputs): boolean =>
 export const isRenaming = (saved: WheelInputs, now: WheelInputs): boolean =>
   symbolOf(now) !== '' &&
   changedInputs(saved, now).every((name) => ['ticker', 'quote', 'underlyingPrice'].includes(name));
+
+/** What My wheels can change in a wheel without touching its trades. */
+const ASIDES = [['underlyingPrice', 'quote'], ['counted']];
+
+export const hasSameTrades = (a: WheelInputs, b: WheelInputs): boolean =>
+  changedInputs(a, b).every((name) => ASIDES.flat().includes(name));
+
+/** The inputs that `mine` takes from `theirs`, where both come from `saved`. What it has changed itself stays. */
+export function asidesToTake(saved: WheelInputs, theirs: WheelInputs, mine: WheelInputs): string[] {
+  const changedIn = (inputs: WheelInputs, names: string[]) =>
+    changedInputs(saved, inputs).some((name) => names.includes(name));
+  return ASIDES.filter((names) => changedIn(theirs, names) && !changedIn(mine, names)).flat();
+}

@@ -2,20 +2,22 @@ import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { toast } from '@/components/feedback/toast';
+import { solvedContent } from '@/logic/records/content';
 import { SEEDED } from '@/logic/testing/solving';
 import { withEntry } from '@/logic/wheel/edits';
 import { formOf } from '@/state/forms';
+import { launched } from '@/state/testing/device';
 
 import { journalOf, TYPING_PAUSE_MS } from './journal';
 
 const { app, storage } = await vi.hoisted(async () => {
-  const { launched } = await import('@/state/testing/device');
+  const device = await import('@/state/testing/device');
   const storage = { full: false };
   const step = (_, run) => {
     if (storage.full) throw new Error('Full');
     return run();
   };
-  return { app: await launched(new Map(), { step }), storage };
+  return { app: await device.launched(new Map(), { step }), storage };
 });
 
 vi.mock('@/state/drafts', () => ({ desk: app.desk }));
@@ -32,6 +34,7 @@ const withCall = (premium) => (values) => ({
 /** A saved wheel of 100 shares at 50, with its form and its journal. */
 async function savedWheel(ticker = 'KO') {
   await app.library.clear();
+  app.desk.discardAll();
   app.desk.start('wheel', { ticker, costBasis: 50 });
   await app.save('wheel');
   const id = app.draftId('wheel');
@@ -159,4 +162,67 @@ test('a wheel that was changed elsewhere meanwhile is not overwritten', async ()
   await app.library.revise(record.id, (now) => ({ ...now, inputs: { ...now.inputs, fees: 9 } }) as never);
   expect([await type('costBasis', '51'), journal.current().costBasis]).toEqual(['movedOn', '51']);
   expect((await stored()).inputs).toMatchObject({ costBasis: 50, fees: 9 });
+});
+
+describe('a price that is refreshed during a step', () => {
+  async function refresh(underlyingPrice) {
+    const [record] = await app.records();
+    await app.library.revise(record.id, (now) => solvedContent('wheel', { ...now.inputs, underlyingPrice }));
+  }
+
+  test('is kept with that step, and stays through its Undo', async () => {
+    const { journal, form, undo } = await savedWheel();
+    journal.begin();
+    form.setValues(withCall('1'));
+    await refresh(45);
+    journal.end();
+    expect([await journal.settle(), (await stored()).outputs.total]).toEqual(['kept', -400]);
+    await undo();
+    expect([(await stored()).outputs.total, app.unsaved()]).toEqual([-500, []]);
+  });
+
+  test('gives way to one that is being typed', async () => {
+    const { journal, form } = await savedWheel();
+    form.setValue('underlyingPrice', '47');
+    await refresh(45);
+    expect([await journal.settle(), (await stored()).outputs.total]).toEqual(['kept', -300]);
+  });
+});
+
+test('a blank cycle is kept only with its premium, and one Undo takes back both', async () => {
+  const { journal, type, undo } = await savedWheel();
+  const before = await stored();
+  journal.offer(withCall(''));
+  await journal.settle();
+  expect(await stored()).toEqual(before);
+  await type('cycles.0.premium', '1');
+  journal.offer(withCall(''));
+  await journal.leave();
+  expect([(await stored()).outputs.breakevens, app.unsaved()]).toEqual([[49], []]);
+  await undo();
+  expect(await stored()).toEqual(before);
+});
+
+test('a sheet that is closed on a mistake does not pass for a kept step', async () => {
+  const { journal, form } = await savedWheel();
+  journal.begin();
+  form.setValues(withCall('120'));
+  journal.end('Added');
+  await journal.settle();
+  expect(toast).toHaveBeenLastCalledWith(expect.objectContaining({ failed: true }));
+});
+
+test('another browser tab’s changes are pending until that tab has kept them', async () => {
+  const { journal } = await savedWheel();
+  const other = await launched(app.data);
+  async function keeping() {
+    await app.desk.reread(app.draftId('wheel'));
+    return journal.useJournal.getState().keeping;
+  }
+  other.type('wheel', { costBasis: '51' });
+  await other.records();
+  expect(await keeping()).toBe('pending');
+  await other.save('wheel');
+  await other.records();
+  expect(await keeping()).toBe('kept');
 });

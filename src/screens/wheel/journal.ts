@@ -3,18 +3,27 @@ import { create } from 'zustand';
 import { toast, withdrawToast } from '@/components/feedback/toast';
 import { hasProblems } from '@/logic/forms/calculator';
 import type { Typed } from '@/logic/forms/limits';
-import { readTyped } from '@/logic/forms/typed';
+import { readTyped, toTyped } from '@/logic/forms/typed';
+import type { WheelRecord } from '@/logic/records/calculation';
 import { wheelCalculator } from '@/logic/wheel/calculator';
-import { changedInputs, isOtherTicker, isRenaming, resizedEntries } from '@/logic/wheel/changes';
+import {
+  asidesToTake,
+  changedInputs,
+  hasSameTrades,
+  isOtherTicker,
+  isRenaming,
+  resizedEntries,
+} from '@/logic/wheel/changes';
 import type { WheelInputs } from '@/logic/wheel/inputs';
 import { desk } from '@/state/drafts';
 import { format } from '@/state/format';
 import { formOf } from '@/state/forms';
 import { KEEPING, resizedText } from '@/wording/wheel/keeping';
 
-import { keepWheel, savedInputsOf, type Keeping } from './keepWheel';
+import { keepingFound, keepWheel, savedInputsOf, type Keeping } from './keepWheel';
 
 export type WheelValues = Typed<WheelInputs>;
+type Change = (values: WheelValues) => WheelValues;
 
 /** Typing counts as a finished step once it has paused this long. */
 export const TYPING_PAUSE_MS = 600;
@@ -33,27 +42,67 @@ function createJournal(draftId: string) {
   const form = formOf('wheel', draftId);
   const current = () => desk.valuesOf('wheel', draftId) as WheelValues;
   const read = (values: WheelValues) => readTyped(wheelCalculator, values, format.separators);
-  const useJournal = create<{ steps: Step[]; keeping: Keeping }>(() => ({ steps: [], keeping: 'kept' }));
+  const useJournal = create<{ steps: Step[]; keeping: Keeping }>(() => ({
+    steps: [],
+    keeping: keepingFound(draftId),
+  }));
   let settled = current();
+  /** The form with a new line in it, for as long as nothing is typed there. */
+  let offered: WheelValues | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let inSheet = false;
   /** A saved wheel's first ticker is being typed, and the pause after its first letter does not fix it. */
   let naming = false;
   let saving = Promise.resolve<Keeping>('kept');
 
+  /** A price that was refreshed meanwhile stops no step: the form and its Undos take it. */
+  function catchUp(saved: WheelInputs, newer: WheelRecord): Change {
+    const theirs = Object.entries(toTyped(wheelCalculator, newer.inputs, format));
+    const caughtUp: Change = (values) => {
+      const names = asidesToTake(saved, newer.inputs, read(values).inputs);
+      return { ...values, ...Object.fromEntries(theirs.filter(([name]) => names.includes(name))) };
+    };
+    settled = caughtUp(settled);
+    useJournal.setState(({ steps }) => ({
+      steps: steps.map((step) => ({ ...step, before: caughtUp(step.before) })),
+    }));
+    form.setValues(caughtUp(current()));
+    desk.markSaved(draftId, newer, true);
+    return caughtUp;
+  }
+
+  async function store(values: WheelValues, renaming: boolean): Promise<Keeping> {
+    const outcome = await keepWheel(draftId, values, renaming);
+    if (typeof outcome === 'string') return outcome;
+    const saved = savedInputsOf(draftId);
+    if (!saved || !hasSameTrades(saved, outcome.inputs)) return 'movedOn';
+    return store(catchUp(saved, outcome)(values), renaming);
+  }
+
   /** One save after another. `renaming` lets it change the saved wheel's ticker. */
-  function keep(renaming: boolean): Promise<Keeping> {
+  function keep(renaming: boolean, announced = false): Promise<Keeping> {
     const values = settled;
     saving = saving.then(async () => {
-      const keeping = await keepWheel(draftId, values, renaming);
-      // The notice may be far up the page. A field in red speaks for itself.
-      const news = keeping !== useJournal.getState().keeping && keeping !== 'kept' && keeping !== 'invalid';
-      if (news) toast({ text: KEEPING.seeNotice, failed: true });
+      const keeping = await store(values, renaming);
+      // The notice may be far up the page. A field that turns red as it is typed speaks for itself.
+      const news = keeping !== useJournal.getState().keeping && keeping !== 'invalid';
+      if (keeping !== 'kept' && (news || announced)) {
+        withdrawToast('wheel');
+        toast({ text: KEEPING.seeNotice, failed: true, about: 'wheel' });
+      }
       useJournal.setState({ keeping });
       return keeping;
     });
     return saving;
   }
+
+  const note = (step: Step) =>
+    useJournal.setState(({ steps }) => ({ steps: [...steps.slice(1 - MOST_UNDOS), step] }));
+
+  const hasOwnTicker = (inputs: WheelInputs) => {
+    const saved = savedInputsOf(draftId);
+    return !saved || naming || !isOtherTicker(saved, inputs);
+  };
 
   /** Ends a step, if anything has changed. `said` shows in a toast, with Undo. */
   function finish(said?: string, typed = false): Promise<Keeping> {
@@ -67,20 +116,16 @@ function createJournal(draftId: string) {
     const { steps } = useJournal.getState();
     const last = steps[steps.length - 1];
     const goesOn = typed && last?.typedIn === changed;
+    if (!goesOn) note({ before, typedIn: typed ? changed : null, ownTicker: hasOwnTicker(was.inputs) });
     const saved = savedInputsOf(draftId);
-    const ownTicker = !saved || naming || !isOtherTicker(saved, was.inputs);
     naming =
       typed && saved !== null && isRenaming(was.inputs, now.inputs) && (naming || !saved.ticker?.trim());
-    if (!goesOn)
-      useJournal.setState({
-        steps: [...steps.slice(1 - MOST_UNDOS), { before, typedIn: typed ? changed : null, ownTicker }],
-      });
 
     const resized = typed && resizedEntries(goesOn ? read(last.before).inputs : was.inputs, now.inputs);
     const text = resized ? resizedText(resized, now.inputs.contracts!, format) : said;
     if (text) toast({ text, about: 'wheel', onUndo: undo });
     else withdrawToast('wheel');
-    return keep(naming);
+    return keep(naming, Boolean(text));
   }
 
   /** Ends whatever was being typed, so that the next change is a step of its own. */
@@ -104,6 +149,11 @@ function createJournal(draftId: string) {
     void keep(last.ownTicker);
   }
 
+  function cancel() {
+    if (inSheet) restore(settled);
+    inSheet = false;
+  }
+
   form.subscribe({
     formState: { values: true },
     callback() {
@@ -120,10 +170,18 @@ function createJournal(draftId: string) {
     keep,
 
     /** A step that is over at once. */
-    take(change: (values: WheelValues) => WheelValues, said?: string): Promise<Keeping> {
+    take(change: Change, said?: string): Promise<Keeping> {
       void settle();
       form.setValues(change(current()));
       return finish(said);
+    },
+
+    /** A blank entry to type in on the page. It is kept with that typing, as one step. */
+    offer(change: Change) {
+      void settle();
+      note({ before: settled, typedIn: 'cycles', ownTicker: hasOwnTicker(read(settled).inputs) });
+      restore(change(settled));
+      offered = settled;
     },
 
     /** A step that is typed in a sheet. Nothing of it is kept until it ends. */
@@ -136,9 +194,20 @@ function createJournal(draftId: string) {
       inSheet = false;
       void finish(said);
     },
-    cancel() {
-      if (inSheet) restore(settled);
-      inSheet = false;
+    cancel,
+
+    /** Ends what was being typed. A saved wheel is left without a step that was only begun. */
+    leave() {
+      cancel();
+      void settle();
+      if (settled === offered && savedInputsOf(draftId)) undo();
+      return saving;
+    },
+
+    /** For when another browser tab may have finished its step. */
+    review() {
+      if (useJournal.getState().keeping === 'pending')
+        useJournal.setState({ keeping: keepingFound(draftId) });
     },
 
     /** For when the form's text has come from elsewhere, which an Undo would overwrite. */
@@ -146,7 +215,7 @@ function createJournal(draftId: string) {
       clearTimeout(timer);
       inSheet = false;
       settled = current();
-      useJournal.setState({ steps: [], keeping: 'kept' });
+      useJournal.setState({ steps: [], keeping: keepingFound(draftId) });
     },
   };
 }
@@ -168,6 +237,7 @@ desk.onLoaded((id) => {
 });
 
 desk.state.subscribe(({ drafts, current }, before) => {
+  journals.get(current.wheel)?.review();
   if (current.wheel === before.current.wheel) return;
   withdrawToast('wheel');
   for (const id of journals.keys()) if (!(id in drafts)) journals.delete(id);

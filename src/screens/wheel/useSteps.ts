@@ -30,10 +30,13 @@ import { journalOf } from './journal';
 export type WheelSession = Session<WheelInputs, WheelResult>;
 
 /** What the sheet is open on: all of an entry, or only the fields of one step. */
-export type Editing = { draftId: string; index: number; said: string } & (
-  | { mode: 'entry'; /** A new entry as it was offered. */ offered?: TypedEntry }
-  | { mode: 'closing' | 'roll'; outcome: number }
-);
+export type Editing = {
+  draftId: string;
+  index: number;
+  said: string;
+  /** The entries as a step offered them, where it is nothing until a figure is typed. */
+  offered?: TypedEntry[];
+} & ({ mode: 'entry' } | { mode: 'closing' | 'roll'; outcome: number });
 
 type Change = (entries: TypedEntry[]) => TypedEntry[];
 
@@ -54,8 +57,7 @@ export function useSteps(session: WheelSession, result: WheelResult) {
     const stop = desk.onLoaded((id) => id === draftId && setEditing(null));
     return () => {
       stop();
-      journal.cancel();
-      void journal.settle();
+      void journal.leave();
     };
   }, [draftId, journal]);
 
@@ -63,10 +65,11 @@ export function useSteps(session: WheelSession, result: WheelResult) {
     const entries = () => journal.current().cycles;
     const context = () => ({ ...AS_TEXT, rows: latest().result.rows, today: today() });
     const fee = () => usualFee(entries(), '', defaultFee());
+    const date = () => dateOfNewStep(latest().result, latest().recordId !== null, today());
     const change = (next: Change) => edit(({ cycles }) => ({ cycles: next(cycles) }));
-    const inSheet = (sheet: Editing, first?: Change) => {
+    const inSheet = (sheet: Editing, first = sheet.offered) => {
       journal.begin();
-      if (first) change(first);
+      if (first) change(() => first);
       setAddedKey(null);
       setEditing(sheet);
     };
@@ -83,33 +86,29 @@ export function useSteps(session: WheelSession, result: WheelResult) {
     return {
       addCycle() {
         const type = quickCycleType(latest().inputs, latest().result);
-        const cycles = withEntry(entries(), type, '', { ...fee(), sizedBy: 'shares' });
-        void journal.take((values) => ({ ...values, cycles }));
+        const cycles = withEntry(entries(), type, '', { ...fee(), sizedBy: 'shares', date: date() });
+        journal.offer((values) => ({ ...values, cycles }));
         setAddedKey(cycles[cycles.length - 1]!.key);
       },
 
       addEntry(type: StepType) {
-        const { inputs, result: now, recordId } = latest();
-        const filled = {
-          ...prefill(type, inputs, fee(), ''),
-          date: dateOfNewStep(now, recordId !== null, today()),
-        };
-        const [index, cycles] = [entries().length, withEntry(entries(), type, '', filled)];
-        inSheet({ draftId, mode: 'entry', index, said: SAID.added, offered: cycles[index] }, () => cycles);
+        const filled = { ...prefill(type, latest().inputs, fee(), ''), date: date() };
+        const offered = withEntry(entries(), type, '', filled);
+        inSheet({ draftId, mode: 'entry', index: offered.length - 1, said: SAID.added, offered });
       },
 
       close(place: OptionPlace, kind: ClosingKind) {
-        const closed: Change = (cycles) =>
-          withClosing(cycles, place, kind, context(), kind === 'boughtBack' ? fee() : {});
-        if (kind === 'expired')
-          void journal.take((values) => ({ ...values, cycles: closed(values.cycles) }), SAID.expired);
-        else inSheet({ draftId, mode: 'closing', ...place, said: SAID.closed }, closed);
+        const traded = kind === 'boughtBack';
+        const cycles = withClosing(entries(), place, kind, context(), traded ? fee() : {});
+        const offered = traded ? cycles : undefined;
+        if (kind === 'expired') void journal.take((values) => ({ ...values, cycles }), SAID.expired);
+        else inSheet({ draftId, mode: 'closing', ...place, said: SAID.closed, offered }, cycles);
       },
 
-      roll: (place: OptionPlace) =>
-        inSheet({ draftId, mode: 'roll', ...place, said: SAID.rolled }, (cycles) =>
-          withRoll(cycles, place, context(), fee(), fee()),
-        ),
+      roll(place: OptionPlace) {
+        const offered = withRoll(entries(), place, context(), fee(), fee());
+        inSheet({ draftId, mode: 'roll', ...place, said: SAID.rolled, offered });
+      },
 
       compareRoll({ index, outcome }: OptionPlace) {
         const { inputs, result: now, recordId } = latest();
@@ -132,10 +131,10 @@ export function useSteps(session: WheelSession, result: WheelResult) {
         end(entryDeletedText(index));
       },
 
-      /** A saved wheel keeps the step and says so, unless it is a new entry in which nothing was typed. */
+      /** A saved wheel keeps the step and says so, unless it needed a figure and nothing was typed. */
       done(sheet: Editing) {
         if (!latest().recordId) end();
-        else if (sheet.mode === 'entry' && equal(entries()[sheet.index], sheet.offered)) cancel();
+        else if (equal(entries(), sheet.offered)) cancel();
         else end(sheet.said);
       },
 

@@ -1,6 +1,7 @@
 import { toast } from '@/components/feedback/toast';
 import { hapticSaved } from '@/device/haptics';
 import { evaluate } from '@/logic/forms/typed';
+import type { Priced } from '@/logic/quote';
 import { contentOf, solvedContent } from '@/logic/records/content';
 import { linkedRecordId } from '@/logic/records/draft';
 import { wheelCalculator } from '@/logic/wheel/calculator';
@@ -13,6 +14,7 @@ import { KEEPING } from '@/wording/wheel/keeping';
 
 import { startWork } from '../calculator/openWork';
 import { journalOf } from './journal';
+import { savedInputsOf } from './keepWheel';
 
 // What can be done with a wheel as a whole.
 
@@ -33,12 +35,19 @@ async function storing(store: () => Promise<unknown>, said: string) {
 }
 
 export async function newWheel(draftId: string) {
-  await journalOf(draftId).settle();
+  await journalOf(draftId).leave();
   startWork('wheel');
 }
 
+/** For a ticker that was typed over a saved wheel's: it starts a wheel of its own, without the other's trades. */
+export function startWheelFor(draftId: string, { ticker, underlyingPrice, quote }: Priced) {
+  const ownPrice = quote !== null || underlyingPrice !== savedInputsOf(draftId)?.underlyingPrice;
+  desk.discard(draftId);
+  startWork('wheel', { ticker, ...(ownPrice && { underlyingPrice, quote }) });
+}
+
 export async function duplicateWheel(draftId: string) {
-  await journalOf(draftId).settle();
+  await journalOf(draftId).leave();
   const answer = answerOf(draftId);
   const copy = answer && solvedContent('wheel', duplicateOf(answer.inputs));
   if (copy) await storing(async () => desk.open(await library.add(copy)), KEEPING.duplicated);

@@ -10,7 +10,7 @@ export const KEEPING = {
   saved: 'Saved. Each step is kept from now on.',
   duplicated: 'This copy is a what-if. The original is unchanged.',
   whatIf: 'A what-if: it is left out of the totals and the income over all wheels.',
-  save: 'Save',
+  save: 'Save the changes',
   saveAsNew: 'Save as a new wheel',
   discard: 'Back to the saved wheel',
   seeNotice: 'Not kept in the saved wheel. The notice at the top says why.',
@@ -22,6 +22,7 @@ export const KEEPING = {
 
 export const otherTickerText = (saved: string): string =>
   `This is the saved ${saved} wheel. It stays as it was, and nothing is kept in it under another ticker.`;
+export const startLabel = (ticker: string): string => `Start a wheel for ${ticker}`;
 export const renameLabel = (saved: string, now: string): string => `${saved} is now called ${now}`;
 
 export const SAID = {
