@@ -86,6 +86,7 @@ test('another box typed over a saved one is today’s, and stays so once it is s
   await screen.fill({ dte: 365, premium: 950 });
   await saveAndReopen(screen, '2027-02-10');
   await expectPhrase(screen, 'result-refDate', '5 Jan 2027, as saved');
+  await screen.fill({ closePrice: 955 });
   await screen.choose('index', 'RUT');
   await screen.fill({ lowK: 2000, highK: 3000, dte: 309, premium: 966 });
   await expectResults(screen, { spreadBps: '+24.3 bp' });
@@ -94,6 +95,7 @@ test('another box typed over a saved one is today’s, and stays so once it is s
   await screen.press('save');
   await screen.press('confirm');
   await expectResults(screen, { daysLeft: '309' });
+  await expectValues(screen, { closePrice: '' });
   await comeBack(screen, '2027-02-11', 3.5);
   await expectResults(screen, { daysLeft: '308', spreadBps: '+24.3 bp' });
 });
@@ -113,7 +115,14 @@ test('quotes of several expiries are compared, and one is taken into the order',
   await screen.press('quotes.0.remove');
   await expectValues(screen, { 'quotes.0.points': '995.07' });
   await screen.press('undo');
+  await screen.fill({ highK: 6100 });
+  await expectPhrase(screen, 'note-quotes.2.points', '5000/6000');
   await screen.choose('quote', '2031-12-19');
   await expectResults(screen, { allInRate: '4.2115%', 'quotes.0.spreadBps': '+3.5 bp' });
   await expect.poll(() => copiedOrder(screen)).toMatch(/expiring 19 Dec 2031.*815\.00$/s);
+
+  await screen.choose('index', 'NDX');
+  await expectAbsent(screen, 'chart-quotes');
+  await screen.press('undo');
+  await expectResults(screen, { 'quotes.0.spreadBps': '+3.5 bp' });
 });

@@ -8,13 +8,13 @@ import { boxFees, cashFlows, priceDeal, type Deal, type Size, type Terms } from 
 import { fitToAmount } from './fit';
 import { heldBox, type Held } from './held';
 import { INDICES } from './indices';
-import { blankBox, BOX_LIMITS, sideOf, type BoxInputs } from './inputs';
+import { blankBox, BOX_LIMITS, sideOf, type BoxInputs, type Strikes } from './inputs';
 import { closerTicket, planOrder, type NoOrder, type Order } from './order';
 import { priceQuotes, type PricedQuote } from './quotes';
 import { growth } from './rates';
 import { referenceFor, type Reference } from './reference';
 import { isTerm, termOf, type Term } from './term';
-import { ticketFor, widthOf, type Asking, type Strikes, type Ticket } from './ticket';
+import { ticketFor, widthOf, type Asking, type Ticket } from './ticket';
 
 /** All that follows from a box with strikes, a price and a term. */
 export interface Loan {
@@ -40,12 +40,14 @@ export interface BoxResult {
   points: Decimal | null;
   interest: Decimal | null;
   size: Size | null;
+  /** As typed, or as the app chose them. */
+  strikes: Strikes | null;
   loan: Loan | null;
   quotes: PricedQuote[];
 }
 
 type Setting = Pick<BoxResult, 'today' | 'dating' | 'term' | 'reference' | 'target'>;
-type Pricing = Pick<BoxResult, 'premium' | 'size' | 'loan'>;
+type Pricing = Pick<BoxResult, 'premium' | 'size' | 'strikes' | 'loan'>;
 
 const refuse = (path: string, problem: Problem): { problems: Problems } => ({
   problems: { [path]: problem },
@@ -62,7 +64,7 @@ const priceField = ({ mode, targetKind }: BoxInputs) =>
 
 function priceTicket(inputs: BoxInputs, setting: Setting, ticket: Ticket, asking: Asking): Solved<Pricing> {
   const { dating, term, reference, target } = setting;
-  const { side, width, contracts, fees } = ticket;
+  const { side, width, contracts, fees, strikes } = ticket;
   const size = { side, width, contracts, fees };
   const plainTarget = dating.kind === 'saved' && inputs.saved?.plainTarget;
   const premium =
@@ -75,21 +77,24 @@ function priceTicket(inputs: BoxInputs, setting: Setting, ticket: Ticket, asking
       ? refuse('fees', { code: 'feesAboveInterest' })
       : refuse(priceField(inputs), { code: 'targetAboveWidth', width });
   }
-  if (!term) return { result: { premium, size, loan: null } };
+  if (!term) return { result: { premium, size, strikes, loan: null } };
 
   const terms = { ...size, term, reference };
   const deal = priceDeal(premium, terms);
   if (!deal) return refuse(priceField(inputs), { code: 'rateTooLarge' });
-  const held = isTraded(dating, setting.today) ? heldBox(inputs, deal, terms, setting.today) : null;
+  const order = planOrder(inputs, ticket, terms, setting.today);
+  // A target's exact premium cannot have been traded, but its limit can.
+  const atLimit = () => priceDeal(ticket.limit.times(INDICES[inputs.index].multiplier), terms);
+  const traded = () => (target === null || plainTarget ? deal : (atLimit() ?? deal));
+  const held = isTraded(dating, setting.today) ? heldBox(inputs, traded(), terms, setting.today) : null;
   const misread =
     held?.closing &&
     checkPoints(inputs.index, held.closing.points, { width, days: term.days, isCredit: false });
   if (misread) return refuse('closePrice', misread);
 
-  const order = planOrder(inputs, ticket, terms, setting.today);
   const closer = held || order === 'expired' ? null : closerTicket(inputs, ticket, asking);
   const unusual = Math.abs(target ?? deal.rate) > ORDINARY_RATE;
-  return { result: { premium, size, loan: { ticket, terms, deal, order, closer, held, unusual } } };
+  return { result: { premium, size, strikes, loan: { ticket, terms, deal, order, closer, held, unusual } } };
 }
 
 function priceBox(inputs: BoxInputs, setting: Setting): Solved<Pricing> {
@@ -103,7 +108,8 @@ function priceBox(inputs: BoxInputs, setting: Setting): Solved<Pricing> {
     return refuse(priceField(inputs), { code: 'rateTooLarge' });
 
   if (lowK === null || highK === null) {
-    if (!forTarget || amountWanted === null) return { result: { premium, size: null, loan: null } };
+    if (!forTarget || amountWanted === null)
+      return { result: { premium, size: null, strikes: null, loan: null } };
     const fitted = fitToAmount(inputs, amountWanted, forTarget);
     return fitted
       ? priceTicket(inputs, setting, fitted, forTarget)
@@ -121,7 +127,7 @@ function priceBox(inputs: BoxInputs, setting: Setting): Solved<Pricing> {
   if (asking) return priceTicket(inputs, setting, ticketFor(inputs, strikes, asking), asking);
   const contracts = inputs.contracts ?? 1;
   const size = { side: sideOf(inputs), width, contracts, fees: boxFees(inputs, contracts) };
-  return { result: { premium, size, loan: null } };
+  return { result: { premium, size, strikes, loan: null } };
 }
 
 function solveBox(inputs: BoxInputs, now: Now): Solved<BoxResult> {
@@ -135,14 +141,14 @@ function solveBox(inputs: BoxInputs, now: Now): Solved<BoxResult> {
   const setting = { today: now.today, dating, term, reference, target: targetOf(inputs, reference) };
   const priced = priceBox(inputs, setting);
   if ('problems' in priced) return priced;
-  const { premium, size } = priced.result;
+  const { premium, size, strikes } = priced.result;
   return {
     result: {
       ...setting,
       ...priced.result,
       points: ratio(premium, INDICES[inputs.index].multiplier),
       interest: premium && size && cashFlows(premium, size).interest,
-      quotes: priceQuotes(inputs, size, now),
+      quotes: priceQuotes(inputs, size, strikes, now),
     },
   };
 }

@@ -2,10 +2,11 @@ import { daysApart, type CalendarDate } from '../dates/calendarDate';
 import { MAX_DAYS } from '../forms/fields';
 import type { Typed } from '../forms/limits';
 import type { Format } from '../numbers/format';
+import type { BoxResult } from './calculator';
 import type { Dating } from './dating';
 import { expiryOn } from './expiries';
 import { INDICES, type IndexName } from './indices';
-import { MAX_QUOTES, sideOf, type BoxInputs, type Priced } from './inputs';
+import { MAX_QUOTES, sideOf, type BoxInputs, type BoxQuote, type Strikes } from './inputs';
 import { isTerm, termOf } from './term';
 import type { Ticket } from './ticket';
 
@@ -27,17 +28,13 @@ export const withTradeDate = (tradeDate: CalendarDate | null, { kind, date, fixi
 export const outdatesPrice = ({ priced, tradeDate, saved }: Values, today: CalendarDate): boolean =>
   priced !== null && priced.date !== today && (tradeDate === null || saved !== null);
 
-/** Rates typed for one currency say nothing about the other, so they go when it changes. */
+/** Quotes are of one index, and typed rates of one currency, so they go when that changes. */
 export function withIndex(values: Values, index: IndexName): Changes {
+  if (index === values.index) return {};
   const [from, to] = [INDICES[values.index].market, INDICES[index].market];
-  if (from === to) return { index };
-  return {
-    index,
-    expiry: values.expiry && expiryOn(values.expiry, from, to),
-    quotes: values.quotes.map((quote) => ({ ...quote, expiry: expiryOn(quote.expiry, from, to) })),
-    manualRefRate: '',
-    bondYield: '',
-  };
+  if (from === to) return { index, quotes: [] };
+  const expiry = values.expiry && expiryOn(values.expiry, from, to);
+  return { index, quotes: [], expiry, manualRefRate: '', bondYield: '' };
 }
 
 /** What takes a change back. */
@@ -47,7 +44,7 @@ export const undoing = (changes: Changes, before: Values): Changes =>
 /** One quote an expiry, in their order. */
 export function withQuote({ quotes }: Values, expiry: CalendarDate): Changes {
   if (quotes.length >= MAX_QUOTES || quotes.some((quote) => quote.expiry === expiry)) return {};
-  const all = [...quotes, { expiry, points: '', priced: null }];
+  const all = [...quotes, { expiry, points: '', priced: null, strikes: null }];
   return { quotes: all.sort((a, b) => (a.expiry < b.expiry ? -1 : 1)) };
 }
 
@@ -55,26 +52,47 @@ export const withoutQuote = ({ quotes }: Values, expiry: CalendarDate): Changes 
   quotes: quotes.filter((quote) => quote.expiry !== expiry),
 });
 
-export const withQuotePriced = ({ quotes }: Values, at: number, priced: Priced): Changes => ({
-  quotes: quotes.map((quote, place) => (place === at ? { ...quote, priced } : quote)),
+/** Notes the day and the strikes that a quote is being typed for. */
+export const withQuoteFacts = (
+  { quotes }: Values,
+  at: number,
+  facts: Pick<BoxQuote, 'priced' | 'strikes'>,
+): Changes => ({
+  quotes: quotes.map((quote, place) => (place === at ? { ...quote, ...facts } : quote)),
 });
 
-const strikeTexts = ({ strikes: [low, high] }: Ticket, format: Format) => ({
+const strikeTexts = ([low, high]: Strikes, format: Format) => ({
   lowK: format.number(low),
   highK: format.number(high),
 });
 
-/** The quote becomes the box, on the strikes that it was priced with and with its own date. */
-export function withQuoteTaken(
+/** Fixes a count that came from the amount, since a price just short of it would add a whole box. */
+const countText = ({ contracts, needed }: Ticket, format: Format): Changes =>
+  contracts === needed ? { contracts: format.number(contracts), sizeBy: 'contracts' } : {};
+
+/** The box that the app chose for a target stays, so that the market's price for it can be typed. */
+export function withMode(
   values: Values,
-  expiry: CalendarDate,
+  mode: Values['mode'],
   ticket: Ticket | undefined,
   format: Format,
 ): Changes {
+  const chosen = mode !== 'inverse' && (values.lowK === '' || values.highK === '') && ticket;
+  return chosen ? { mode, ...strikeTexts(chosen.strikes, format), ...countText(chosen, format) } : { mode };
+}
+
+/** The quote becomes the box as it was compared: its strikes, its count and its date. */
+export function withQuoteTaken(
+  values: Values,
+  expiry: CalendarDate,
+  shown: Pick<BoxResult, 'loan' | 'strikes'>,
+  format: Format,
+): Changes {
   const quote = values.quotes.find((each) => each.expiry === expiry);
-  if (!quote) return {};
+  if (!quote || !shown.strikes) return {};
   return {
-    ...(ticket && strikeTexts(ticket, format)),
+    ...strikeTexts(quote.strikes ?? shown.strikes, format),
+    ...(shown.loan && countText(shown.loan.ticket, format)),
     ...withExpiry(expiry),
     mode: sideOf(values) === 'borrow' ? 'credit' : 'debit',
     premiumUnit: 'points',
@@ -88,7 +106,10 @@ export function withQuoteTaken(
 /** A typed price follows the new width, at the same rate. */
 export function withTicket({ mode, index, premiumUnit }: Values, ticket: Ticket, format: Format): Changes {
   const price = ticket.limit.times(premiumUnit === 'points' ? 1 : INDICES[index].multiplier);
-  return { ...strikeTexts(ticket, format), ...(mode !== 'inverse' && { premium: format.number(price, 2) }) };
+  return {
+    ...strikeTexts(ticket.strikes, format),
+    ...(mode !== 'inverse' && { premium: format.number(price, 2) }),
+  };
 }
 
 /** The same box over what is left of its term, waiting for today's price. */

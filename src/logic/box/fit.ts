@@ -1,8 +1,8 @@
 import { decimal, type Decimal } from '../numbers/decimal';
 import { INDICES } from './indices';
-import { sideOf, type BoxInputs } from './inputs';
+import { sideOf, type BoxInputs, type Strikes } from './inputs';
 import { roundFor } from './limit';
-import { sizedByAmount, ticketFor, type Asking, type Strikes, type Ticket } from './ticket';
+import { sizedByAmount, ticketFor, type Asking, type Ticket } from './ticket';
 
 /** Within this share of the amount, rounder strikes and fewer contracts count for more than landing closer. */
 const CLOSE_ENOUGH = 0.01;

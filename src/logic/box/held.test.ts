@@ -59,3 +59,10 @@ test('a box with an earlier trade date is held too, and one of today is not', ()
   expect(loanOn(A_YEAR_ON, { ...SOLD, tradeDate: DAY }).held.daysLeft).toBe(715);
   expect(loanOn(A_YEAR_ON, SOLD).held).toBeNull();
 });
+
+test('a box saved from a target stands at its limit, which is what can have been traded', () => {
+  // 1,000 ÷ 1.02 is 980.39 points, and a DAX lender's limit is 980, at €5 a point.
+  const saved = savedOn(DAY, { index: 'DAX', mode: 'inverse', side: 'lend', targetRate: 2, dte: 365 });
+  expect(loanOn(DAY, saved).held.value).toBe(4900);
+  expect(loanOn(A_YEAR_ON, saved).held.interest).toBe(100);
+});

@@ -21,11 +21,15 @@ export interface Saved extends Priced {
   plainTarget: boolean;
 }
 
+export type Strikes = [low: number, high: number];
+
 /** Another expiry's price for the same box. */
 export interface BoxQuote {
   expiry: CalendarDate;
   points: number | null;
   priced: Priced | null;
+  /** Those that it was typed for. One typed before there were any takes the form's. */
+  strikes: Strikes | null;
 }
 
 export interface BoxInputs {

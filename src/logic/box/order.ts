@@ -4,9 +4,9 @@ import type { OptionType } from '../payoff/position';
 import { priceDeal, type Deal, type Terms } from './deal';
 import { fitToAmount, landsClose, missOf } from './fit';
 import { INDICES } from './indices';
-import type { BoxInputs, Side } from './inputs';
+import type { BoxInputs, Side, Strikes } from './inputs';
 import { pricesAround } from './limit';
-import { sizedByAmount, type Asking, type Strikes, type Ticket } from './ticket';
+import { sizedByAmount, type Asking, type Ticket } from './ticket';
 
 export interface OrderLeg {
   action: 'buy' | 'sell';
@@ -72,7 +72,7 @@ export function planOrder(
 /** Other strikes that land closer to the amount wanted at the same rate, where the typed ones miss it. */
 export function closerTicket(inputs: BoxInputs, ticket: Ticket, asking: Asking): Ticket | null {
   const amount = inputs.amountWanted;
-  if (amount === null || !sizedByAmount(inputs) || landsClose(ticket, amount)) return null;
+  if (amount === null || landsClose(ticket, amount)) return null;
   const closer = fitToAmount(inputs, amount, asking);
   return closer && (ticket.needed === 0 || missOf(closer, amount).lt(missOf(ticket, amount))) ? closer : null;
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { evaluate, toTyped } from '../forms/typed';
 import { plain, US } from '../testing/solving';
 import { boxCalculator } from './calculator';
-import { undoing, withIndex, withQuote, withQuoteTaken } from './edits';
+import { undoing, withIndex, withMode, withQuote, withQuoteTaken } from './edits';
 import { boxOn, DAY, percent, ratesOf, savedOn } from './testing/boxes';
 
 const priced = { date: DAY, fixing: ratesOf(3.87).SOFR };
@@ -56,13 +56,36 @@ test('a quote that is taken becomes the order, on the strikes that it was priced
   };
   const { result } = boxOn(DAY, plan);
   const values = valuesOf(plan);
-  const taken = withQuoteTaken(values, '2027-02-19', result.loan.ticket, US);
+  const taken = withQuoteTaken(values, '2027-02-19', result, US);
   const { loan } = evaluate(calculator, { ...values, ...taken }, US.separators).answer.result;
   expect(plain(loan.deal)).toEqual(plain(result.quotes[1].deal));
   expect(plain(loan.order)).toMatchObject({
     limit: 995.07,
     legs: [{ action: 'buy', strike: 5000 }, {}, { strike: 6000 }, {}],
   });
+});
+
+const orderAfter = (values, changes) =>
+  plain(evaluate(calculator, { ...values, ...changes }, US.separators).answer.result.loan.ticket);
+
+test('a quote keeps its strikes when the form’s change, and takes them into the order', () => {
+  const wider = { highK: 6100, quotes: quotes.map((quote) => ({ ...quote, strikes: [5000, 6000] })) };
+  const answer = boxOn(DAY, wider);
+  expect(spreads(answer)).toEqual(['3.5', '-0.2', '21.0']);
+  const taken = withQuoteTaken(valuesOf(wider), '2031-12-19', answer.result, US);
+  expect(orderAfter(valuesOf(wider), taken)).toMatchObject({ strikes: [5000, 6000], limit: 815 });
+});
+
+test('a price a little under the target’s, quoted or typed, is for the box that was chosen and not for two', () => {
+  const plan = {
+    ...{ mode: 'inverse', lowK: null, highK: null, amountWanted: 200_000, targetRate: 3.92, dte: 1080 },
+    quotes: [{ expiry: '2029-12-21', points: 1995, priced, strikes: [5000, 7250] }],
+  };
+  const [{ result }, values] = [boxOn(DAY, plan), valuesOf(plan)];
+  const oneBox = { strikes: [5000, 7250], contracts: 1, cash: 199_500 };
+  expect(orderAfter(values, withQuoteTaken(values, '2029-12-21', result, US))).toMatchObject(oneBox);
+  const typed = { ...withMode(values, 'credit', result.loan.ticket, US), premium: '1995' };
+  expect(orderAfter(values, typed)).toMatchObject(oneBox);
 });
 
 test('there are at most six, one an expiry and in their order', () => {
@@ -76,5 +99,6 @@ test('a change of currency clears the typed rates, and undoing it takes the inde
   const changes = withIndex(values, 'DAX');
   expect(changes).toMatchObject({ manualRefRate: '', bondYield: '', expiry: '2027-06-18' });
   expect({ ...values, ...changes, ...undoing(changes, values) }).toEqual(values);
-  expect(withIndex(values, 'NDX')).toEqual({ index: 'NDX' });
+  expect(withIndex(values, 'NDX')).toEqual({ index: 'NDX', quotes: [] });
+  expect(withIndex(values, 'SPX')).toEqual({});
 });

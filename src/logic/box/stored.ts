@@ -23,6 +23,8 @@ const saved = z.extend(priced, {
   plainTarget: z.boolean(),
 });
 
+const strikes = z.tuple([z.number(), z.number()]);
+
 export const storedBox = (number: StoredNumber) =>
   z.object({
     index: z.enum(INDEX_NAMES),
@@ -39,7 +41,9 @@ export const storedBox = (number: StoredNumber) =>
     saved: orNull(saved),
     feeUnit: storedFeeUnit,
     quotes: z._default(
-      z.array(z.object({ expiry: z.iso.date(), points: number, priced: orNull(priced) })),
+      z.array(
+        z.object({ expiry: z.iso.date(), points: number, priced: orNull(priced), strikes: orNull(strikes) }),
+      ),
       [],
     ),
     ...storedNumbers(number, 'lowK', 'highK', 'dte', 'premium', 'targetRate', 'targetBps'),

@@ -1,10 +1,8 @@
 import { decimal, ZERO, type Decimal } from '../numbers/decimal';
 import { boxFees, cashFlows, signedFees, type Size } from './deal';
 import { INDICES } from './indices';
-import { sideOf, type BoxInputs } from './inputs';
+import { sideOf, type BoxInputs, type Strikes } from './inputs';
 import { limitFor, roundFor } from './limit';
-
-export type Strikes = [low: number, high: number];
 
 /** How a box of any width is priced: by what its cash must grow, or in proportion to a typed price. */
 export type Asking = { growth: Decimal } | { premium: Decimal; width: Decimal };

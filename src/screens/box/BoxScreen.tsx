@@ -19,17 +19,17 @@ import { boxBreakdown } from '@/wording/box/breakdown';
 import { boxImage } from '@/wording/box/image';
 import { rateScale, sourceNotice } from '@/wording/box/reference';
 import { boxReport } from '@/wording/box/report';
-import { BOX, BOX_CHOICES, BOX_HELP } from '@/wording/box/screen';
+import { BOX, BOX_HELP } from '@/wording/box/screen';
 import type { BoxAnswer } from '@/wording/box/terms';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
-import { ChoiceField } from '../calculator/ChoiceField';
 import { FormatContext } from '../calculator/formScope';
 import { SHARED_CHART_WIDTH } from '../calculator/ShareCard';
 import { useCalculator } from '../calculator/useCalculator';
 import { BoxInputs } from './BoxInputs';
 import { HeldCard } from './HeldCard';
 import { IndexChoice } from './IndexChoice';
+import { ModeChoice } from './ModeChoice';
 import { OrderCards } from './OrderCards';
 import { QuotesCard } from './QuotesCard';
 import { ReferenceCard } from './ReferenceCard';
@@ -82,7 +82,7 @@ export function BoxScreen() {
         report={boxReport({ mode: values.mode, hasReference, stale }, answer, format)}
         breakdown={(valid) => boxBreakdown(valid, format)}
         share={(valid) => imageOf(valid, stale, format)}
-        aboveFigure={<ChoiceField path="mode" {...BOX_CHOICES.mode} />}>
+        aboveFigure={<ModeChoice {...parts} />}>
         <HeldCard {...parts} />
         <IndexChoice index={index} edit={session.edit} />
         <BoxInputs {...parts} />

@@ -123,7 +123,7 @@ function Cards({ answer, edit }: Pick<Props, 'answer' | 'edit'>) {
   }
   return (
     <>
-      <Card heading={ORDER.heading} note={orderNote(inputs)}>
+      <Card heading={result.loan.held ? ORDER.opening : ORDER.heading} note={orderNote(inputs)}>
         <Ticket {...props} order={order} />
       </Card>
       {order.ladder.length > 0 && (

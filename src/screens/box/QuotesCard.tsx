@@ -1,3 +1,4 @@
+import equal from 'fast-deep-equal';
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +11,8 @@ import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/useCardWidth';
 import { Table } from '@/components/results/Table';
 import { pricedNow, type Now } from '@/logic/box/dating';
-import { withoutQuote, withQuote, withQuotePriced, withQuoteTaken } from '@/logic/box/edits';
-import { MAX_QUOTES } from '@/logic/box/inputs';
+import { withoutQuote, withQuote, withQuoteFacts, withQuoteTaken } from '@/logic/box/edits';
+import { MAX_QUOTES, type Strikes } from '@/logic/box/inputs';
 import type { CalendarDate } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
 import { SPACE } from '@/theme/measures';
@@ -21,6 +22,7 @@ import {
   quoteRemovedText,
   quoteRows,
   QUOTES,
+  quotesHeading,
   quoteTakenText,
   ratedQuotes,
   removeQuoteLabel,
@@ -33,25 +35,29 @@ import { FieldMessage } from '../calculator/FieldMessage';
 import { FieldNote } from '../calculator/FieldNote';
 import { useScope } from '../calculator/formScope';
 import { NumberInput } from '../calculator/NumberInput';
+import { useLatest } from '../calculator/useLatest';
 import { ExpirySheet } from './ExpirySheet';
-import { change, type BoxProps, type BoxSession } from './session';
+import { change, type BoxProps, type BoxSession, type BoxValues } from './session';
 
 interface RowProps {
   at: number;
   expiry: CalendarDate;
   note: string | undefined;
   now: Now;
+  strikes: () => Strikes | null;
   edit: BoxSession['edit'];
 }
 
-const QuoteRow = memo(function QuoteRow({ at, expiry, note, now, edit }: RowProps) {
+const QuoteRow = memo(function QuoteRow({ at, expiry, note, now, strikes, edit }: RowProps) {
   const { getValues } = useScope();
   const path = `quotes.${at}.points`;
   const label = writtenDate(expiry);
 
-  function noteDay() {
-    if (getValues(`quotes.${at}.priced.date`) === now.today) return;
-    edit((values) => withQuotePriced(values, at, pricedNow(values.index, now)));
+  function noteFacts() {
+    const { index, quotes } = getValues() as BoxValues;
+    const noted = quotes[at]!;
+    const facts = { priced: pricedNow(index, now), strikes: strikes() ?? noted.strikes };
+    if (!equal(noted, { ...noted, ...facts })) edit((values) => withQuoteFacts(values, at, facts));
   }
 
   const below = (
@@ -62,7 +68,7 @@ const QuoteRow = memo(function QuoteRow({ at, expiry, note, now, edit }: RowProp
   );
   return (
     <InputRow label={label} hint={QUOTES.unit} wide below={below}>
-      <NumberInput path={path} label={fieldName(label, QUOTES.unit)} onType={noteDay} />
+      <NumberInput path={path} label={fieldName(label, QUOTES.unit)} onType={noteFacts} />
       <Button
         name={`quotes.${at}.remove`}
         icon="close-circle-outline"
@@ -89,13 +95,12 @@ function Comparison({
   if (!result.size) return <FieldNote text={QUOTES.needsStrikes} />;
   if (rated.length === 0) return null;
 
-  const taken = rated.find(({ expiry, points }) => expiry === inputs.expiry && result.points?.eq(points!));
+  const taken = rated.find(
+    ({ expiry, points, otherStrikes }) =>
+      !otherStrikes && expiry === inputs.expiry && result.points?.eq(points!),
+  );
   const take = (expiry: CalendarDate) =>
-    change(
-      edit,
-      (values) => withQuoteTaken(values, expiry, result.loan?.ticket, format),
-      quoteTakenText(expiry),
-    );
+    change(edit, (values) => withQuoteTaken(values, expiry, result, format), quoteTakenText(expiry));
   return (
     <View style={styles.comparison}>
       <RateCurve {...quoteCurve(rated, format)} format={format} width={width} />
@@ -121,6 +126,8 @@ export function QuotesCard({ session: { values, answer, edit }, now, format }: B
   const { index, quotes } = values;
   const [picking, setPicking] = useState(false);
   const drawn = useDeferredValue(answer);
+  const shown = answer?.result.strikes ?? null;
+  const strikes = useLatest(shown);
   const any = quotes.length > 0;
 
   function picked(expiry: CalendarDate | null) {
@@ -130,7 +137,10 @@ export function QuotesCard({ session: { values, answer, edit }, now, format }: B
 
   return (
     <>
-      <Card rows heading={any ? QUOTES.heading : undefined} note={any ? QUOTES.note : undefined}>
+      <Card
+        rows
+        heading={any ? quotesHeading(shown, format) : undefined}
+        note={any ? QUOTES.note : undefined}>
         {quotes.map(({ expiry }, at) => (
           <QuoteRow
             key={`${at} ${expiry}`}
@@ -138,6 +148,7 @@ export function QuotesCard({ session: { values, answer, edit }, now, format }: B
             expiry={expiry}
             note={quoteNote(answer?.result.quotes[at], format)}
             now={now}
+            strikes={strikes}
             edit={edit}
           />
         ))}

@@ -30,6 +30,7 @@ export function useKeptFacts({ inputs, edit, draftId }: BoxSession, { kind, date
   });
   const behind = recorded !== null && !equal(inputs.saved, recorded.saved);
   useEffect(() => {
-    if (behind) edit(() => ({ saved: recorded.saved, tradeDate: recorded.tradeDate }));
+    // A price for closing was that of the box before.
+    if (behind) edit(() => ({ saved: recorded.saved, tradeDate: recorded.tradeDate, closePrice: '' }));
   }, [behind, edit, recorded]);
 }

@@ -16,6 +16,8 @@ import { rateText, weekdayDate, type BoxAnswer } from './terms';
 
 export const ORDER = {
   heading: 'The order',
+  /** So that nobody takes it for the order that closes the box. */
+  opening: 'The opening order',
   copy: 'Copy the order',
   copied: 'the order',
   ladder: 'Tradable prices',

@@ -1,24 +1,27 @@
-import { MAX_QUOTES } from '@/logic/box/inputs';
+import { MAX_QUOTES, type Strikes } from '@/logic/box/inputs';
 import type { PricedQuote } from '@/logic/box/quotes';
 import type { CalendarDate } from '@/logic/dates/calendarDate';
 import type { Format } from '@/logic/numbers/format';
 
 import { writtenDate, writtenDay } from '../dates';
 import { problemText } from '../problems';
-import { daysText } from '../report';
+import { strikesText } from '../recordWords';
+import { daysText, present } from '../report';
 import { referenceLabel } from './reference';
 import { rateText, verdictTone } from './terms';
 
 export const QUOTES = {
-  heading: 'Compare expiries',
   first: 'Compare quotes for other expiries',
   add: 'Add an expiry',
   unit: 'Index points',
   take: 'Take one into the order',
   columns: ['Expiry', 'All-in rate', 'Spread'],
-  note: `Up to ${MAX_QUOTES} quotes, each for the strikes, contracts and fees above. A longer term’s spread also reflects where the market expects rates to go.`,
+  note: `Up to ${MAX_QUOTES} quotes, with the contracts and fees above. A longer term’s spread also reflects where the market expects rates to go.`,
   needsStrikes: 'Type both strikes above to price these quotes.',
 };
+
+export const quotesHeading = (strikes: Strikes | null, format: Format): string =>
+  present('Compare expiries', strikes && strikesText(strikes, format)).join(' · ');
 
 export const removeQuoteLabel = (expiry: CalendarDate): string => `Remove ${writtenDate(expiry)}`;
 
@@ -28,7 +31,11 @@ export const quoteTakenText = (expiry: CalendarDate): string => `The order is no
 
 export function quoteNote(quote: PricedQuote | undefined, format: Format): string | undefined {
   if (quote?.problem) return problemText(quote.problem, format);
-  return quote?.typedOn ? `Typed on ${writtenDate(quote.typedOn)}, not today.` : undefined;
+  const notes = present(
+    quote?.otherStrikes && `This price is for ${strikesText(quote.otherStrikes, format)}.`,
+    quote?.typedOn && `Typed on ${writtenDate(quote.typedOn)}, not today.`,
+  );
+  return notes.join(' ') || undefined;
 }
 
 /** The quotes that have a rate, each with its place in the form. */

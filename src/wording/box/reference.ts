@@ -5,7 +5,7 @@ import type { IndexContract } from '@/logic/box/indices';
 import type { BoxInputs, Side } from '@/logic/box/inputs';
 import type { Reference } from '@/logic/box/reference';
 import type { LookupFailure } from '@/logic/lookupFailure';
-import type { Currency, Format } from '@/logic/numbers/format';
+import type { Format } from '@/logic/numbers/format';
 import type { RateName } from '@contract/replies';
 
 import { asOfText, writtenDate } from '../dates';
@@ -93,9 +93,6 @@ export const ownRateFields = ({ market, reference }: IndexContract, kind: BoxInp
     hint: kind === 'overnight' ? '%, simple ACT/360' : '% a year, effective',
   },
 });
-
-export const typedRatesClearedText = (currency: Currency): string =>
-  `The rates that you typed were for ${currency === '$' ? 'dollars' : 'euros'}, so they are cleared`;
 
 const BENCHMARKS: Record<Benchmark['kind'], Record<'mark' | 'name' | 'assumed', string>> = {
   margin: { mark: 'Margin', name: 'margin', assumed: 'if it stays there' },

@@ -3,6 +3,7 @@ import type { Format } from '@/logic/numbers/format';
 
 import { writtenDate } from '../dates';
 import { present, type Figure, type Remark, type Report } from '../report';
+import { A_FIX } from '../waiting';
 import { quotedText, referenceFootnote, referenceLabel } from './reference';
 import { comparisonRemark } from './sentence';
 import { pointsText, rateText, verdictTone, type BoxAnswer } from './terms';
@@ -34,7 +35,8 @@ function oldPriceRemark({ inputs: { priced }, result: { dating } }: BoxAnswer): 
 function waitsFor({ inputs, result }: BoxAnswer): string {
   if (inputs.mode !== 'inverse') return !result.size ? 'strikes' : !result.term ? 'an expiry' : 'a premium';
   if (!result.size && inputs.amountWanted === null) return 'an amount or strikes';
-  return result.term ? 'a target' : 'an expiry';
+  if (!result.term) return 'an expiry';
+  return inputs.targetKind === 'spread' && inputs.targetBps !== null ? 'a reference rate' : 'a target';
 }
 
 export function boxReport(
@@ -77,7 +79,7 @@ export function boxReport(
   return {
     headline: {
       ...headline,
-      waitsFor: answer ? waitsFor(answer) : undefined,
+      waitsFor: answer ? waitsFor(answer) : A_FIX,
       second: deal?.comparison ? { ...spread, id: undefined } : undefined,
     },
     figures: [

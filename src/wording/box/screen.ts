@@ -1,6 +1,7 @@
 import { boxFees } from '@/logic/box/deal';
 import { INDEX_NAMES, INDICES, type IndexName } from '@/logic/box/indices';
 import type { BoxInputs } from '@/logic/box/inputs';
+import type { Typed } from '@/logic/forms/limits';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from '../counts';
@@ -58,6 +59,16 @@ const FULL_NAMES: Record<IndexName, string> = {
 
 export const indexHeading = (index: IndexName, format: Format): string =>
   `${FULL_NAMES[index]} · ${format.money(INDICES[index].multiplier, 0)} a point`;
+
+/** What a change of index takes away, if anything. */
+export function clearedText(values: Typed<BoxInputs>, next: IndexName): string | false {
+  const { index, quotes, manualRefRate, bondYield } = values;
+  const gone = present(
+    next !== index && quotes.length > 0 && 'quotes',
+    INDICES[next].currency !== INDICES[index].currency && manualRefRate + bondYield !== '' && 'rates',
+  );
+  return gone.length > 0 && `The ${gone.join(' and ')} that you typed for ${index} are cleared`;
+}
 
 export const premiumField = (
   { mode, premiumUnit }: Pick<BoxInputs, 'mode' | 'premiumUnit'>,
