@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { CALCULATOR_IDS } from '../src/logic/records/calculators';
 import { hueOf } from './support/colours';
 import { appForSuite, expectAbsent, expectPhrase, expectResults, expectValues } from './support/suite';
-import { COVERED_CALL, ROLL, SIZING } from './support/trades';
+import { BOX, COVERED_CALL, ROLL, SIZING } from './support/trades';
 
 const app = appForSuite();
 
@@ -68,6 +68,58 @@ test('Save with a bad field saves nothing, and goes to that field', async () => 
   await expect.poll(() => focused(screen)).toBe('input-origPremium');
   await screen.tab('history');
   await screen.page.getByText('No saved calculations yet').waitFor();
+});
+
+test('the bar with Save covers no label or control, from 320 to 430 wide and at a keyboard’s height', async () => {
+  const screen = await app.open(null);
+  for (const route of ['/strategies/cash-secured-put', '/strategies/wheel', '/roll', '/box', '/sizing']) {
+    await screen.go(route);
+    const field = screen.page.locator('input').filter({ visible: true }).last();
+    for (const [width, height] of [
+      [320, 568],
+      [360, 400],
+      [390, 844],
+      [430, 932],
+    ]) {
+      await screen.page.setViewportSize({ width, height });
+      await screen.byId('action-save').click({ trial: true });
+      // The page clips what it scrolls, so nothing of it can lie below its own edge.
+      const pageEnd = await field.evaluate((input) => {
+        let page = input.parentElement;
+        while (!/auto|scroll/.test(getComputedStyle(page).overflowY)) page = page.parentElement;
+        return page.getBoundingClientRect().bottom;
+      });
+      const bar = await screen.byId('page-actions').boundingBox();
+      const save = await screen.byId('action-save').boundingBox();
+      const where = `${route} at ${width}`;
+      expect(bar.y, where).toBeGreaterThanOrEqual(pageEnd);
+      expect(bar.height, where).toBeLessThan(2 * save.height);
+      expect(save.x + save.width, where).toBeLessThanOrEqual(width);
+    }
+  }
+});
+
+test('default fees per contract reach forms with nothing typed, and are charged on every leg', async () => {
+  const screen = await app.open('/box');
+  await screen.choose('mode', 'debit');
+  await screen.choose('mode', 'credit');
+  await screen.press('settings');
+  await screen.choose('defaultFeeUnit', 'perContract');
+  await screen.fill({ defaultFees: 0.65, defaultContracts: 2 });
+  await screen.press('back');
+  await screen.fill(BOX);
+  await expectResults(screen, { interest: '$10,005.20' });
+
+  await screen.go('/strategies/iron-condor');
+  await screen.fill({
+    'longPut.premium': 1,
+    'shortPut.premium': 2,
+    'shortCall.premium': 2,
+    'longCall.premium': 1,
+  });
+  await expectResults(screen, { netProfit: '$394.80' });
+  await screen.choose('feeUnit', 'total');
+  await expectResults(screen, { netProfit: '$399.35' });
 });
 
 test('Enter goes down the fields, and leaves the last', async () => {

@@ -21,6 +21,9 @@ const marginsBeingSized = async (screen) =>
 test('a put goes through Sizing into a wheel, and is rolled there, with no number typed twice', async () => {
   const screen = await app.open(null);
   await onDay(screen, '2027-01-06', '/strategies/cash-secured-put');
+  await screen.press('startWheel');
+  await expectPhrase(screen, 'toast', 'Enter the strike');
+  await screen.go('/strategies/cash-secured-put');
   await screen.fill({
     ticker: 'KO',
     underlyingPrice: 82,
@@ -59,6 +62,8 @@ test('a put goes through Sizing into a wheel, and is rolled there, with no numbe
   });
   await expectPhrase(screen, 'slim-result', 'Hold');
 
+  await screen.tab('strategies');
+  await screen.press('cycles.0.analyzeRoll');
   await screen.byId('action-recordRoll').dblclick();
   await screen.byId('action-cycles.1.analyzeRoll').waitFor();
   const rolled = { breakevens: '$74.80', netProfit: '$538.70', total: '−$761.30' };

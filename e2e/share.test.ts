@@ -85,6 +85,15 @@ test('a scrolled page on a small screen gives the same image', async () => {
   expect(scrolled.bytes.equals(unscrolled.bytes)).toBe(true);
 });
 
+test('an image is dated by the day that its days are counted from', async () => {
+  const screen = await app.open(null);
+  await screen.page.clock.setFixedTime('2027-01-06T12:00:00');
+  await screen.go('/strategies/covered-call');
+  await screen.fill({ ...COVERED_CALL, expiry: '2027-02-05' });
+  await screen.page.clock.setFixedTime('2027-01-27T12:00:00');
+  expect((await shareImage(screen)).words).toMatch(/6 Jan 2027.*5 Feb 2027.*30 days/);
+});
+
 test('the image is in the chosen theme', async () => {
   const screen = await app.open('/roll');
   await screen.fill(ROLL);

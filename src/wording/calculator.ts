@@ -60,7 +60,7 @@ export const overwriteQuestion = (title: string): Question => ({
 });
 
 export const shareWaitingText = (waitsFor: string): string =>
-  `This trade is not complete enough to share. It needs: ${waitsFor}.`;
+  `This trade is not complete enough to share. It needs the ${waitsFor}.`;
 
 export const fieldName = (label: string, hint?: string): string => (hint ? `${label}, ${hint}` : label);
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { blankOf, plain, solve } from '../testing/solving';
 import { rollCalculator } from './calculator';
-import { daysFromDates, doneRoll, isFromWheel, isUntouchedHandOff, rollOf } from './handOff';
+import { daysFromDates, doneRoll, isFromWheel, isUnderWay, isUntouchedHandOff, rollOf } from './handOff';
 
 const TODAY = '2027-01-27';
 const link = { draftId: 'draft', recordId: null, entryKey: 3 };
@@ -18,6 +18,12 @@ test('a wheel’s put arrives with its days, its dated price and the cash that s
   expect(plain(solve(rollCalculator, inputs).result).origAnnual).toBe(0.365);
   expect(isUntouchedHandOff({ ...blankOf(rollCalculator), ...inputs })).toBe(true);
   expect(isUntouchedHandOff({ ...blankOf(rollCalculator), ...inputs, buyback: 9 })).toBe(false);
+});
+
+test('a typed roll goes on when its option is handed over again that day', () => {
+  const typed = { ...blankOf(rollCalculator), ...rollOf(OPEN, TODAY), buyback: 9, wheel: null };
+  const handed = [rollOf(OPEN, TODAY), rollOf(OPEN, '2027-01-28'), rollOf({ ...OPEN, strike: 75 }, TODAY)];
+  expect(handed.map((again) => isUnderWay(typed, again))).toEqual([true, false, false]);
 });
 
 test('a roll belongs to its wheel until it is given another ticker', () => {

@@ -61,6 +61,21 @@ export const isFromWheel = ({ wheel, ticker }: RollInputs): boolean =>
 export const isUntouchedHandOff = ({ wheel, buyback, newStrike, newPremium, newDte }: RollInputs): boolean =>
   wheel !== null && [buyback, newStrike, newPremium, newDte].every((typed) => typed === null);
 
+const OPTION_ON_A_DAY = [
+  'ticker',
+  'type',
+  'origStrike',
+  'origPremium',
+  'contracts',
+  'origDaysTotal',
+  'origDaysHeld',
+] as const;
+
+/** Whether a roll was already typed for the option that is handed over, on the same day of its term. */
+export const isUnderWay = (inputs: RollInputs, handed: Partial<RollInputs>): boolean =>
+  (inputs.buyback ?? inputs.newPremium) !== null &&
+  OPTION_ON_A_DAY.every((name) => inputs[name] === handed[name]);
+
 /** Null until the net credit is known. */
 export function doneRoll(
   { inputs, result }: Answer<RollInputs, RollResult>,

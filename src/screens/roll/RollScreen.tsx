@@ -4,9 +4,11 @@ import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { LineItem } from '@/components/results/LineItem';
 import { hapticChanged } from '@/device/haptics';
+import { today } from '@/logic/dates/calendarDate';
 import { rollCalculator, type Verdict } from '@/logic/roll/calculator';
 import { isFromWheel } from '@/logic/roll/handOff';
 import { daysLeftOf } from '@/logic/roll/inputs';
+import { termStart } from '@/logic/strategies/term';
 import { format } from '@/state/format';
 import { withTicker } from '@/wording/calculator';
 import { feesNote } from '@/wording/feesNote';
@@ -55,6 +57,7 @@ export function RollScreen() {
       share={(valid) => ({
         title: withTicker(ROLL.title, valid.inputs.ticker),
         trade: [...rollTrade(valid, format), ...rollPosition(valid, format)],
+        date: termStart({ days: valid.inputs.newDte, expiry: valid.inputs.newExpiry }, today()),
         source: priceSource(valid.inputs),
       })}>
       {fromWheel && <Notice text={RECORD_ROLL.linked} />}

@@ -1,18 +1,33 @@
 import { today } from '@/logic/dates/calendarDate';
 import { startingTrade } from '@/logic/forms/calculator';
+import { quoteBehind } from '@/logic/quote';
 import { rollCalculator } from '@/logic/roll/calculator';
-import { isUntouchedHandOff, rollOf, type OpenOption } from '@/logic/roll/handOff';
+import { isUnderWay, isUntouchedHandOff, rollOf, type OpenOption } from '@/logic/roll/handOff';
 import type { RollInputs } from '@/logic/roll/inputs';
 import { useStoredSettings } from '@/state/settings';
 
 import { startWork } from '../calculator/openWork';
+import { isStaleQuote } from '../calculator/priceSource';
 import { takeOver } from '../calculator/takeOver';
 
-/** Opens Roll on a wheel's open option, with the fees that the wheel would charge. */
+/** An old price would split today's premiums wrongly into time value and intrinsic value. */
+function withoutStalePrice(option: OpenOption): OpenOption {
+  const quote = quoteBehind(option);
+  return quote && isStaleQuote(quote) ? { ...option, underlyingPrice: null, quote: null } : option;
+}
+
+/** Opens Roll on a wheel's open option, with the fees that the wheel would charge, or as it was left today. */
 export function analyzeRoll(option: OpenOption) {
-  takeOver('roll', rollCalculator, isUntouchedHandOff);
-  startWork<RollInputs>('roll', {
-    ...startingTrade(useStoredSettings.getState()),
-    ...rollOf(option, today()),
-  });
+  const handed = rollOf(withoutStalePrice(option), today());
+  const before = takeOver(
+    'roll',
+    rollCalculator,
+    (inputs) => isUntouchedHandOff(inputs) || isUnderWay(inputs, handed),
+  );
+  startWork<RollInputs>(
+    'roll',
+    isUnderWay(before, handed)
+      ? { ...before, wheel: handed.wheel }
+      : { ...startingTrade(useStoredSettings.getState()), ...handed },
+  );
 }

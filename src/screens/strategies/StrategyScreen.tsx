@@ -2,10 +2,12 @@ import { useMemo } from 'react';
 
 import { RiskChart } from '@/components/charts/RiskChart';
 import { Card } from '@/components/layout/Card';
+import { today } from '@/logic/dates/calendarDate';
 import { strategyCalculator } from '@/logic/strategies/calculator';
 import type { StrategyId } from '@/logic/strategies/catalog';
 import { countBehindMargin, marginMismatch } from '@/logic/strategies/margin';
 import type { Strategy } from '@/logic/strategies/strategy';
+import { termStart } from '@/logic/strategies/term';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS, withTicker } from '@/wording/calculator';
 import { feesNote } from '@/wording/feesNote';
@@ -58,6 +60,7 @@ export function StrategyScreen({ strategy }: { strategy: Strategy<StrategyId> })
         chart: valid.result.risk && (
           <RiskChart risk={valid.result.risk} format={format} width={SHARED_CHART_WIDTH} />
         ),
+        date: termStart({ days: valid.inputs.dte, expiry: valid.inputs.expiry }, today()),
         source: priceSource(valid.inputs),
       })}>
       <Card rows>

@@ -1,3 +1,4 @@
+import { toast } from '@/components/feedback/toast';
 import { today } from '@/logic/dates/calendarDate';
 import { sizingCalculator } from '@/logic/sizing/calculator';
 import { holdsOnlyAccount, type SizingInputs } from '@/logic/sizing/inputs';
@@ -7,7 +8,8 @@ import type { StrategyInputs } from '@/logic/strategies/inputs';
 import { isWheelTrade, type Strategy } from '@/logic/strategies/strategy';
 import { wheelFromOption } from '@/logic/wheel/steps';
 import { present } from '@/wording/report';
-import { HAND_OFFS } from '@/wording/strategies/screen';
+import { strategyNeeds } from '@/wording/strategies/needs';
+import { HAND_OFFS, wheelWaitingText } from '@/wording/strategies/screen';
 
 import { startWork } from '../calculator/openWork';
 import type { PageAction } from '../calculator/PageActions';
@@ -24,8 +26,10 @@ function sizeTrade(strategy: Strategy, { draftId, inputs }: StrategySession) {
   startWork<SizingInputs>('sizing', { capital, riskPct, ...handed, trade });
 }
 
-function startWheel(strategy: Strategy, { answer }: StrategySession) {
-  if (answer) startWork('wheel', wheelFromOption(soldOption(strategy, answer, today())));
+function startWheel(strategy: Strategy, { inputs, answer }: StrategySession) {
+  const waitsFor = strategyNeeds(strategy, inputs).wheel;
+  if (waitsFor) toast({ text: wheelWaitingText(waitsFor), failed: true });
+  else if (answer) startWork('wheel', wheelFromOption(soldOption(strategy, answer, today())));
 }
 
 /** Where a trade can go next. */

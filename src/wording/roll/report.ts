@@ -57,13 +57,13 @@ export function rollReport(answer: RollAnswer | null, format: Format): Report {
     figures: [
       {
         id: 'origDaily',
-        label: 'Original daily',
+        label: 'Orig. daily',
         value: dailyYield(result?.origDaily, format),
         waitsFor: needs?.original,
       },
       {
         id: 'origAnnual',
-        label: 'Original annual',
+        label: 'Orig. annual',
         value: percent(result?.origAnnual),
         waitsFor: needs?.original,
       },

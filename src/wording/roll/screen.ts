@@ -49,7 +49,7 @@ export const defaultFeesOffer = ({ defaultFees, defaultFeeUnit }: Defaults, form
 export const RECORD_ROLL = {
   label: 'Record in wheel',
   spoken: 'Record this roll in its wheel',
-  linked: 'This option is from your wheel. Once your order has filled, record the roll there.',
+  linked: 'This option is from your wheel. Once your order has filled, tap Record in wheel.',
   incomplete: 'Enter the buyback cost, the new premium and the contracts first.',
   gone: 'That wheel is no longer here, so nothing was recorded.',
   changed: 'Nothing was recorded: the wheel no longer has this option open, as it is entered here.',

@@ -84,7 +84,10 @@ export const stressRows = (result: SizingResult | undefined, format: Format) =>
   MARGIN_SHOCKS.map((shock, index) => {
     const row = result?.stress[index];
     return [
-      { text: `${shock > 0 ? '+' : ''}${format.percent(shock, 0)}`, detail: format.money(row?.margin) },
+      {
+        text: `${shock > 0 ? '+' : ''}${format.percent(shock, 0)}`,
+        detail: row?.margin ? format.money(row.margin) : undefined,
+      },
       { id: `stress.${index}.contractsAllowed`, text: format.number(row?.contractsAllowed) },
       {
         id: `stress.${index}.shortfall`,

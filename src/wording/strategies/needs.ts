@@ -34,6 +34,7 @@ export function strategyNeeds({ capital }: Strategy, inputs: StrategyInputs) {
     maxLoss: firstBlank(...loss),
     againstBasis: firstBlank(...strikes, ...premiums, count),
     chart: firstBlank(...loss, ...strikes),
+    wheel: firstBlank(...strikes, ...premiums),
     share: firstBlank(...strikes),
   };
 }

@@ -50,7 +50,7 @@ export function strategyReport(
       ...figure('againstBasis', 'P&L vs. basis', money(result?.againstBasis), needs?.againstBasis),
       tone: profitTone(result?.againstBasis),
     },
-    figure('basisBreakeven', 'Adjusted basis', money(result?.basisBreakeven), needs?.credit),
+    figure('basisBreakeven', 'Adj. basis', money(result?.basisBreakeven), needs?.credit),
   ];
 
   return {

@@ -25,6 +25,9 @@ export const HAND_OFFS = {
   wheel: { label: 'Wheel', spoken: 'Start a wheel with this trade' },
 };
 
+export const wheelWaitingText = (waitsFor: string): string =>
+  `Enter the ${waitsFor} to start a wheel with this trade.`;
+
 export const marginField = (result: StrategyResult | undefined, format: Format) => ({
   label: 'Total margin',
   hint: '$ for all contracts',
