@@ -10,8 +10,11 @@ const FURTHER_CONTRACTS = [0, 1, 2];
 
 export const missOf = ({ cash }: Ticket, amount: number): Decimal => cash.minus(amount).abs();
 
+export const isNear = (ticket: Ticket, amount: number): boolean =>
+  missOf(ticket, amount).lte(amount * CLOSE_ENOUGH);
+
 export const landsClose = (ticket: Ticket, amount: number): boolean =>
-  ticket.needed === ticket.contracts && missOf(ticket, amount).lte(amount * CLOSE_ENOUGH);
+  ticket.needed === ticket.contracts && isNear(ticket, amount);
 
 /** A typed strike stays, the lower one first. */
 function strikesFor({ index, lowK, highK }: BoxInputs, points: Decimal): Strikes {

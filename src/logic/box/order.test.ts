@@ -205,3 +205,9 @@ describe('an amount', () => {
     expect(offered).toBeGreaterThan(150);
   });
 });
+
+test('one typed contract that falls just short of the amount is offered a wider box', () => {
+  // 1,996 ÷ 2,350 × 2,375 is 2,017.234 points.
+  const short = { highK: 7350, dte: 1080, premium: 1996, amountWanted: 200_000, sizeBy: 'contracts' };
+  expect(loanOn(DAY, short).closer).toMatchObject({ strikes: [5000, 7375], contracts: 1, cash: 201_724 });
+});

@@ -74,5 +74,7 @@ export function closerTicket(inputs: BoxInputs, ticket: Ticket, asking: Asking):
   const amount = inputs.amountWanted;
   if (amount === null || landsClose(ticket, amount)) return null;
   const closer = fitToAmount(inputs, amount, asking);
-  return closer && (ticket.needed === 0 || missOf(closer, amount).lt(missOf(ticket, amount))) ? closer : null;
+  if (!closer) return null;
+  const onlyItMeets = closer.needed === closer.contracts && ticket.needed !== ticket.contracts;
+  return onlyItMeets || missOf(closer, amount).lt(missOf(ticket, amount)) ? closer : null;
 }

@@ -11,6 +11,7 @@ import { Table } from '@/components/results/Table';
 import type { Loan } from '@/logic/box/calculator';
 import { withExpiry, withTicket } from '@/logic/box/edits';
 import { nearestListed } from '@/logic/box/expiries';
+import { isNear } from '@/logic/box/fit';
 import { INDICES } from '@/logic/box/indices';
 import type { Order } from '@/logic/box/order';
 import type { Format } from '@/logic/numbers/format';
@@ -44,7 +45,7 @@ function Amount({ answer: { inputs }, loan: { ticket, closer }, format, edit }: 
   return (
     <>
       <LineItem {...amountLine(inputs.amountWanted, ticket, format)} />
-      {inputs.sizeBy === 'contracts' && needed !== contracts && (
+      {inputs.sizeBy === 'contracts' && needed !== contracts && !isNear(ticket, inputs.amountWanted) && (
         <Button
           name="useContracts"
           look="tinted"

@@ -62,7 +62,7 @@ export function ShareCard({ name, title, trade, chart, source, report, date = to
     <View aria-hidden style={styles.behind}>
       <View ref={card} collapsable={false} testID="share-card" style={styles.image}>
         <Inline spread>
-          <Text variant="title" numberOfLines={2} style={styles.title}>
+          <Text variant="title" style={styles.title}>
             {title}
           </Text>
           <Text variant="detail" tone="secondary">

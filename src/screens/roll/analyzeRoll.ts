@@ -11,14 +11,14 @@ import { isStaleQuote } from '../calculator/priceSource';
 import { takeOver } from '../calculator/takeOver';
 
 /** An old price would split today's premiums wrongly into time value and intrinsic value. */
-function withoutStalePrice(option: OpenOption): OpenOption {
+function withoutStalePrice(option: OpenOption): Partial<RollInputs> {
   const quote = quoteBehind(option);
-  return quote && isStaleQuote(quote) ? { ...option, underlyingPrice: null, quote: null } : option;
+  return quote && isStaleQuote(quote) ? { underlyingPrice: null, quote: null } : {};
 }
 
 /** Opens Roll on a wheel's open option, with the fees that the wheel would charge, or as it was left today. */
 export function analyzeRoll(option: OpenOption) {
-  const handed = rollOf(withoutStalePrice(option), today());
+  const handed = { ...rollOf(option, today()), ...withoutStalePrice(option) };
   const before = takeOver(
     'roll',
     rollCalculator,

@@ -27,7 +27,7 @@ export const heldFigures = (held: Held | null | undefined, format: Format): Figu
 
 export const valueLine = (held: Held | null | undefined, side: Side, format: Format): Line => ({
   id: 'value',
-  label: side === 'borrow' ? 'Owed today, at its rate' : 'Worth today, at its rate',
+  label: `${side === 'borrow' ? 'Owed' : 'Worth'} ${held?.daysLeft === 0 ? 'at expiry' : 'today, at its rate'}`,
   value: format.money(held?.value),
 });
 
