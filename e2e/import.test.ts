@@ -18,7 +18,11 @@ test('a file becomes a wheel, a later one extends it, and that can be undone', a
   await offerTrades(screen, UNTIL_MARCH);
   await expectPhrase(screen, 'import-row', /ABC.*\$45\.30.*200 shares · cash −\$9,065\.20.*New: 1 wheel/);
   await screen.press('leftOut.noOptionSold');
-  await expectPhrase(screen, 'left-out', /no option sold \(1\).*Line 5 · DEF/);
+  await expectPhrase(screen, 'left-out', /no option sold \(1\).*DEF · Line 5/);
+  for (const label of ['Nothing to import', 'Import 1 ticker']) {
+    await screen.byId('choice-import-ABC').press(' ');
+    await expectPhrase(screen, 'action-confirm', label);
+  }
   expect(await records(screen)).toEqual([]);
   await screen.press('confirm');
   await expectPhrase(screen, 'wheel-row', /^ABC.*45\.30/);
@@ -59,11 +63,19 @@ test('a refused file and a failed write change nothing, and a stored ticker is a
 
   await screen.go('/strategies/import');
   await offerTrades(screen, fixture('robinhood'));
-  await expectPhrase(screen, 'action-confirm', 'Nothing is ticked');
+  await expectPhrase(screen, 'action-confirm', 'Nothing to import');
   await screen.choose('keep.ABC', 'replace');
   await screen.press('confirm');
   await screen.byId('wheel-row').waitFor();
   expect((await records(screen)).map(([, text]) => text.includes('robinhood'))).toEqual([true]);
+
+  await screen.go('/strategies/import');
+  await offerTrades(screen, fixture('robinhood'));
+  await expectPhrase(screen, 'outcome', 'imported already');
+  await screen.choose('account', '2');
+  await screen.choose('keep.ABC', 'both');
+  await screen.press('confirm');
+  await screen.byId('wheel-row').filter({ hasText: 'ABC, account 2' }).waitFor();
 });
 
 test('the template imports, and a long file shows its progress and can be stopped', async () => {

@@ -92,6 +92,11 @@ export const DAY_MS = 86_400_000;
 export const daysBetween = (a: Pick<Fill, 'date'>, b: Pick<Fill, 'date'>): number =>
   a.date === b.date ? 0 : Math.abs(Date.parse(a.date ?? '') - Date.parse(b.date ?? '')) / DAY_MS;
 
+export function spanOf(rows: readonly Pick<Fill, 'date'>[]) {
+  const dates = [...new Set(rows.map(({ date }) => date))].filter(Boolean).sort();
+  return { first: dates[0] ?? null, last: dates[dates.length - 1] ?? null };
+}
+
 /** The rows of one event can be booked on either side of a long weekend. */
 export const SAME_EVENT_DAYS = 5;
 

@@ -19,7 +19,8 @@ export interface Warning {
     | 'openedBefore'
     | 'assumed'
     | 'event'
-    | 'matched';
+    | 'matched'
+    | 'unmatched';
   count: number;
 }
 
@@ -30,6 +31,8 @@ export interface Standing {
   shares: number | null;
   breakeven: Decimal | null;
   closed: boolean;
+  /** A call is open with nothing to cover it, as when its shares were bought before the file. */
+  uncovered: boolean;
   /** The ledger refuses the trades together with the user's edits. */
   clashes: boolean;
 }
@@ -63,11 +66,15 @@ function standingOf(runs: readonly Extended<WheelRecord>[]): Standing {
     shares: counted ? total(open, ({ books }) => books.shares) : null,
     breakeven: open.length === 1 ? open[0]!.breakeven : null,
     closed: counted && open.length === 0,
+    uncovered: open.some(
+      ({ books, open }) =>
+        counted && books.shares === 0 && open.every(({ type, bought }) => type === 'call' && !bought),
+    ),
     clashes: played.some(({ problems }) => hasProblems(problems)),
   };
 }
 
-const TOO_LONG: Standing = { shares: null, breakeven: null, closed: false, clashes: false };
+const TOO_LONG: Standing = { shares: null, breakeven: null, closed: false, uncovered: false, clashes: false };
 
 /** Only of what the new rows bring. */
 function warningsOf(runs: readonly Extended<WheelRecord>[], unreadable: number, tooLong: boolean): Warning[] {
@@ -85,6 +92,7 @@ function warningsOf(runs: readonly Extended<WheelRecord>[], unreadable: number, 
     openedBefore: added('openedBefore'),
     assumed: added('assumed'),
     matched: total(runs, ({ matched }) => matched),
+    unmatched: total(runs, ({ unmatched }) => unmatched),
     spreads: +runs.every(({ onlySpreads, earlier }) => onlySpreads && !earlier),
   };
   return (Object.keys(counts) as Warning['kind'][])
@@ -95,12 +103,16 @@ function warningsOf(runs: readonly Extended<WheelRecord>[], unreadable: number, 
     }));
 }
 
-/** `fills` are one ticker's; `others` are its stored wheels that this reader's files did not make. */
+/** Whichever of two wheels was imported second has asked about the other. */
+const wasAskedAbout = ({ inputs, createdAt }: WheelRecord, existing: readonly Extensible<WheelRecord>[]) =>
+  existing.some(({ record }) => inputs.imported !== null || createdAt <= record.createdAt);
+
+/** `fills` are one ticker's; `stored` are its wheels, of which this account's files made the `existing`. */
 export function offerOf(
-  reader: Reader,
+  { reader, account }: { reader: Reader; account: number },
   fills: Fill[],
   existing: Extensible<WheelRecord>[],
-  others: WheelRecord[],
+  stored: WheelRecord[],
   unreadable: number,
 ): Offer {
   const { ticker } = fills[0]!;
@@ -113,21 +125,15 @@ export function offerOf(
       continued.flatMap(({ taken }) => taken.fills),
     );
     newRows += fresh.length;
-    return extend(continued, { reader: reader.id, ticker, wheel, fills: fresh }, !!reader.asWritten);
+    return extend(continued, { reader: reader.id, account, ticker, wheel, fills: fresh }, !!reader.asWritten);
   });
   const tooLong = runs.some(({ wheels }) => wheels.some(({ length }) => length > MAX_ENTRIES));
   let standing = tooLong ? TOO_LONG : null;
-  // A wheel that was there when this ticker was first imported has been asked about.
-  const askedUntil =
-    existing
-      .map(({ record }) => record.createdAt)
-      .sort()
-      .pop() ?? '';
   return {
     ticker,
     wheels: runs.flatMap(({ wheels }) => wheels),
     absorbed: runs.flatMap(({ absorbed }) => absorbed),
-    rivals: others.filter(({ createdAt }) => createdAt > askedUntil),
+    rivals: stored.filter((record) => !wasAskedAbout(record, existing)),
     newRows,
     knownRows: fills.length - newRows,
     cash: total(runs, ({ cash }) => cash),

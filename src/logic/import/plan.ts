@@ -1,11 +1,13 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { tickerOf } from '../myWheels/copies';
 import type { Calculation, WheelRecord } from '../records/calculation';
+import { accountsOf, likeliestAccount, type Account } from './accounts';
 import type { Reader } from './brokers/reader';
 import { instrumentOf } from './brokers/symbols';
 import type { FileContents } from './file/readFile';
-import { grouped, type Fill, type LeftOut } from './fill';
+import { grouped, spanOf, type Fill, type LeftOut } from './fill';
 import type { Extensible } from './merge/extend';
+import { withoutCopies } from './merge/originals';
 import { offerOf, type Offer } from './offer';
 import { Refused } from './refusal';
 import { readTaken, type Taken } from './taken';
@@ -13,6 +15,9 @@ import type { Work } from './work';
 
 export interface Plan {
   reader: Reader;
+  /** The broker's accounts that have wheels, and the number of the file's own, which may be a new one. */
+  accounts: Account[];
+  account: number;
   first: CalendarDate | null;
   last: CalendarDate | null;
   offers: Offer[];
@@ -26,6 +31,7 @@ const sellsOption = ({ option, action, quantity }: Fill) =>
 export function* planImport(
   { reader, fills, leftOut }: FileContents,
   records: readonly Calculation[],
+  chosenAccount?: number,
 ): Work<Plan> {
   const stored: { record: WheelRecord; taken: Taken | null }[] = [];
   for (const record of records as WheelRecord[]) {
@@ -34,11 +40,12 @@ export function* planImport(
   }
   const isOwn = (wheel: (typeof stored)[number]): wheel is Extensible<WheelRecord> =>
     wheel.taken?.reader === reader.id;
-  const existing = grouped(stored.filter(isOwn).reverse(), ({ taken }) => taken.ticker);
-  const others = grouped(
-    stored
-      .filter((wheel) => !isOwn(wheel) && wheel.record.inputs.counted !== false)
-      .map(({ record }) => record),
+  const own = withoutCopies(stored.filter(isOwn).reverse());
+  const accounts = reader.asWritten ? [] : accountsOf(own.map(({ taken }) => taken));
+  const account = chosenAccount ?? likeliestAccount(fills, accounts, false);
+  const made = grouped(own, ({ taken }) => taken.ticker);
+  const counted = grouped(
+    stored.map(({ record }) => record).filter(({ inputs }) => inputs.counted !== false),
     (record) => instrumentOf(tickerOf(record))?.ticker ?? tickerOf(record),
   );
   const unreadable = grouped(
@@ -50,16 +57,15 @@ export function* planImport(
   const unused: LeftOut[] = [];
   let done = 0;
   for (const [ticker, rows] of grouped(fills, (fill) => fill.ticker)) {
-    if (reader.asWritten || existing.has(ticker) || rows.some(sellsOption)) {
-      offers.push(
-        offerOf(
-          reader,
-          rows,
-          existing.get(ticker) ?? [],
-          others.get(ticker) ?? [],
-          unreadable.get(ticker)?.length ?? 0,
-        ),
-      );
+    const wheels = made.get(ticker) ?? [];
+    // A spreadsheet is no account: each of its tickers continues its stored rows, or stands against them.
+    const number = reader.asWritten
+      ? likeliestAccount(rows, accountsOf(wheels.map(({ taken }) => taken)), true)
+      : account;
+    const existing = wheels.filter(({ taken }) => taken.account === number);
+    if (reader.asWritten || existing.length > 0 || rows.some(sellsOption)) {
+      const misread = unreadable.get(ticker)?.length ?? 0;
+      offers.push(offerOf({ reader, account: number }, rows, existing, counted.get(ticker) ?? [], misread));
     } else for (const { line } of rows) unused.push({ line, reason: 'noOptionSold', ticker });
     yield (done += rows.length) / fills.length;
   }
@@ -69,11 +75,11 @@ export function* planImport(
   if (fills.length === 0 && leftOut.every(({ reason }) => reason === 'notATrade')) {
     throw new Refused({ cause: 'noRows', broker: reader.name });
   }
-  const dates = [...new Set(fills.map(({ date }) => date))].filter(Boolean).sort();
   return {
     reader,
-    first: dates[0] ?? null,
-    last: dates[dates.length - 1] ?? null,
+    accounts,
+    account,
+    ...spanOf(fills),
     offers: offers.sort((a, b) => +(b.newRows > 0) - +(a.newRows > 0) || (a.ticker < b.ticker ? -1 : 1)),
     leftOut: [...leftOut, ...unused].sort((a, b) => a.line - b.line),
   };

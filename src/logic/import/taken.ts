@@ -5,6 +5,8 @@ import { ACTIONS, contractKey, type Fill } from './fill';
 /** The trades that a wheel has taken in from one reader's files, as the wheel stores them. */
 export interface Taken {
   reader: string;
+  /** Which of that reader's accounts, counted from 1 in the order of their first imports. */
+  account: number;
   ticker: string;
   wheel: string | null;
   fills: Fill[];
@@ -24,9 +26,9 @@ const packedFill = z.tuple([
   words,
   packedContract,
 ]);
-const packedTaken = z.tuple([z.string(), z.string(), words, z.array(packedFill)]);
+const packedTaken = z.tuple([z.string(), z.string(), words, z.array(packedFill), z.optional(z.int())]);
 
-export function takenText({ reader, ticker, wheel, fills }: Taken): string {
+export function takenText({ reader, account, ticker, wheel, fills }: Taken): string {
   const rows = fills.map(
     ({ date, action, quantity, cash, price, fees, note, option }): z.output<typeof packedFill> => [
       date,
@@ -39,14 +41,14 @@ export function takenText({ reader, ticker, wheel, fills }: Taken): string {
       option && [option.type, option.strike, option.expiry, option.adjusted],
     ],
   );
-  return JSON.stringify([reader, ticker, wheel, rows]);
+  return JSON.stringify([reader, ticker, wheel, rows, account]);
 }
 
 /** Null for a wheel entered by hand, or one whose text is damaged: neither can be extended. */
 export function readTaken(text: string | null): Taken | null {
   if (text === null) return null;
   try {
-    const [reader, ticker, wheel, rows] = packedTaken.parse(JSON.parse(text));
+    const [reader, ticker, wheel, rows, account = 1] = packedTaken.parse(JSON.parse(text));
     const fills = rows.map(([date, action, quantity, cash, price, fees, note, contract]): Fill => {
       const option = contract && {
         type: contract[0],
@@ -56,15 +58,15 @@ export function readTaken(text: string | null): Taken | null {
       };
       return { line: 0, ticker, wheel, date, action, option, quantity, cash, price, fees, note };
     });
-    return { reader, ticker, wheel, fills };
+    return { reader, account, ticker, wheel, fills };
   } catch {
     return null;
   }
 }
 
 /** A spreadsheet may have rounded the cash to cents. */
-const identity = ({ date, action, option, quantity, cash }: Fill) =>
-  `${date} ${action} ${contractKey(option)} ${quantity} ${cash === null ? '' : Math.round(Math.abs(cash) * 100) * Math.sign(cash)}`;
+const identity = ({ ticker, wheel, date, action, option, quantity, cash }: Fill) =>
+  `${ticker} ${wheel} ${date} ${action} ${contractKey(option)} ${quantity} ${cash === null ? '' : Math.round(Math.abs(cash) * 100) * Math.sign(cash)}`;
 
 /** Identical rows can be separate fills, so each one taken in before accounts for just one of them. */
 export function notYetTaken(fills: readonly Fill[], taken: readonly Fill[]): Fill[] {

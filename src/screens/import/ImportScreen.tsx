@@ -17,7 +17,7 @@ import { Start } from './Start';
 import { useImport } from './useImport';
 
 export function ImportScreen() {
-  const { preview, choices, setChoices, progress, failure, stop, choose, confirm } = useImport();
+  const { preview, choices, setChoices, progress, failure, stop, choose, setAccount, confirm } = useImport();
   const outcome = failure && <Outcome tone="red" text={failure} />;
   const bar = progress && (
     <ProgressBar label={progress.saving ? IMPORT.saving : IMPORT.reading} fraction={progress.fraction} />
@@ -31,7 +31,13 @@ export function ImportScreen() {
       {/* The key starts each stage at its top. */}
       <Page key={preview ? 'preview' : 'start'}>
         {preview ? (
-          <PreviewCards preview={preview} choices={choices} onChoices={setChoices} onChooseFile={choose} />
+          <PreviewCards
+            preview={preview}
+            choices={choices}
+            onChoices={setChoices}
+            onAccount={setAccount}
+            onChooseFile={choose}
+          />
         ) : bar ? (
           <Card>
             {bar}

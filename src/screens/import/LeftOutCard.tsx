@@ -15,9 +15,11 @@ function Lines({ rows }: { rows: readonly LeftOut[] }) {
   const [shown, more] = useSome(leftOutLines(rows));
   return (
     <View style={styles.lines}>
-      <Text variant="detail" tone="secondary">
-        {shown.join('\n')}
-      </Text>
+      {shown.map((text) => (
+        <Text key={text} variant="detail" tone="secondary">
+          {text}
+        </Text>
+      ))}
       {more}
     </View>
   );
@@ -48,4 +50,4 @@ export function LeftOutCard({ rows }: { rows: readonly LeftOut[] }) {
   );
 }
 
-const styles = StyleSheet.create({ lines: { paddingBottom: SPACE.m } });
+const styles = StyleSheet.create({ lines: { gap: SPACE.xs, paddingBottom: SPACE.m } });

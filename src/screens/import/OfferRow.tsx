@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Choice as Options } from '@/components/controls/Choice';
 import { Icon } from '@/components/controls/Icon';
@@ -32,6 +32,12 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
         : 'ellipse-outline';
 
   const toggle = () => onChoice(ticked ? 'skip' : 'add');
+  // A browser's checkbox answers the space bar, which a Pressable leaves to buttons.
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) toggle();
+  }
 
   const summary = (
     <>
@@ -71,6 +77,7 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
           aria-checked={ticked}
           testID={`choice-import-${offer.ticker}`}
           onPress={toggle}
+          {...(Platform.OS === 'web' && ({ onKeyDown } as object))}
           style={styles.row}>
           {summary}
         </Touchable>

@@ -7,6 +7,7 @@ import { allTicked, isTaken, type Choices } from '@/logic/import/changes';
 import { OFFERS_AT_A_TIME } from '@/logic/import/offer';
 import { fileText, IMPORT } from '@/wording/import/screen';
 
+import { AccountCard } from './AccountCard';
 import type { Preview } from './flow';
 import { LeftOutCard } from './LeftOutCard';
 import { OfferRow } from './OfferRow';
@@ -16,10 +17,17 @@ interface Props {
   preview: Preview;
   choices: Choices;
   onChoices: (choices: Choices) => void;
+  onAccount: (account: number) => void;
   onChooseFile: () => void;
 }
 
-export function PreviewCards({ preview: { fileName, plan }, choices, onChoices, onChooseFile }: Props) {
+export function PreviewCards({
+  preview: { fileName, plan },
+  choices,
+  onChoices,
+  onAccount,
+  onChooseFile,
+}: Props) {
   const [shown, more] = useSome(plan.offers, OFFERS_AT_A_TIME);
   const fresh = plan.offers.filter(({ newRows }) => newRows > 0);
   const anyTicked = fresh.some((offer) => isTaken(offer, choices));
@@ -34,6 +42,7 @@ export function PreviewCards({ preview: { fileName, plan }, choices, onChoices, 
         />
         <Button name="chooseFile" label={IMPORT.chooseAnother} onPress={onChooseFile} />
       </Card>
+      {plan.accounts.length > 0 && <AccountCard plan={plan} onAccount={onAccount} />}
       {fresh.length === 0 && (
         <Notice testID="outcome" text={shown.length > 0 ? IMPORT.nothingNew : IMPORT.nothingOffered} />
       )}

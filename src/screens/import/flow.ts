@@ -17,7 +17,7 @@ export interface Preview {
   plan: Plan;
 }
 
-type OnProgress = (fraction: number) => void;
+export type OnProgress = (fraction: number) => void;
 
 /** Null when the user backs out or stops it. Writes nothing. Rejects with `Refused` for a file at fault. */
 export async function previewFile(onProgress: OnProgress, signal: AbortSignal): Promise<Preview | null> {
@@ -39,6 +39,18 @@ export async function previewFile(onProgress: OnProgress, signal: AbortSignal): 
   return inTurns(work(file.name), onProgress, signal);
 }
 
+/** The same file, taken as another account's. */
+export async function inAccount(
+  preview: Preview,
+  account: number,
+  onProgress: OnProgress,
+  signal: AbortSignal,
+): Promise<Preview | null> {
+  const stored = await historyStorage.listOf('wheel');
+  const plan = await inTurns(planImport(preview.contents, stored, account), onProgress, signal);
+  return plan && { ...preview, plan };
+}
+
 /** What undoes the last import, for as long as the app runs. */
 export const useLastImport = create<{ undo: Revision[] | null }>(() => ({ undo: null }));
 
@@ -54,13 +66,13 @@ function revisionOf({ record, content, title }: Change): Revision {
 
 /** Works from what is stored now, not what the preview saw. Answers with the number of wheels written. */
 export async function confirmImport(
-  { contents }: Preview,
+  { contents, plan: { account } }: Preview,
   choices: Choices,
   onProgress: OnProgress,
 ): Promise<number> {
   const stored = await historyStorage.listOf('wheel');
   function* work(): Work<Change[]> {
-    const plan = yield* stretch(0, 0.3, planImport(contents, stored));
+    const plan = yield* stretch(0, 0.3, planImport(contents, stored, account));
     return yield* stretch(0.3, 0.8, changesFor(plan, choices));
   }
   const changes = (await inTurns(work(), onProgress)) ?? [];

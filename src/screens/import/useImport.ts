@@ -10,7 +10,7 @@ import { refusalText } from '@/wording/import/refusals';
 import { IMPORT, importedText } from '@/wording/import/screen';
 
 import { useTask } from '../shell/useTask';
-import { confirmImport, previewFile, undoImport, type Preview } from './flow';
+import { confirmImport, inAccount, previewFile, undoImport, type OnProgress, type Preview } from './flow';
 
 const ABOUT = 'import';
 
@@ -40,7 +40,7 @@ export function useImport() {
         .finally(() => setProgress(null)),
     );
 
-  async function choose() {
+  async function show(make: (onProgress: OnProgress, signal: AbortSignal) => Promise<Preview | null>) {
     reading.current = new AbortController();
     const onProgress = (fraction: number) => {
       setProgress({ saving: false, fraction });
@@ -48,7 +48,7 @@ export function useImport() {
       setFailure(null);
     };
     // A refused file must not leave the last one's preview, to be confirmed in its place.
-    const picked = await previewFile(onProgress, reading.current.signal).catch((error) => {
+    const picked = await make(onProgress, reading.current.signal).catch((error) => {
       setPreview(null);
       throw error;
     });
@@ -74,7 +74,9 @@ export function useImport() {
     progress,
     failure,
     stop,
-    choose: () => attempt(choose, IMPORT.notRead),
+    choose: () => attempt(() => show(previewFile), IMPORT.notRead),
+    setAccount: (account: number) =>
+      preview && attempt(() => show((...watch) => inAccount(preview, account, ...watch)), IMPORT.notRead),
     confirm: () => preview && attempt(() => confirm(preview), IMPORT.notSaved),
   };
 }

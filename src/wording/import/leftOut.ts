@@ -1,4 +1,4 @@
-import type { LeftOut, Reason } from '@/logic/import/fill';
+import { grouped, type LeftOut, type Reason } from '@/logic/import/fill';
 import type { Format } from '@/logic/numbers/format';
 
 import { counted } from '../counts';
@@ -10,7 +10,7 @@ const REASONS: Record<Reason, string> = {
   currency: 'Not in US dollars',
   noOptionSold: 'Tickers with no option sold',
   indexOption: 'Index options',
-  otherProduct: 'Futures, bonds and other products',
+  otherProduct: 'Futures, bonds, crypto and others',
   moneyFund: 'Money funds',
   account: 'Deposits, interest and account fees',
   repeat: 'Repeats of other rows',
@@ -28,16 +28,26 @@ export const leftOutHeading = (count: number, format: Format): string =>
 export const reasonLabel = (reason: Reason, count: number, format: Format): string =>
   `${REASONS[reason]} (${format.number(count)})`;
 
-/** One line for each row, or for each run of rows that have nothing to tell them apart. */
+/** As "Lines 3, 10–12". */
+function placesOf(rows: readonly LeftOut[]): string {
+  const places = rows.map(({ line }, at) => {
+    if (rows[at - 1]?.line !== line - 1) return `${at > 0 ? ', ' : ''}${line}`;
+    return rows[at + 1]?.line === line + 1 ? '' : `–${line}`;
+  });
+  return `${rows.length > 1 ? 'Lines' : 'Line'} ${places.join('')}`;
+}
+
+const ROWS_A_PARAGRAPH = 100;
+
+/** A paragraph for the rows that have nothing but their lines to tell them apart. */
 export function leftOutLines(rows: readonly LeftOut[]): string[] {
-  const lines: string[] = [];
-  for (let at = 0; at < rows.length; at += 1) {
-    const { line, ticker, cell } = rows[at]!;
-    let last = line;
-    while (!cell && rows[at + 1]?.line === last + 1 && rows[at + 1]!.ticker === ticker)
-      [at, last] = [at + 1, last + 1];
-    const place = last === line ? `Line ${line}` : `Lines ${line} to ${last}`;
-    lines.push([place, ticker, cell && cellText(cell)].filter(Boolean).join(' · '));
+  const about = ({ ticker, cell }: LeftOut) => [ticker, cell && cellText(cell)].filter(Boolean).join(' · ');
+  const paragraphs: string[] = [];
+  for (const [subject, alike] of grouped(rows, about)) {
+    for (let at = 0; at < alike.length; at += ROWS_A_PARAGRAPH)
+      paragraphs.push(
+        [subject, placesOf(alike.slice(at, at + ROWS_A_PARAGRAPH))].filter(Boolean).join(' · '),
+      );
   }
-  return lines;
+  return paragraphs;
 }

@@ -48,7 +48,7 @@ function cause(refusal: Refusal): string {
     case 'missingColumn':
       return `This ${refusal.broker} file lacks the column “${refusal.column}”. Export it again with all its columns.`;
     case 'currency':
-      return `This file’s trades are in ${refusal.currency}. Only the currency US dollars is read.`;
+      return `This file’s trades are in ${refusal.currency}. The only currency that is read is the US dollar.`;
     case 'openQuote':
       return `A quotation mark on line ${refusal.line} is never closed, so the rows after it cannot be told apart. Download the file again.`;
     case 'ambiguousDate':

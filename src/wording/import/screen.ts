@@ -1,3 +1,4 @@
+import { newAccount } from '@/logic/import/accounts';
 import type { Choice } from '@/logic/import/changes';
 import type { Offer, Standing, Warning } from '@/logic/import/offer';
 import type { Plan } from '@/logic/import/plan';
@@ -36,13 +37,18 @@ export const IMPORT = {
   changedSince: 'The import cannot be undone, since one of its wheels has been changed. Nothing was changed.',
   notUndone: 'The import could not be undone. Nothing was changed. Try again.',
   rivals: 'Which to keep',
+  account: 'Which account is this file from?',
 };
 
 export const RIVAL_CHOICES: { value: Choice; label: string }[] = [
-  { value: 'skip', label: 'Keep mine' },
-  { value: 'replace', label: 'Use the file’s' },
-  { value: 'both', label: 'Keep both' },
+  { value: 'skip', label: 'Mine' },
+  { value: 'replace', label: 'The file’s' },
+  { value: 'both', label: 'Both' },
 ];
+
+const FEW = 3;
+const firstFew = (names: readonly string[]) =>
+  names.slice(0, FEW).join(', ') + (names.length > FEW ? ` and ${names.length - FEW} more` : '');
 
 export const moreText = (count: number, format: Format): string => `Show more (${format.number(count)} left)`;
 
@@ -51,8 +57,21 @@ export function fileText({ reader, first, last }: Plan): string {
   return [reader.name, span].filter(Boolean).join(' · ');
 }
 
+export function accountChoice({ accounts, account }: Plan) {
+  const chosen = accounts.find(({ number }) => number === account);
+  return {
+    options: [
+      ...accounts.map(({ number }) => ({ value: String(number), label: `Account ${number}` })),
+      { value: String(newAccount(accounts)), label: 'Another' },
+    ],
+    note: chosen?.last
+      ? `The file adds to the wheels of ${firstFew(chosen.tickers)}, imported up to ${writtenDate(chosen.last)}.`
+      : 'Its trades all count as new, and make wheels of their own.',
+  };
+}
+
 export const confirmLabel = (tickers: number, format: Format): string =>
-  tickers === 0 ? 'Nothing is ticked' : `Import ${counted(tickers, 'ticker', format)}`;
+  tickers === 0 ? 'Nothing to import' : `Import ${counted(tickers, 'ticker', format)}`;
 
 export const importedText = (wheels: number, format: Format): string =>
   `Imported into ${counted(wheels, 'wheel', format)}`;
@@ -63,11 +82,11 @@ function warningText(warning: Warning, format: Format): string {
     case 'tooLong':
       return `Cannot be imported: a wheel holds at most ${format.number(MAX_ENTRIES)} entries. Export fewer years.`;
     case 'unreadable':
-      return `${count('row')} could not be read, so these figures are incomplete. `;
+      return `${count('row')} could not be read, so these figures are incomplete.`;
     case 'spreads':
       return 'Traded only as spreads.';
     case 'heldBefore':
-      return `${warning.count ? `${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. Their wheel asks what they cost, and shows no figures until then.`;
+      return `${warning.count ? `${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. Their wheel shows no figures until you type what they cost.`;
     case 'transferred':
       return 'Shares came or went without a price. The wheel asks for it.';
     case 'openedBefore':
@@ -78,6 +97,8 @@ function warningText(warning: Warning, format: Format): string {
       return 'A merger, a short sale or an adjusted option cannot be modelled, so its wheel shows no breakeven or profit.';
     case 'matched':
       return `The file’s figures take the place of ${count('step')} that you entered.`;
+    case 'unmatched':
+      return `${count('step')} that you entered in these dates ${warning.count === 1 ? 'is' : 'are'} not in the file, and will count as well.`;
   }
 }
 
@@ -94,22 +115,24 @@ function news({ newRows, knownRows, wheels }: Offer, format: Format): string {
   return `${counted(wheels.length, 'wheel', format)}: ${parts.filter(Boolean).join(', ')}`;
 }
 
+const UNCOVERED =
+  'Its call has no shares in this file. Import an earlier file too, or type their cost basis in the wheel.';
 const CLASH = 'These trades do not fit an entry that you changed. The wheel will show which.';
 
-function standingText({ breakeven, closed }: Standing, format: Format) {
+function standingText({ breakeven, closed, shares }: Standing, format: Format) {
   if (!breakeven)
     return { value: closed ? 'Closed' : format.money(null), label: closed ? null : 'Breakeven' };
-  return { value: breakeven.gt(0) ? format.money(breakeven) : 'Recovered', label: 'Breakeven' };
+  return {
+    value: breakeven.gt(0) ? format.money(breakeven) : 'Recovered',
+    label: shares ? 'Breakeven' : 'If assigned',
+  };
 }
 
 export function offerText(offer: Offer, format: Format) {
   const { ticker, rivals, cash } = offer;
   const standing = offer.standing();
   const shares = standing.shares === null ? 'Shares unknown' : counted(standing.shares, 'share', format);
-  const titles = rivals
-    .map(({ title }) => `“${title}”`)
-    .slice(0, 3)
-    .join(', ');
+  const titles = firstFew(rivals.map(({ title }) => `“${title}”`));
   return {
     title: ticker || 'No ticker',
     news: news(offer, format),
@@ -117,8 +140,9 @@ export function offerText(offer: Offer, format: Format) {
     ...standingText(standing, format),
     warnings: [
       ...offer.warnings.map((warning) => warningText(warning, format)),
+      ...(standing.uncovered ? [UNCOVERED] : []),
       ...(standing.clashes ? [CLASH] : []),
     ],
-    question: `You already have ${titles}${rivals.length > 3 ? ` and ${rivals.length - 3} more` : ''}. Keep both only if the file holds other trades; using the file’s deletes yours.`,
+    question: `You already have ${titles}. Which do you keep? Keeping only the file’s deletes yours. Keep both only if they are different trades.`,
   };
 }

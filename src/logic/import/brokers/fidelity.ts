@@ -6,6 +6,7 @@ import { instrumentOf, isCusip } from './symbols';
 
 const columns = {
   date: ['Run Date'],
+  account: ['Account'],
   action: ['Action'],
   symbol: ['Symbol'],
   description: ['Description', 'Security Description'],
@@ -103,6 +104,8 @@ export const fidelity: Reader = {
           const action = row.words('action');
           const symbol = symbolOf(row);
           if (!action || !(symbol || /\d/.test(row.text('date')))) return 'notATrade';
+          // A coin can have the ticker of a fund, as BTC and ETH do.
+          if (row.text('account').startsWith('Fidelity Crypto')) return 'otherProduct';
           if (isPending(row) && settled.has(tradeKey(row))) return 'repeat';
           const instrument = instrumentOf(retired.get(symbol) ?? symbol);
           if (isCusip(symbol) && !instrument) return 'otherProduct';

@@ -15,12 +15,17 @@ export type Delimiter = (typeof DELIMITERS)[number];
 const SLICE = 200_000;
 const HEAD = 30_000;
 
-/** Evens out what papaparse would misread: mixed line ends, and a space before an opening quote. */
+/**
+ * Evens out what papaparse would misread: mixed line ends, a space before an opening quote, and text after a
+ * closing one, as in the rows of Fidelity's crypto deposits.
+ */
 const tidy = (text: string, delimiter: Delimiter) =>
-  (text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text).replace(
-    new RegExp(`${delimiter} +"`, 'g'),
-    `${delimiter}"`,
-  );
+  (text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text)
+    .replace(new RegExp(`${delimiter} +"`, 'g'), `${delimiter}"`)
+    .replace(
+      new RegExp(`(${delimiter}"[^"\n${delimiter}]+)"( [^"\n${delimiter}]+)(?=${delimiter})`, 'g'),
+      '$1$2"',
+    );
 
 const parse = (text: string, delimiter: Delimiter, more: boolean) =>
   new Papa.Parser({ delimiter, newline: '\n' }).parse(text, 0, more) as Papa.ParseResult<string[]>;

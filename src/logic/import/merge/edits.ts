@@ -1,7 +1,7 @@
 import equal from 'fast-deep-equal';
 
 import { isOption } from '../../wheel/inputs';
-import { DAY_MS, SAME_EVENT_DAYS } from '../fill';
+import { DAY_MS, SAME_EVENT_DAYS, total } from '../fill';
 import { portableOutcome } from '../wheels/entries';
 import type { Portable, PortableOutcome } from '../wheels/portable';
 
@@ -58,4 +58,11 @@ export function isSameTrade(typed: Portable, fresh: Portable): boolean {
   }
   if (typed.type === 'dividend') return within(DIVIDEND_DAYS);
   return within(SAME_EVENT_DAYS) && agrees('shares') && agrees('amount');
+}
+
+/** An order for shares can fill at several prices, where the user enters it as one trade. */
+export function wholeOrder(part: Portable, entries: readonly Portable[]): Portable {
+  if (part.shares === null) return part;
+  const parts = entries.filter(({ type, date }) => type === part.type && date === part.date);
+  return { ...part, shares: total(parts, ({ shares }) => shares) };
 }

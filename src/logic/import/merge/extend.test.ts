@@ -113,6 +113,55 @@ describe('a later file', () => {
   });
 });
 
+describe('shares that the user says were held before the files', () => {
+  const call = schwabFile(JANUARY[2]);
+  const called = ['02/20/2026,Assigned,ABC 02/20/2026 52.00 C,1,', '02/20/2026,Sell,ABC,100,5200'];
+  const withBasis = (contracts: number) =>
+    edited(call, (_, inputs) => Object.assign(inputs, { costBasis: 40, contracts }));
+  const purchase = { ...blankEntry(9, 'purchase', null), date: '2025-06-02', shares: 100, price: 40 };
+
+  test.each([
+    ['a cost basis', withBasis(1)],
+    ['a purchase', edited(call, (entries) => entries.unshift(purchase))],
+  ])('as %s are the ones that a later file pays on and calls away', (_, stored) => {
+    const paid = imported(schwabFile('02/02/2026,Cash Dividend,ABC,,25'), stored);
+    expect(paid).toMatchObject([{ outputs: { breakevens: [39] } }]);
+    expect(imported(schwabFile(...called), paid)).toMatchObject([{ outputs: { netProfit: 1325 } }]);
+  });
+
+  test('keep their wheel going while some are left', () => {
+    const later = schwabFile(...called, '02/24/2026,Sell to Open,ABC 03/20/2026 50.00 P,1,100');
+    expect(imported(later, withBasis(3))).toMatchObject([{ outputs: { breakevens: [33] } }]);
+    const counted = edited(schwabFile(JANUARY[2], ...called, FEBRUARY[1]), ([held]) =>
+      Object.assign(held, { shares: 300, price: 40 }),
+    );
+    expect(ledgerTotals(counted).breakeven).toBe(33.1);
+    expect(imported(later, counted)).toMatchObject([{ outputs: { breakevens: [32.6] } }]);
+  });
+
+  test('give way to their purchase in an earlier file', () => {
+    expect(imported(schwabFile(JANUARY[0]), withBasis(1))).toMatchObject([{ outputs: { breakevens: [49] } }]);
+  });
+});
+
+test('a purchase entered by hand gives way to its several fills, and one that the file lacks is named', () => {
+  const fills = schwabFile('02/02/2026,Buy,ABC,60,-2400', '02/02/2026,Buy,ABC,40,-1602');
+  const typed = (shares: number) =>
+    edited(schwabFile(...JANUARY), (entries) =>
+      entries.push({ ...blankEntry(9, 'purchase', null), date: '2026-02-02', shares, price: 40 }),
+    );
+  expect(ledgerTotals(imported(fills, typed(100)))).toMatchObject({ shares: 200, breakeven: 44.51 });
+  expect(previewOf(fills, typed(7)).offers[0].warnings).toEqual([{ kind: 'unmatched', count: 1 }]);
+});
+
+test('a copy of an imported wheel stays as it is, and doubles nothing', () => {
+  const [original] = imported(schwabFile(...JANUARY));
+  const copy = { ...original, id: 'copy', title: `${original.title} (from backup)` };
+  const wheels = imported(BOTH, [copy, original]);
+  expect(wheels).toContain(copy);
+  expect(wheels.find(({ id }) => id === original.id).inputs.cycles).toEqual(imported(BOTH)[0].inputs.cycles);
+});
+
 describe.each([
   [
     'entered by hand',

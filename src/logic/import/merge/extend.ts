@@ -1,13 +1,14 @@
 import equal from 'fast-deep-equal';
 
 import { blankWheel, type WheelInputs } from '../../wheel/inputs';
-import type { Fill } from '../fill';
+import { spanOf, type Fill } from '../fill';
 import { takenText, type Taken } from '../taken';
 import { wheelsFrom, type Built, type BuiltWheel } from '../wheels/build';
 import { contentsOf } from '../wheels/contents';
 import { toEntries, toPortable, type Portable } from '../wheels/portable';
 import { inDateOrder } from '../wheels/step';
-import { entryWithEdits, inPlaceOf, isSameTrade } from './edits';
+import { entryWithEdits, inPlaceOf, isSameTrade, wholeOrder } from './edits';
+import { lessTyped, NONE_STATED, statedShares } from './statedShares';
 
 export interface StoredWheel {
   id: string;
@@ -27,7 +28,7 @@ export interface Wheel<Record> {
   inputs: (() => WheelInputs) | null;
   /** In entries. */
   length: number;
-  /** The title that the file gives it. */
+  /** The title that the file gives it, or that tells it from another account's. */
   title: string | null;
 }
 
@@ -39,6 +40,8 @@ export interface Extended<Record> extends Omit<Built, 'wheels'> {
   earlier: Built | null;
   /** How many entries made by hand have given way to the file's. */
   matched: number;
+  /** How many others lie among the new rows, and stay. */
+  unmatched: number;
 }
 
 const byId = (entries: readonly Portable[]) => new Map(entries.map((entry) => [entry.id, entry]));
@@ -79,7 +82,12 @@ export function extend<Record extends StoredWheel>(
   asWritten: boolean,
 ): Extended<Record> {
   const old = existing.flatMap(({ taken }) => taken.fills);
-  const built = wheelsFrom([...old, ...fresh.fills], asWritten);
+  const earlier = existing.length > 0 ? wheelsFrom(old, asWritten) : null;
+  const typedIn = existing.map(({ record }) => record.inputs);
+  const stated =
+    earlier && !asWritten ? statedShares(typedIn, old, fresh.fills, earlier.heldBefore) : NONE_STATED;
+  const built = wheelsFrom([...old, ...fresh.fills], asWritten, stated.all);
+  const title = asWritten || fresh.account === 1 ? fresh.wheel : `${fresh.ticker}, account ${fresh.account}`;
   const blank = { ...blankWheel({ defaultContracts: 1 }), ticker: fresh.ticker || null };
   const inputsOf = (base: WheelInputs, entries: readonly Portable[], { fills }: BuiltWheel): WheelInputs => ({
     ...base,
@@ -87,26 +95,30 @@ export function extend<Record extends StoredWheel>(
     imported: takenText({ ...fresh, fills: fills() }),
   });
 
-  if (existing.length === 0) {
+  if (!earlier) {
     // With nothing to compare, a wheel's entries wait until it is shown or saved.
     const wheels = built.wheels.map((wheel): Wheel<Record> => {
       const inputs = () => {
         const { entries, fields } = contentsOf(wheel);
         return inputsOf({ ...blank, ...fields }, entries, wheel);
       };
-      return { record: null, inputs, length: wheel.length, title: fresh.wheel };
+      return { record: null, inputs, length: wheel.length, title };
     });
-    return { ...built, wheels, earlier: null, absorbed: [], matched: 0 };
+    return { ...built, wheels, earlier, absorbed: [], matched: 0, unmatched: 0 };
   }
 
-  const earlier = wheelsFrom(old, asWritten);
-  const [oldContents, contents] = [earlier.wheels.map(contentsOf), built.wheels.map(contentsOf)];
+  const unstated = (wheel: BuiltWheel) => {
+    const { entries, fields } = contentsOf(wheel);
+    return { entries: entries.flatMap((entry) => lessTyped(entry, stated)), fields };
+  };
+  const [oldContents, contents] = [earlier.wheels.map(unstated), built.wheels.map(unstated)];
   const before = byId(oldContents.flatMap(({ entries }) => entries));
   const now = byId(contents.flatMap(({ entries }) => entries));
   const lists = new Map(existing.map(({ record }) => [record, toPortable(record.inputs.cycles, record.id)]));
   const stored = byId([...lists.values()].flat());
   const own = new Set([...stored.values()].filter(({ id }) => !before.has(id) && !now.has(id)));
   const ownCount = own.size;
+  const arrivals = [...now.values()].filter(({ id }) => !before.has(id));
 
   function merged(entry: Portable): Portable[] {
     const [was, kept] = [before.get(entry.id), stored.get(entry.id)];
@@ -114,7 +126,9 @@ export function extend<Record extends StoredWheel>(
     // The user deleted it. Shares held before come back only when later sales need more of them.
     if (was && (entry.mark !== 'heldBefore' || was.shares === entry.shares)) return [];
 
-    const typed = own.size > 0 ? [...own].find((each) => isSameTrade(each, entry)) : undefined;
+    if (own.size === 0) return [entry];
+    const whole = wholeOrder(entry, arrivals);
+    const typed = [...own].find((each) => isSameTrade(each, entry) || isSameTrade(each, whole));
     if (typed) own.delete(typed);
     return [typed ? inPlaceOf(typed, entry) : entry];
   }
@@ -141,19 +155,22 @@ export function extend<Record extends StoredWheel>(
     const base = {
       ...(record?.inputs ?? blank),
       ...(!(record && equal(fields, oldContents[at]?.fields)) && fields),
+      ...(stated.basisFound && { costBasis: null }),
     };
     const inputs = () => inputsOf(base, arrangement, wheel);
     const isSame =
       records.length === 1 && fills.every((fill) => holder.get(fill) === record) && equal(arrangement, list);
-    return { record, inputs: isSame ? null : inputs, length: arrangement.length, title: fresh.wheel };
+    return { record, inputs: isSame ? null : inputs, length: arrangement.length, title };
   }
   const wheels = built.wheels.map(wheelOf);
   const continued = new Set(wheels.map(({ record }) => record));
+  const { first, last } = spanOf(fresh.fills);
   return {
     ...built,
     wheels,
     earlier,
     absorbed: [...claimed].filter((record) => !continued.has(record)),
-    matched: ownCount - own.size,
+    matched: ownCount - own.size + Number(stated.basisFound),
+    unmatched: [...own].filter(({ date }) => date && first && date >= first && date <= last!).length,
   };
 }

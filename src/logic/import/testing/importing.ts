@@ -7,7 +7,6 @@ import { recordOf } from '../../records/testing/samples';
 import { playWheel } from '../../wheel/calculator';
 import { allTicked, changesFor, type Choices } from '../changes';
 import { readFile } from '../file/readFile';
-
 import { planImport } from '../plan';
 import { Refused } from '../refusal';
 import type { Work } from '../work';
@@ -22,8 +21,8 @@ export function finished<Result>(work: Work<Result>): Result {
 /** One invented campaign, the worked example of docs/wheel.md up to 18 May, as each broker exports it. */
 export const fixture = (reader: string) => readFileSync(join(__dirname, 'files', `${reader}.csv`), 'utf8');
 
-export const previewOf = (text: string, stored: readonly WheelRecord[] = []) =>
-  finished(planImport(finished(readFile(text)), stored));
+export const previewOf = (text: string, stored: readonly WheelRecord[] = [], account?: number) =>
+  finished(planImport(finished(readFile(text)), stored, account));
 
 export function refusalOf(text: string) {
   try {
@@ -42,8 +41,9 @@ export function imported(
   text: string,
   stored: readonly WheelRecord[] = [],
   choices: Choices = {},
+  account?: number,
 ): WheelRecord[] {
-  const plan = previewOf(text, stored);
+  const plan = previewOf(text, stored, account);
   const changes = finished(changesFor(plan, { ...allTicked(plan), ...choices }));
   const written = changes.flatMap(({ record, content, title }) => {
     if (!content) return [];

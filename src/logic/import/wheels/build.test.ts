@@ -275,3 +275,22 @@ test('a share class has one ticker for its shares and its options', () => {
   const text = schwabFile('01/05/2026,Buy,BRK/B,100,-5000', CALL.replace('ABC', 'BRKB'));
   expect(outcome(text, 'BRK.B').breakeven).toBe(49);
 });
+
+test('Fidelity’s coins are left out, though their rows are misquoted and one has a fund’s ticker', () => {
+  const coins = [
+    '05/11/2026,"Fidelity Crypto®" 7734002, 0.5 ABC deposited, ABC, ALPHACOIN,Deposit,0.5,,,0,,+9.00,',
+    '05/11/2026,"Fidelity Crypto®","7734002","You bought 2 ALPHACOIN at $18",ABC,"ALPHACOIN",CASH,18,2,,,,-36,',
+  ];
+  const text = fixture('fidelity').replace('05/08/2026', () => `${coins.join('\n')}\n05/08/2026`);
+  expect(outcome(text)).toMatchObject({ shares: 200, cash: -8819.8, warnings: [] });
+  expect(previewOf(text).leftOut.filter(({ reason }) => reason === 'otherProduct')).toHaveLength(2);
+});
+
+test('an assignment that delivers another number of shares is paid for once, and marks its wheel', () => {
+  const text = schwabFile(
+    '01/05/2026,Sell to Open,ABC 01/16/2026 5.00 P,2,100',
+    '01/16/2026,Assigned,ABC 01/16/2026 5.00 P,2,',
+    '01/16/2026,Buy,ABC,20,-1000',
+  );
+  expect(outcome(text)).toMatchObject({ shares: 20, cash: -900, warnings: ['event'] });
+});

@@ -30,15 +30,17 @@ export interface Built {
 const NEARLY_FULL = MAX_ENTRIES * 0.9;
 
 /** Starts a new wheel once shares have been held, all have gone and no option is open. */
-function cut({ steps, heldBefore }: Story): Step[][] {
+function cut({ steps, heldBefore }: Story, stated: number): Step[][] {
   const wheels: Step[][] = [[]];
-  let shares = heldBefore ?? Infinity;
+  let shares = Math.max(heldBefore ?? Infinity, stated);
   let hasHeld = shares > 0;
   let [open, length] = [0, 0];
   for (const step of steps) {
     const isPayment = step.action === 'dividend' || step.action === 'cash';
     const ended = (hasHeld || length >= NEARLY_FULL) && shares === 0 && open === 0;
-    if (ended && !isPayment && step.action !== 'event') {
+    // Of shares held before, only the fewest are known, and another call suggests that there were more.
+    const mayHoldMore = heldBefore !== 0 && wheels.length === 1 && step.option?.type === 'call';
+    if (ended && !isPayment && !mayHoldMore && step.action !== 'event') {
       wheels.push([]);
       [hasHeld, length] = [false, 0];
     }
@@ -63,11 +65,14 @@ function dealt(fills: readonly Fill[], wheels: readonly Step[][]): Fill[][] {
   return lists;
 }
 
-/** The one step from a ticker's fills to its wheels. Fills that name their wheel make just that one. */
-export function wheelsFrom(fills: readonly Fill[], asWritten = false): Built {
+/**
+ * The one step from a ticker's fills to its wheels. Fills that name their wheel make just that one.
+ * `stated` are the shares that the user says were held before them.
+ */
+export function wheelsFrom(fills: readonly Fill[], asWritten = false, stated = 0): Built {
   const story = asWritten ? storyAsWritten(fills) : storyOf(fills);
   const { steps, heldBefore, assumed } = story;
-  const parts = fills[0]?.wheel ? [steps] : cut(story);
+  const parts = fills[0]?.wheel ? [steps] : cut(story, stated);
   let lists: Fill[][] | undefined;
   const count = (among: readonly Step[], is: (step: Step) => boolean) => among.filter(is).length;
   return {

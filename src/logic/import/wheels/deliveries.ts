@@ -39,11 +39,20 @@ export function withDeliveries(steps: readonly Step[]): { steps: Step[]; assumed
       else missing.delete(step);
     }
   }
-  for (const [step, shares] of missing) step.cash = exact(step.cash! - shares * step.option!.strike!);
+  const unusual = new Set(steps.filter(({ action, option }) => action === 'delivered' && option!.adjusted));
+  const paid = new Set(missing.size > 0 ? trades.map((trade) => `${trade.date} ${gross(trade)}`) : []);
+  for (const [step, shares] of missing) {
+    const atStrike = exact(-shares * step.option!.strike!);
+    // The strike's cash for another number of shares shows an adjusted option, whatever its root.
+    if (paid.has(`${step.date} ${atStrike}`)) {
+      unusual.add(step);
+      missing.delete(step);
+    } else step.cash = exact(step.cash! + atStrike);
+  }
 
   const joined: Step[] = [];
   for (const step of steps) {
-    if (step.action === 'delivered' && step.option!.adjusted) {
+    if (unusual.has(step)) {
       // What it delivered is unknown, so its share row stays a trade of its own.
       step.action = 'expired';
       joined.push(beside(step, { action: 'event', note: 'adjustedOption' }));
