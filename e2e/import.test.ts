@@ -16,7 +16,7 @@ const records = async (screen) =>
 test('a file becomes a wheel, a later one extends it, and that can be undone', async () => {
   const screen = await app.open('/strategies/import');
   await offerTrades(screen, UNTIL_MARCH);
-  await expectPhrase(screen, 'import-row', /ABC.*\$45\.30.*200 shares · cash −\$9,065\.20.*New: 1 wheel/);
+  await expectPhrase(screen, 'import-row', /ABC.*\$45\.30.*200 shares Cash −\$9,065\.20.*New: 1 wheel/);
   await screen.press('leftOut.noOptionSold');
   await expectPhrase(screen, 'left-out', /no option sold \(1\).*DEF · Line 5/);
   for (const label of ['Nothing to import', 'Import 1 ticker']) {

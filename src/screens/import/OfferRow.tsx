@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Choice as Options } from '@/components/controls/Choice';
@@ -18,8 +19,20 @@ interface Props {
 
 const TICK = 24;
 
+/** Wraps as a whole, so that a sign never parts from its amount. */
+const Figure = ({ label, children }: { label: string | null; children: ReactNode }) => (
+  <View style={[styles.line, styles.figure]}>
+    {label && (
+      <Text variant="note" tone="secondary">
+        {label}
+      </Text>
+    )}
+    {children}
+  </View>
+);
+
 export function OfferRow({ offer, choice, onChoice }: Props) {
-  const { title, news, holding, value, label, warnings, question } = offerText(offer, format);
+  const { title, news, shares, cash, value, label, warnings, question } = offerText(offer, format);
   const ticked = choice !== 'skip';
   const isNew = canBeTaken(offer);
   const asks = isNew && offer.rivals.length > 0;
@@ -47,16 +60,20 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
           <Text variant="rowTitle" style={styles.lead}>
             {title}
           </Text>
-          {label && (
-            <Text variant="note" tone="secondary">
-              {label}
+          <Figure label={label}>
+            <Text variant="value" tone={label ? 'primary' : 'secondary'}>
+              {value}
             </Text>
-          )}
-          <Text variant="value" tone={label ? 'primary' : 'secondary'}>
-            {value}
-          </Text>
+          </Figure>
         </View>
-        <Text variant="detail">{holding}</Text>
+        <View style={styles.line}>
+          <Text variant="detail" style={styles.lead}>
+            {shares}
+          </Text>
+          <Figure label={IMPORT.cash}>
+            <Text variant="detail">{cash}</Text>
+          </Figure>
+        </View>
         <Text variant="note" tone="secondary">
           {news}
         </Text>
@@ -104,6 +121,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.m, paddingVertical: SPACE.m },
   body: { flex: 1, gap: SPACE.hair },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.s },
+  figure: { marginLeft: 'auto', maxWidth: '100%', justifyContent: 'flex-end' },
   lead: { flexGrow: 1 },
   question: { gap: SPACE.s, paddingBottom: SPACE.m },
 });

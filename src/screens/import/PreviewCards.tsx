@@ -51,7 +51,7 @@ export function PreviewCards({
       )}
       {shown.length > 0 && (
         <Card rows heading={IMPORT.tickers}>
-          {fresh.length > 2 && (
+          {Object.keys(allTicked(plan)).length > 2 && (
             <Button
               name="tickAll"
               label={anyTicked ? IMPORT.none : IMPORT.all}

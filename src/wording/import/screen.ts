@@ -24,6 +24,7 @@ export const IMPORT = {
   reading: 'Reading the file',
   saving: 'Saving the wheels',
   tickers: 'Tickers',
+  cash: 'Cash',
   all: 'Tick all',
   none: 'Untick all',
   nothingOffered: 'This file has no put or call sold on a stock or a fund, so it holds no wheel.',
@@ -86,7 +87,7 @@ function warningText(warning: Warning, format: Format): string {
     case 'spreads':
       return 'Traded only as spreads.';
     case 'heldBefore':
-      return `${warning.count ? `${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. Their wheel shows no figures until you type what they cost.`;
+      return `${warning.count ? `At least ${count('share')} ${warning.count === 1 ? 'was' : 'were'}` : 'Shares were'} held before this file. Their wheel shows no figures until you type what they cost.`;
     case 'transferred':
       return 'Shares came or went without a price. The wheel asks for it.';
     case 'openedBefore':
@@ -136,7 +137,8 @@ export function offerText(offer: Offer, format: Format) {
   return {
     title: ticker || 'No ticker',
     news: news(offer, format),
-    holding: `${shares} · cash ${format.change(cash)}`,
+    shares,
+    cash: format.change(cash),
     ...standingText(standing, format),
     warnings: [
       ...offer.warnings.map((warning) => warningText(warning, format)),

@@ -1,6 +1,7 @@
 import equal from 'fast-deep-equal';
 
-import { blankWheel, type WheelInputs } from '../../wheel/inputs';
+import { COUNT } from '../../forms/fields';
+import { blankWheel, isCycle, type WheelInputs } from '../../wheel/inputs';
 import { spanOf, type Fill } from '../fill';
 import { takenText, type Taken } from '../taken';
 import { wheelsFrom, type Built, type BuiltWheel } from '../wheels/build';
@@ -46,6 +47,12 @@ export interface Extended<Record> extends Omit<Built, 'wheels'> {
 
 const byId = (entries: readonly Portable[]) => new Map(entries.map((entry) => [entry.id, entry]));
 
+/** Its contracts, which size a typed basis and the next put, are those of the last option sold. */
+function blankFor(ticker: string, entries: readonly Portable[]): WheelInputs {
+  const contracts = entries.filter(isCycle).pop()?.contracts ?? 1;
+  return { ...blankWheel({ defaultContracts: Math.min(contracts, COUNT.max) }), ticker: ticker || null };
+}
+
 /** Puts the user's own entries back where they stood, and keeps an order that the user has changed. */
 function arranged(
   fromFiles: Portable[],
@@ -88,7 +95,6 @@ export function extend<Record extends StoredWheel>(
     earlier && !asWritten ? statedShares(typedIn, old, fresh.fills, earlier.heldBefore) : NONE_STATED;
   const built = wheelsFrom([...old, ...fresh.fills], asWritten, stated.all);
   const title = asWritten || fresh.account === 1 ? fresh.wheel : `${fresh.ticker}, account ${fresh.account}`;
-  const blank = { ...blankWheel({ defaultContracts: 1 }), ticker: fresh.ticker || null };
   const inputsOf = (base: WheelInputs, entries: readonly Portable[], { fills }: BuiltWheel): WheelInputs => ({
     ...base,
     cycles: toEntries(entries),
@@ -100,7 +106,7 @@ export function extend<Record extends StoredWheel>(
     const wheels = built.wheels.map((wheel): Wheel<Record> => {
       const inputs = () => {
         const { entries, fields } = contentsOf(wheel);
-        return inputsOf({ ...blank, ...fields }, entries, wheel);
+        return inputsOf({ ...blankFor(fresh.ticker, entries), ...fields }, entries, wheel);
       };
       return { record: null, inputs, length: wheel.length, title };
     });
@@ -153,7 +159,7 @@ export function extend<Record extends StoredWheel>(
     const reordered = order.some((place, index) => place < (order[index - 1] ?? 0));
     const arrangement = record ? arranged(entries[at]!, list, own, reordered) : entries[at]!;
     const base = {
-      ...(record?.inputs ?? blank),
+      ...(record?.inputs ?? blankFor(fresh.ticker, arrangement)),
       ...(!(record && equal(fields, oldContents[at]?.fields)) && fields),
       ...(stated.basisFound && { costBasis: null }),
     };

@@ -17,11 +17,9 @@ export interface StatedShares {
 
 export const NONE_STATED: StatedShares = { typed: 0, all: 0, basisFound: false };
 
-const lotOf = ({ contracts }: WheelInputs) => (contracts ?? 1) * SHARES_PER_CONTRACT;
-
 function inBasis(wheel: WheelInputs): number {
   const wereAssigned = wheel.cycles.some(({ outcomes }) => outcomes.some(({ lot }) => lot === 'same'));
-  return wheel.costBasis && !wereAssigned ? lotOf(wheel) : 0;
+  return wheel.costBasis && !wereAssigned ? (wheel.contracts ?? 1) * SHARES_PER_CONTRACT : 0;
 }
 
 function boughtBefore(day: string, wheel: WheelInputs): number {
@@ -29,7 +27,7 @@ function boughtBefore(day: string, wheel: WheelInputs): number {
   const purchases = wheel.cycles.filter(
     ({ source, type, date }, at) => !source && type === 'purchase' && (date ? date < day : at < start),
   );
-  return total(purchases, ({ shares }) => shares ?? lotOf(wheel));
+  return total(purchases, ({ shares }) => shares);
 }
 
 /** `fewest` is what the `old` fills show to have been held before them. */

@@ -294,3 +294,11 @@ test('an assignment that delivers another number of shares is paid for once, and
   );
   expect(outcome(text)).toMatchObject({ shares: 20, cash: -900, warnings: ['event'] });
 });
+
+test('calls without their shares are pointed out, and size the basis that the user then types', () => {
+  const text = schwabFile(CALL.replace(',1,', ',3,'));
+  expect([previewOf(text).offers[0].standing().uncovered, imported(text)[0].inputs.contracts]).toEqual([
+    true,
+    3,
+  ]);
+});
