@@ -32,6 +32,9 @@ function verbOf(row: FidelityRow, action: string) {
 }
 
 function details(row: FidelityRow, action: string, isOption: boolean, quantityAt: Column): Details {
+  // Vested shares are listed as bought for nothing, which is not their cost.
+  if (action.startsWith('YOU BOUGHT RSU') && !row.number('amount'))
+    return { action: 'moved', quantity: row.amount(quantityAt) };
   if (TRADE.test(action)) {
     const cancel = /^\w+ CANCEL/.test(action);
     const effect = isOption && !cancel && /(OPEN|CLOS)ING TRANS/.exec(action)?.[1];

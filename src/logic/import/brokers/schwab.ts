@@ -30,8 +30,8 @@ function details(row: SchwabRow, words: string, isOption: boolean): Details {
   const quantity = row.number('quantity') ?? 0;
   const cash = row.number('amount') ?? 0;
   if (isOption) {
-    if (words === 'EXPIRED') return { action: 'expired', quantity, cash };
-    if (words === 'ASSIGNED') return { action: 'delivered', quantity: Math.abs(quantity), cash };
+    if (words.includes('EXPIR')) return { action: 'expired', quantity, cash };
+    if (words.includes('ASSIGN')) return { action: 'delivered', quantity: Math.abs(quantity), cash };
     if (words.includes('EXERCISE')) return { action: 'delivered', quantity: -Math.abs(quantity), cash };
   }
   if (words.includes('SPLIT'))
@@ -39,11 +39,22 @@ function details(row: SchwabRow, words: string, isOption: boolean): Details {
       action: 'split',
       quantity,
       cash,
-      note: words.startsWith('REVERSE') && !isOption ? 'reverse' : null,
+      note: words.includes('REVERSE') && !isOption ? 'reverse' : null,
     };
   if (quantity && words.startsWith('STOCK DIV')) return { action: 'trade', quantity };
   if (quantity && /JOURNAL|TRANSFER|STOCK PLAN/.test(words)) return { action: 'moved', quantity };
   return otherRow(words, quantity, cash);
+}
+
+/** Rows from TD Ameritrade's years call nearly every event a journal, and name it in the description. */
+function subjectOf(row: SchwabRow) {
+  const [words, symbol] = [row.words('action'), row.words('symbol')];
+  if (!row.text('description').startsWith('TDA TRAN')) return { words, symbol };
+  const [, event = words, ticker] = /- ([^(]+)(?:\(([A-Z.]+)\))?/.exec(row.words('description')) ?? [];
+  return {
+    words: words.startsWith('JOURNAL') ? event : words,
+    symbol: ticker && (!symbol || isCusip(symbol)) ? ticker : symbol,
+  };
 }
 
 /** A reverse split takes the old shares away under their CUSIP, beside the row that brings the new ones. */
@@ -77,8 +88,8 @@ export const schwab: Reader = {
       reader(rows) {
         const retired = retiredSymbols(rows.filter((row) => /^reverse/i.test(row.text('action'))));
         return (row) => {
-          const words = row.words('action');
-          const symbol = row.words('symbol');
+          const { words, symbol } = subjectOf(row);
+          if (words.startsWith('CASH ALTERNATIVES')) return 'moneyFund';
           if (!words) return symbol ? row.fault('action') : 'notATrade';
           const instrument = instrumentOf(retired.get(symbol) ?? symbol);
           if (

@@ -302,3 +302,35 @@ test('calls without their shares are pointed out, and size the basis that the us
     3,
   ]);
 });
+
+test('Schwab’s rows from TD Ameritrade are read by their descriptions', () => {
+  const rows = [
+    '01/05/2026,Sell to Open,ABC 01/16/2026 50.00 P,TDA TRAN - Sold 1,1,,,100',
+    '01/20/2026,Journaled Shares,ABC 01/16/2026 50.00 P,TDA TRAN - REMOVAL OF OPTION DUE TO ASSIGNMENT (0ABC..MG6),1,,,',
+    '01/20/2026,Buy,00000A101,TDA TRAN - Bought 100 (ABC) @50.0000,100,,,-5000',
+    '01/20/2026,Sell to Open,ABC 02/20/2026 52.00 C,TDA TRAN - Sold 1,1,,,100',
+    '02/23/2026,Journaled Shares,ABC 02/20/2026 52.00 C,TDA TRAN - REMOVAL OF OPTION DUE TO EXPIRATION (0ABC..BK6),1,,,',
+    '02/24/2026,Qualified Dividend,,TDA TRAN - QUALIFIED DIVIDEND (ABC),,,,30',
+    '02/24/2026,Journaled Shares,,TDA TRAN - W-8 WITHHOLDING (ABC),,,,-9',
+    '02/27/2026,Journaled Shares,MMDA1,TDA TRAN - CASH ALTERNATIVES INTEREST (MMDA1),1.25,,,',
+    '03/02/2026,Journaled Shares,ABC,TDA TRAN - STOCK SPLIT (ABC),100,,,',
+  ];
+  expect(outcome(under('schwab', 1, rows))).toMatchObject({
+    cash: -4779,
+    shares: 200,
+    breakeven: 24,
+    warnings: [],
+    entries: {
+      0: { outcomes: [{ kind: 'assigned', date: '2026-01-16' }] },
+      1: { outcomes: [{ kind: 'expired' }] },
+    },
+  });
+});
+
+test('vested shares ask for their cost', () => {
+  const text = fixture('fidelity').replace(
+    '05/18/2026',
+    '05/19/2026,,,YOU BOUGHT RSU#### (ABC),ABC,,,,70,,,,0.00,\n$&',
+  );
+  expect(outcome(text)).toMatchObject({ shares: 270, breakeven: null, warnings: ['transferred'] });
+});

@@ -1,4 +1,4 @@
-import { contractKey, type Fill } from '../fill';
+import { contractKey, daysBetween, SAME_EVENT_DAYS, type Fill } from '../fill';
 import { withActionsSettled } from './corporateActions';
 import { withoutCancelled } from './corrections';
 import { withDeliveries } from './deliveries';
@@ -77,9 +77,17 @@ function play(days: readonly Step[][], positions: Positions): Step[] {
   return waiting;
 }
 
+/** An option ends by its expiry, though its row may be booked after the weekend. */
+function stepOnItsDay(fill: Fill): Step {
+  const step = stepOf(fill);
+  const date = step.action === 'expired' || step.action === 'delivered' ? step.option!.expiry : null;
+  if (date && date < step.date! && daysBetween(step, { date }) <= SAME_EVENT_DAYS) step.date = date;
+  return step;
+}
+
 /** One ticker's fills, in any order, as the steps that its ledger plays. */
 export function storyOf(fills: readonly Fill[]): Story {
-  const settled = withActionsSettled(withoutCancelled(fills.map(stepOf)));
+  const settled = withActionsSettled(withoutCancelled(fills.map(stepOnItsDay)));
   const { steps, assumed } = withDeliveries(mergedByDay(settled));
   const days = runs(steps, (first, step) => first.date === step.date);
   const heldBefore = sharesHeldBefore(days);
