@@ -36,6 +36,9 @@ export interface Reading<Inputs, Result> {
   problems: Problems;
 }
 
+/** Always the same object, so that a key redraws no field but its own. */
+const NO_PROBLEMS: Problems = {};
+
 /** Typed text to a result. The calculator's own checks also run beside a field that cannot be read. */
 export function evaluate<Inputs, Result>(
   calculator: Calculator<Inputs, Result>,
@@ -46,7 +49,8 @@ export function evaluate<Inputs, Result>(
   const solved = calculator.solve(inputs);
   if ('problems' in solved)
     return { inputs, answer: null, problems: { ...problems, ...solved.problems, ...problems } };
-  return { inputs, answer: hasProblems(problems) ? null : { inputs, result: solved.result }, problems };
+  if (hasProblems(problems)) return { inputs, answer: null, problems };
+  return { inputs, answer: { inputs, result: solved.result }, problems: NO_PROBLEMS };
 }
 
 /** Stored text as this device writes it. It is rewritten only if it was typed with other separators. */
