@@ -34,17 +34,19 @@ const FROM_THE_TOP = { disabled: true };
 export function HistoryScreen() {
   const { status, records, unreadable } = useRecords();
   const unsaved = useUnsaved();
-  const filter = useDeferredValue(useHistoryView());
+  const filter = useHistoryView();
+  const rowFilter = useDeferredValue(filter);
   const { reopen, resume } = useReopening();
   const [renaming, setRenaming] = useState<Calculation | null>(null);
   const list = useRef<FlashListRef<Calculation>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [filter]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [rowFilter]);
 
   // In a hidden browser tab every row measures nothing, and the list would draw them all to fill itself.
   const drawn = useIsFocused() || Platform.OS !== 'web';
   const any = status !== 'failed' && records.length > 0;
   const whole = filter.kind === 'all' && filter.search === '';
-  const shown = any ? filtered(records, filter) : [];
+  const found = any ? filtered(records, filter).length : 0;
+  const shown = any ? filtered(records, rowFilter) : [];
   const setAside = filtered(
     unsaved.setAside.map((draft) => unsavedRow(draft, format)),
     filter,
@@ -68,10 +70,10 @@ export function HistoryScreen() {
       )}
       {any && whole && <BackupStatus work={[...records, ...unsaved.all]} />}
       {setAside.length > 0 && <UnsavedCard rows={setAside} onOpen={resume} />}
-      {shown.length > 0 && (
+      {found > 0 && (
         <Inline spread style={styles.summary}>
           <Text testID="history-count" variant="heading" tone="secondary" aria-live="polite">
-            {status === 'ready' ? calculationsText(shown.length, format) : HISTORY.loading}
+            {status === 'ready' ? calculationsText(found, format) : HISTORY.loading}
           </Text>
           <Button
             name="exportCsv"

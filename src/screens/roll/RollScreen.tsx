@@ -1,8 +1,6 @@
 import { useEffect, useMemo, useRef } from 'react';
 
 import { Notice } from '@/components/feedback/Notice';
-import { Card } from '@/components/layout/Card';
-import { LineItem } from '@/components/results/LineItem';
 import { hapticChanged } from '@/device/haptics';
 import { today } from '@/logic/dates/calendarDate';
 import { rollCalculator, type Verdict } from '@/logic/roll/calculator';
@@ -22,6 +20,7 @@ import { priceSource } from '../calculator/priceSource';
 import { useCalculator } from '../calculator/useCalculator';
 import { useLatest } from '../calculator/useLatest';
 import { CostsCard, NewOptionCard, OldOptionCard } from './InputCards';
+import { PositionCard } from './PositionCard';
 import { recordInWheel } from './recordInWheel';
 
 /** A field that is empty for a moment on the way to its next value does not count as a change. */
@@ -64,11 +63,7 @@ export function RollScreen() {
       <OldOptionCard />
       <NewOptionCard days={inputs.newDte} daysLeft={daysLeftOf(inputs)} />
       <CostsCard feesNote={feesNote(inputs, answer?.result, format)} />
-      <Card heading={ROLL.position}>
-        {rollPosition(answer, format).map((line) => (
-          <LineItem key={line.id} {...line} />
-        ))}
-      </Card>
+      <PositionCard answer={answer} />
     </CalculatorPage>
   );
 }

@@ -2,18 +2,17 @@ import { SplitBar } from '@/components/charts/SplitBar';
 import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { useCardWidth } from '@/components/layout/useCardWidth';
-import { LineItem } from '@/components/results/LineItem';
-import { Table } from '@/components/results/Table';
 import { sizingCalculator } from '@/logic/sizing/calculator';
 import { format } from '@/state/format';
 import { CALCULATOR, FIELDS } from '@/wording/calculator';
 import { sizingBreakdown } from '@/wording/sizing/breakdown';
-import { assignmentFigures, capitalSplit, sizingReport, stressRows } from '@/wording/sizing/report';
+import { capitalSplit, sizingReport } from '@/wording/sizing/report';
 import { resizeLabel, sizedTradeNote, SIZING, SIZING_FIELDS, SIZING_HELP } from '@/wording/sizing/screen';
 
 import { CalculatorPage } from '../calculator/CalculatorPage';
 import { NumberRow } from '../calculator/NumberRow';
 import { useCalculator } from '../calculator/useCalculator';
+import { ExposureCards } from './ExposureCards';
 import { useSizedTrade } from './useSizedTrade';
 
 export function SizingScreen() {
@@ -46,14 +45,7 @@ export function SizingScreen() {
         <NumberRow path="strike" {...FIELDS.strike} placeholder={CALCULATOR.optional} />
         <NumberRow path="multiplier" {...SIZING_FIELDS.multiplier} />
       </Card>
-      <Card heading={SIZING.assignment}>
-        {assignmentFigures(session.answer, format).map((figure) => (
-          <LineItem key={figure.id} {...figure} />
-        ))}
-      </Card>
-      <Card rows heading={SIZING.stress} note={SIZING.stressNote}>
-        <Table columns={SIZING.stressColumns} rows={stressRows(result, format)} />
-      </Card>
+      <ExposureCards answer={session.answer} />
     </CalculatorPage>
   );
 }
