@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { CONTAINMENT } from '@/theme/containment';
 import { RADIUS, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
 
@@ -19,7 +20,7 @@ interface Props extends ViewProps {
 export function Card({ heading, note, rows, style, children, ...rest }: Props) {
   const styles = useStyles();
   const card = (
-    <View style={[styles.card, !rows && styles.padded, style]} {...rest}>
+    <View style={[styles.card, CONTAINMENT.whole, !rows && styles.padded, style]} {...rest}>
       {rows ? <Rows>{children}</Rows> : children}
     </View>
   );
