@@ -11,6 +11,7 @@ export const CALCULATOR = {
   none: 'None',
   trade: 'The trade',
   saved: 'Saved to History',
+  keptFromNow: 'Saved. Each step is kept from now on.',
   updated: 'Updated in History',
   alreadySaved: 'Already in History',
   setAside: 'Your unsaved work is kept in History',

@@ -1,4 +1,5 @@
-import { Platform, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/theme/measures';
 import { themedStyles } from '@/theme/scheme';
@@ -23,20 +24,14 @@ export interface ChoiceProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A browser's radio button answers the space bar, which a Pressable leaves to buttons. */
-const onSpace = (choose: () => void): object => ({
-  onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    choose();
-  },
-});
-
 /** One of a few options. */
 export function Choice<Value extends string>(props: ChoiceProps<Value>) {
   const { name, label, options, value, onChange, look = 'segments', style } = props;
   const styles = useStyles();
   const segments = look === 'segments';
+  const strip = useRef<ScrollView>(null);
+  const bringIntoSight = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({ x: layout.x - layout.width, animated: false });
 
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[look], style]}>
@@ -49,7 +44,7 @@ export function Choice<Value extends string>(props: ChoiceProps<Value>) {
             aria-checked={chosen}
             testID={`choice-${name}-${option.value}`}
             onPress={() => onChange(option.value)}
-            {...(Platform.OS === 'web' && onSpace(() => onChange(option.value)))}
+            onLayout={look === 'strip' && chosen ? bringIntoSight : undefined}
             style={segments && styles.segment}>
             <View
               style={
@@ -71,7 +66,11 @@ export function Choice<Value extends string>(props: ChoiceProps<Value>) {
   );
 
   return look === 'strip' ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled">
       {group}
     </ScrollView>
   ) : (

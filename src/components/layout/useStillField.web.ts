@@ -27,7 +27,12 @@ function holdFocusedField(page: HTMLElement, content: HTMLElement) {
   function keep() {
     if (held?.field.isConnected && held.height !== content.offsetHeight) {
       const range = content.offsetHeight - page.clientHeight;
-      const placing = placingAfter(topOf(held.field) - held.top, { offset: held.offset, above }, range);
+      // A scroll is reported a frame late. At the page's end, though, the browser has cut the offset short.
+      const offset =
+        page.scrollTop < page.scrollHeight - page.clientHeight - 1
+          ? page.scrollTop
+          : Math.max(page.scrollTop, held.offset);
+      const placing = placingAfter(topOf(held.field) - held.top, { offset, above }, range);
       leaveRoom(placing.above, placing.below);
       page.scrollTop = placing.offset;
     }

@@ -1,6 +1,7 @@
 import { toast } from '@/components/feedback/toast';
 import { hapticSaved } from '@/device/haptics';
-import type { Content } from '@/logic/records/calculation';
+import { calculatorIdOf, type Content } from '@/logic/records/calculation';
+import { CALCULATORS } from '@/logic/records/calculators';
 import { library } from '@/state/history';
 import type { ChooseTarget } from '@/state/library';
 import { ask } from '@/state/questions';
@@ -20,7 +21,7 @@ export async function saveToHistory(draftId: string, content: Content) {
     const { as } = await library.saveDraft(draftId, content, askForTarget);
     if (as === 'cancelled') return;
     hapticSaved();
-    toast({ text: SAID[as] });
+    toast({ text: CALCULATORS[calculatorIdOf(content)].livesOn ? CALCULATOR.keptFromNow : SAID[as] });
   } catch {
     toast({ text: CALCULATOR.notSaved, failed: true });
   }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Choice as Options } from '@/components/controls/Choice';
 import { Icon } from '@/components/controls/Icon';
@@ -45,12 +45,6 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
         : 'ellipse-outline';
 
   const toggle = () => onChoice(ticked ? 'skip' : 'add');
-  // A browser's checkbox answers the space bar, which a Pressable leaves to buttons.
-  function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) toggle();
-  }
 
   const summary = (
     <>
@@ -94,7 +88,6 @@ export function OfferRow({ offer, choice, onChoice }: Props) {
           aria-checked={ticked}
           testID={`choice-import-${offer.ticker}`}
           onPress={toggle}
-          {...(Platform.OS === 'web' && ({ onKeyDown } as object))}
           style={styles.row}>
           {summary}
         </Touchable>

@@ -61,7 +61,7 @@ export async function saveAsNewWheel(draftId: string) {
   await storing(async () => {
     await library.saveDraft(draftId, content, async () => 'new');
     journalOf(draftId).forget();
-  }, KEEPING.saved);
+  }, CALCULATOR.keptFromNow);
 }
 
 export async function backToSavedWheel(draftId: string) {

@@ -7,7 +7,6 @@ export const KEEPING = {
   duplicate: 'Duplicate',
   newWheel: 'New wheel',
   empty: 'An empty wheel is not kept. To delete this one, go to History.',
-  saved: 'Saved. Each step is kept from now on.',
   duplicated: 'This copy is a what-if. The original is unchanged.',
   whatIf: 'A what-if: it is left out of the totals and the income over all wheels.',
   save: 'Save the changes',
