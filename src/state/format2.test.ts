@@ -32,8 +32,10 @@ test.each([fromStorage, fromBackup])('every record and draft opens whole (%#)', 
   expect(
     records.map((record) => keyFigure(solvedContent(calculatorIdOf(record), record.inputs), US).value),
   ).toEqual(['$44.40', '−$1,146.30', '4.18%', '6', '$200.00', '$200.00', '$700.00']);
-  expect(app.unsaved().map(({ values }) => values)).toMatchObject(
-    backup.drafts.map(({ text }) => JSON.parse(text).values),
+  const byCalculator = (drafts) =>
+    Object.fromEntries(drafts.map((draft) => [draft.calculator, draft.values]));
+  expect(byCalculator(app.unsaved())).toMatchObject(
+    byCalculator(backup.drafts.map(({ text }) => JSON.parse(text))),
   );
 });
 
