@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { roundHalfUp, sum } from '../numbers/decimal';
 import { boughtPut, call, CALLED_AWAY, entry, outcome, put, wheel, workedWheel } from '../testing/campaigns';
 import { incomeBook } from './income';
-import { incomeView } from './incomeView';
+import { incomeView, openingMonth } from './incomeView';
 import { anyCampaign } from './testing/anyCampaign';
 import { saved, sixWheels } from './testing/portfolio';
 
@@ -83,6 +83,14 @@ test('idle months count in the average while a wheel runs, and every year with i
     monthSteps: { earlier: '2026-11', later: '2027-01' },
   });
   expect(incomeView(worked, '2026-01', '2029-03').monthSteps.earlier).toBeNull();
+});
+
+test('a new year opens on the old one until it has income', () => {
+  const running = incomeBook([saved(workedWheel())]);
+  expect([openingMonth(running, '2026-12'), openingMonth(running, '2027-01')]).toEqual([
+    '2026-12',
+    '2026-05',
+  ]);
 });
 
 test('the months and the undated line add up to the wheels’ net profit, to the cent', () => {

@@ -2,9 +2,15 @@ import { ratio } from '../numbers/decimal';
 import type { IncomeBook } from './income';
 import { monthsAfter, monthsOf, yearOf, type Month } from './months';
 
-/** Where a book opens: at this month or, when its wheels are all closed, at their last. */
+/** This month or, when a book's wheels are all closed, their last. */
 export const latestMonth = ({ anyOpen, months }: IncomeBook, thisMonth: Month): Month =>
   (!anyOpen && months[months.length - 1]) || thisMonth;
+
+/** Where a book opens: at this month, unless only an earlier year has anything to show. */
+export function openingMonth({ months }: IncomeBook, thisMonth: Month): Month {
+  const last = months[months.length - 1];
+  return last && yearOf(last) < yearOf(thisMonth) ? last : thisMonth;
+}
 
 /** One month of an income book within its year, and the ways to their neighbours. */
 export function incomeView(book: IncomeBook, month: Month, thisMonth: Month) {

@@ -5,7 +5,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Page } from '@/components/layout/Page';
 import { useToday } from '@/device/today';
 import { incomeBook } from '@/logic/myWheels/income';
-import { incomeView, latestMonth } from '@/logic/myWheels/incomeView';
+import { incomeView, latestMonth, openingMonth } from '@/logic/myWheels/incomeView';
 import { monthOf, type Month } from '@/logic/myWheels/months';
 import { format } from '@/state/format';
 import { INCOME, INCOME_HELP, leftOutText, monthList, yearLines } from '@/wording/myWheels/income';
@@ -27,7 +27,8 @@ export function IncomeScreen() {
   const records = [...counted, ...uncounted.map(({ record }) => record)];
   const chosen = records.find(({ id }) => id === wheelId) ?? null;
   const book = incomeBook(chosen ? [chosen] : counted);
-  const view = incomeView(book, picked ?? (chosen ? latestMonth(book, thisMonth) : thisMonth), thisMonth);
+  const opening = openingMonth(book, chosen ? latestMonth(book, thisMonth) : thisMonth);
+  const view = incomeView(book, picked ?? opening, thisMonth);
   const leftOut = leftOutText(book);
 
   function show(id: string | null, month: Month | null = null) {
