@@ -1,9 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { expo } = require('./app.json');
 const { UNUSED_MODULES } = require('./scripts/unusedModules');
 const { webFontFor } = require('./scripts/webFonts');
 
 const config = getDefaultConfig(__dirname);
+
+// The web build has the app's version compiled in, and Metro's cache would keep the old one.
+config.cacheVersion = expo.version;
 
 const libraryPath = (file) => file.replaceAll('\\', '/').replace(/^.*\/node_modules\/|\.\w+$/g, '');
 
