@@ -8,7 +8,7 @@ import { Text } from '../controls/Text';
 import { fittedSize } from './fit';
 
 interface Props extends Pick<Figure, 'id' | 'value' | 'tone'> {
-  variant: 'hero' | 'sticky';
+  variant: 'hero' | 'sticky' | 'amount';
   width: number;
 }
 

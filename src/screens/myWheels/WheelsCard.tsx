@@ -6,6 +6,8 @@ import { Text } from '@/components/controls/Text';
 import { Touchable } from '@/components/controls/Touchable';
 import { Card } from '@/components/layout/Card';
 import { Inline } from '@/components/layout/Inline';
+import { useCardWidth } from '@/components/layout/useCardWidth';
+import { FittedFigure } from '@/components/results/FittedFigure';
 import { useToday } from '@/device/today';
 import { format } from '@/state/format';
 import { SPACE } from '@/theme/measures';
@@ -16,14 +18,17 @@ import { openIncome } from './actions';
 import { PairLine } from './PairLine';
 import { useWheels } from './useWheels';
 
+const CHEVRON = 18;
+
 /** My wheels in brief, at the top of Strategies. Nothing until a wheel is saved. */
 export function WheelsCard() {
   const wheels = useWheels();
   const today = useToday();
+  const width = useCardWidth() - CHEVRON - SPACE.m;
   if (wheels.counted.length + wheels.uncounted.length === 0) return null;
 
   const { total, counts, income } = summary(wheels, { today, format, isStale: isStaleQuote });
-  const chevron = <Icon name="chevron-forward" tone="secondary" />;
+  const chevron = <Icon name="chevron-forward" size={CHEVRON} tone="secondary" />;
 
   return (
     <Card rows testID="wheels-card">
@@ -38,9 +43,7 @@ export function WheelsCard() {
               <Text variant="note" tone="secondary">
                 {total.label}
               </Text>
-              <Text variant="amount" tone={total.tone}>
-                {total.value}
-              </Text>
+              <FittedFigure value={total.value} tone={total.tone} variant="amount" width={width} />
             </Inline>
           </Inline>
           <PairLine words={[{ text: counts }]} />
@@ -53,9 +56,7 @@ export function WheelsCard() {
       <Touchable testID="action-income" onPress={openIncome} style={styles.row}>
         <Inline spread style={styles.text}>
           <Text variant="label">{income.label}</Text>
-          <Text variant="amount" testID={`result-${income.id}`}>
-            {income.value}
-          </Text>
+          <FittedFigure id={income.id} value={income.value} variant="amount" width={width} />
         </Inline>
         {chevron}
       </Touchable>
