@@ -45,6 +45,26 @@ test('the second half of a double tap lands on nothing', async () => {
   expect(new URL(screen.page.url()).pathname).toBe('/history');
 });
 
+test('a toast never passes over the tabs or Save, where it would take a tap', async () => {
+  const screen = await app.open('/roll');
+  await screen.fill(ROLL);
+  const covered = screen.page.evaluate(async () => {
+    const byId = (id) => document.querySelector(`[data-testid="${id}"]`);
+    const under = new Set();
+    for (let frames = 0; frames < 40; frames += byId('toast') ? 1 : 0) {
+      await new Promise(requestAnimationFrame);
+      for (const id of ['tab-history', 'action-save']) {
+        const { x, y, width, height } = byId(id).getBoundingClientRect();
+        const top = document.elementFromPoint(x + width / 3, y + height / 2);
+        if (byId('toast')?.contains(top)) under.add(id);
+      }
+    }
+    return [...under];
+  });
+  await screen.press('save');
+  expect(await covered).toEqual([]);
+});
+
 test('typing replaces a prefilled number, and a second tap places the caret', async () => {
   const screen = await app.open('/strategies/covered-call', { hasTouch: true });
   const contracts = screen.byId('input-contracts');

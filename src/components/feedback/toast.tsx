@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
@@ -94,6 +94,7 @@ const swipedAway = () => useShown.setState({ shown: [] });
 
 /** What lies over every screen: the toasts, and the shield against double taps. */
 export function ToastHost() {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const animationConfig = useReducedMotion() ? ({ type: 'timing', duration: 0 } as const) : undefined;
   const empty = useShown(({ shown }) => shown.length === 0);
@@ -103,21 +104,25 @@ export function ToastHost() {
 
   return (
     <>
-      <Toast
-        config={config}
-        position="bottom"
-        autoHide={false}
-        avoidKeyboard={false}
-        bottomOffset={bottom + BOTTOM_OFFSET}
-        animationConfig={animationConfig}
-        onHide={swipedAway}
-      />
+      <View style={[styles.stage, { bottom: bottom + BOTTOM_OFFSET }]}>
+        <Toast
+          config={config}
+          position="bottom"
+          autoHide={false}
+          avoidKeyboard={false}
+          bottomOffset={0}
+          animationConfig={animationConfig}
+          onHide={swipedAway}
+        />
+      </View>
       <TapShield />
     </>
   );
 }
 
 const useStyles = themedStyles(({ inner, fill }) => ({
+  // Sliding in over the bars, a toast would take a tap that was meant for them.
+  stage: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   frame: { width: '100%', maxWidth: SIZE.column, paddingHorizontal: SPACE.l, gap: SPACE.s },
   bar: {
     flexDirection: 'row',
