@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/controls/Button';
@@ -15,6 +15,8 @@ import { SPACE } from '@/theme/measures';
 import { CALCULATOR, EMPTY_BREAKDOWN } from '@/wording/calculator';
 import { spokenResult, type Report, type Section } from '@/wording/report';
 
+import { ScrolledContext } from './ResultPage';
+
 interface Props {
   report: Report;
   /** Called only while the breakdown is open. */
@@ -30,6 +32,8 @@ export function ResultCard({ report, breakdown, above, below, onReset, onShare }
   const [open, setOpen] = useState(false);
   const toggle = () => setOpen((was) => !was);
   const sections = open ? breakdown() : null;
+  const deferred = useDeferredValue(report);
+  const details = useContext(ScrolledContext) ? deferred : report;
   useAnnouncement(spokenResult(report));
 
   return (
@@ -37,7 +41,7 @@ export function ResultCard({ report, breakdown, above, below, onReset, onShare }
       {above}
       <Headline figure={report.headline} width={width} open={open} onToggle={toggle} />
       {below}
-      <ReportDetails report={report} width={width} />
+      <ReportDetails report={details} width={width} />
       {sections && <Breakdown sections={sections.length > 0 ? sections : EMPTY_BREAKDOWN} />}
       <View>
         <Hairline />

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/layout/Page';
@@ -10,6 +10,9 @@ import type { KeyFigure } from '@/wording/report';
 
 /** How far the page scrolls before the large figure starts to leave. */
 const FIGURE_TOP = 64;
+
+/** Whether the large figure has scrolled away, and the slim bar stands in for it. */
+export const ScrolledContext = createContext(false);
 
 interface Props {
   headline: KeyFigure;
@@ -29,7 +32,7 @@ export function ResultPage({ headline, behind, children }: Props) {
         style={[styles.page, CONTAINMENT.sealed]}
         scrollEventThrottle={16}
         onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > FIGURE_TOP)}>
-        {children}
+        <ScrolledContext value={scrolled}>{children}</ScrolledContext>
       </Page>
       {scrolled && (
         <SlideIn>

@@ -31,22 +31,25 @@ import { useReopening } from './useReopening';
 /** The list would otherwise hold its place, and leave a new first row above the fold. */
 const FROM_THE_TOP = { disabled: true };
 
+/** It follows a key at once, and the rows a frame later. */
+function Found({ records }: { records: readonly Calculation[] }) {
+  return calculationsText(filtered(records, useHistoryView()).length, format);
+}
+
 export function HistoryScreen() {
   const { status, records, unreadable } = useRecords();
   const unsaved = useUnsaved();
-  const filter = useHistoryView();
-  const rowFilter = useDeferredValue(filter);
+  const filter = useDeferredValue(useHistoryView());
   const { reopen, resume } = useReopening();
   const [renaming, setRenaming] = useState<Calculation | null>(null);
   const list = useRef<FlashListRef<Calculation>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [rowFilter]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [filter]);
 
   // In a hidden browser tab every row measures nothing, and the list would draw them all to fill itself.
   const drawn = useIsFocused() || Platform.OS !== 'web';
   const any = status !== 'failed' && records.length > 0;
   const whole = filter.kind === 'all' && filter.search === '';
-  const found = any ? filtered(records, filter).length : 0;
-  const shown = any ? filtered(records, rowFilter) : [];
+  const shown = any ? filtered(records, filter) : [];
   const setAside = filtered(
     unsaved.setAside.map((draft) => unsavedRow(draft, format)),
     filter,
@@ -70,10 +73,10 @@ export function HistoryScreen() {
       )}
       {any && whole && <BackupStatus work={[...records, ...unsaved.all]} />}
       {setAside.length > 0 && <UnsavedCard rows={setAside} onOpen={resume} />}
-      {found > 0 && (
+      {shown.length > 0 && (
         <Inline spread style={styles.summary}>
           <Text testID="history-count" variant="heading" tone="secondary" aria-live="polite">
-            {status === 'ready' ? calculationsText(found, format) : HISTORY.loading}
+            {status === 'ready' ? <Found records={records} /> : HISTORY.loading}
           </Text>
           <Button
             name="exportCsv"
