@@ -1,13 +1,7 @@
-import { daysAfter, type CalendarDate } from '../dates/calendarDate';
+import { daysAfter, weekdayFrom, weekdayOf, type CalendarDate } from '../dates/calendarDate';
 import type { Market } from './indices';
 
 const [SUNDAY, MONDAY, THURSDAY, FRIDAY, SATURDAY] = [0, 1, 4, 5, 6];
-
-const weekdayOf = (date: CalendarDate) => new Date(date).getUTCDay();
-
-/** The first such weekday on or after a date. */
-const weekdayFrom = (weekday: number, date: CalendarDate) =>
-  daysAfter(date, (weekday - weekdayOf(date) + 7) % 7);
 
 export const thirdFriday = (year: number, month: number): CalendarDate =>
   weekdayFrom(FRIDAY, `${year}-${String(month).padStart(2, '0')}-15`);

@@ -1,6 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { calendarDate, daysAfter, daysApart, fridayFrom } from './calendarDate';
+import { SEEDED } from '../testing/solving';
+import { calendarDate, daysAfter, daysApart, fridayFrom, weekdayOf } from './calendarDate';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -22,4 +25,19 @@ test('the Friday from a Friday is that day', () => {
     '2026-01-09',
     '2026-01-09',
   ]);
+});
+
+test('days and weekdays are those of the local calendar, where the clocks change', () => {
+  vi.stubEnv('TZ', 'America/New_York');
+  const days = fc.integer({ min: -4000, max: 4000 });
+  fc.assert(
+    fc.property(days, days, (start, apart) => {
+      const from = addDays(new Date(2026, 0, 1, 12), start);
+      const to = addDays(from, apart);
+      expect(daysAfter(calendarDate(from), apart)).toBe(calendarDate(to));
+      expect(daysApart(calendarDate(from), calendarDate(to))).toBe(apart);
+      expect(weekdayOf(calendarDate(to))).toBe(to.getDay());
+    }),
+    SEEDED,
+  );
 });
