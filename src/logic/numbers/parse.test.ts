@@ -94,4 +94,15 @@ describe.each(LOCALES.split(' '))('%s', (locale) => {
       { ...SEEDED, numRuns: 100 },
     );
   });
+
+  test('bare digits read as they do with a space after them', () => {
+    fc.assert(
+      fc.property(fc.stringMatching(/^\d{1,15}(\.\d{1,3})?$/), (text) => {
+        expect(parseNumber(text, separators, 'money'), text).toBe(
+          parseNumber(`${text} `, separators, 'money'),
+        );
+      }),
+      { ...SEEDED, numRuns: 300 },
+    );
+  });
 });

@@ -17,6 +17,8 @@ const SIGNS: Record<NumberKind, RegExp | null> = {
 };
 /** Thousands, or the Indian lakh and crore, once every group mark is an underscore. */
 const GROUPED = /^(?:[1-9]\d{0,2}(?:_\d{3})+|[1-9]\d?(?:_\d{2})+_\d{3})$/;
+/** The same in every locale. A long wheel reads hundreds of these on each key. */
+const PLAIN = /^\d{1,9}(?:\.\d\d?)?$/;
 
 function toAscii(text: string, separators: Separators): string {
   return text.replace(/[^ -~]/g, (character) => {
@@ -48,6 +50,7 @@ export function parseNumber(
   separators: Separators,
   kind: NumberKind,
 ): number | null | Unreadable {
+  if (PLAIN.test(text)) return Number(text);
   if (text.length > MAX_LENGTH) return 'tooManyDigits';
   const sign = SIGNS[kind];
   const ascii = toAscii(text, separators).trim();
