@@ -126,6 +126,7 @@ export function QuotesCard({ session: { values, answer, edit }, now, format }: B
   const { index, quotes } = values;
   const [picking, setPicking] = useState(false);
   const drawn = useDeferredValue(answer);
+  const drawnQuote = (expiry: CalendarDate) => drawn?.result.quotes.find((quote) => quote.expiry === expiry);
   const shown = answer?.result.strikes ?? null;
   const strikes = useLatest(shown);
   const any = quotes.length > 0;
@@ -146,7 +147,7 @@ export function QuotesCard({ session: { values, answer, edit }, now, format }: B
             key={`${at} ${expiry}`}
             at={at}
             expiry={expiry}
-            note={quoteNote(answer?.result.quotes[at], format)}
+            note={quoteNote(drawnQuote(expiry), format)}
             now={now}
             strikes={strikes}
             edit={edit}
