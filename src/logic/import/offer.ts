@@ -24,9 +24,6 @@ export interface Warning {
   count: number;
 }
 
-/** About a screenful. The preview works out this many standings before it is shown. */
-export const OFFERS_AT_A_TIME = 8;
-
 export interface Standing {
   shares: number | null;
   breakeven: Decimal | null;

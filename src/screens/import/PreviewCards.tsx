@@ -4,7 +4,6 @@ import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { allTicked, isTaken, type Choices } from '@/logic/import/changes';
-import { OFFERS_AT_A_TIME } from '@/logic/import/offer';
 import { fileText, IMPORT } from '@/wording/import/screen';
 
 import { AccountCard } from './AccountCard';
@@ -12,6 +11,9 @@ import type { Preview } from './flow';
 import { LeftOutCard } from './LeftOutCard';
 import { OfferRow } from './OfferRow';
 import { useSome } from './useSome';
+
+/** About a screenful. The preview works out this many standings before it is shown. */
+const OFFERS_AT_A_TIME = 8;
 
 interface Props {
   preview: Preview;
