@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../dates/calendarDate';
+import { daysApart, type CalendarDate } from '../dates/calendarDate';
 import { MAX_PLACES } from '../numbers/parse';
 
 export interface Contract {
@@ -86,11 +86,9 @@ export const total = <Item>(items: readonly Item[], of: (item: Item) => number |
 export const contractKey = (option: Contract | null): string =>
   option ? `${option.type} ${option.strike} ${option.expiry}` : 'shares';
 
-export const DAY_MS = 86_400_000;
-
 /** How many days lie between two rows, either way round. */
-export const daysBetween = (a: Pick<Fill, 'date'>, b: Pick<Fill, 'date'>): number =>
-  a.date === b.date ? 0 : Math.abs(Date.parse(a.date ?? '') - Date.parse(b.date ?? '')) / DAY_MS;
+export const dayGap = (a: Pick<Fill, 'date'>, b: Pick<Fill, 'date'>): number =>
+  a.date === b.date ? 0 : Math.abs(daysApart(a.date ?? '', b.date ?? ''));
 
 export function spanOf(rows: readonly Pick<Fill, 'date'>[]) {
   const dates = [...new Set(rows.map(({ date }) => date))].filter(Boolean).sort();

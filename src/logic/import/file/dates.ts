@@ -1,19 +1,19 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import type { CalendarDate } from '../../dates/calendarDate';
-import { DAY_MS } from '../fill';
 import { remembered } from './remembered';
 import type { Readings } from './spelling';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const MINUTE_MS = 60_000;
 /** New York's winter time. In summer it misplaces only the hour after midnight, when no option trades. */
 const NEW_YORK_MINUTES = -300;
 /** The day that spreadsheets number 0. */
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 
 const numberedDay = remembered((day: number): CalendarDate =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10),
+  new Date(day * millisecondsInDay).toISOString().slice(0, 10),
 );
-const dayAt = (moment: number) => numberedDay(Math.floor(moment / DAY_MS));
+const dayAt = (moment: number) => numberedDay(Math.floor(moment / millisecondsInDay));
 
 /** Takes a month by number or name and a year of two digits or four. Null for a day that does not exist. */
 export function dayOf(year = '', month = '', day = ''): CalendarDate | null {
@@ -35,7 +35,7 @@ function inNewYork([, year, month, day, hour, minute, zoneHours = '0', zoneMinut
   if (!dayOf(year, month, day)) return null;
   const zone = Number(zoneHours) * 60 + (zoneHours.startsWith('-') ? -1 : 1) * Number(zoneMinutes);
   const clock = Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hour), Number(minute));
-  return dayAt(clock + (NEW_YORK_MINUTES - zone) * MINUTE_MS);
+  return dayAt(clock + (NEW_YORK_MINUTES - zone) * millisecondsInMinute);
 }
 
 function plainDate(text: string): CalendarDate | null {
@@ -44,7 +44,7 @@ function plainDate(text: string): CalendarDate | null {
   if ((parts = YEAR_FIRST.exec(text))) return dayOf(parts[1], parts[2] ?? parts[4], parts[3] ?? parts[5]);
   if ((parts = DAY_THEN_NAME.exec(text))) return dayOf(parts[3], parts[2], parts[1]);
   if ((parts = NAME_THEN_DAY.exec(text))) return dayOf(parts[3], parts[1], parts[2]);
-  if ((parts = SERIAL.exec(text))) return dayAt(SERIAL_ZERO + Number(parts[1]) * DAY_MS);
+  if ((parts = SERIAL.exec(text))) return dayAt(SERIAL_ZERO + Number(parts[1]) * millisecondsInDay);
   return null;
 }
 

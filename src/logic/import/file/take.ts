@@ -1,6 +1,6 @@
 import type { Reader, Reading, Table } from '../brokers/reader';
 import { isIndex, isMoneyFund, otherCurrency } from '../brokers/symbols';
-import { daysBetween, exact, isTrade, SAME_EVENT_DAYS, type Fill, type LeftOut } from '../fill';
+import { dayGap, exact, isTrade, SAME_EVENT_DAYS, type Fill, type LeftOut } from '../fill';
 import { Refused } from '../refusal';
 import { BadCell, type Row, type Sheet } from './row';
 
@@ -13,7 +13,7 @@ function check(fill: Fill, row: Row, sheet: Sheet) {
   if (exact(cash + fees) * quantity > 0) row.fault('amount');
   // A trade after its option's expiry shows that the guess at the dates was wrong.
   const late = option?.expiry && fill.date! > option.expiry;
-  if (late && sheet.guessedDate && daysBetween(fill, { date: option.expiry }) > SAME_EVENT_DAYS) {
+  if (late && sheet.guessedDate && dayGap(fill, { date: option.expiry }) > SAME_EVENT_DAYS) {
     throw new Refused({ cause: 'ambiguousDate', ...sheet.guessedDate });
   }
 }

@@ -1,7 +1,8 @@
 import equal from 'fast-deep-equal';
 
+import { daysApart } from '../../dates/calendarDate';
 import { isOption } from '../../wheel/inputs';
-import { DAY_MS, SAME_EVENT_DAYS, total } from '../fill';
+import { SAME_EVENT_DAYS, total } from '../fill';
 import { portableOutcome } from '../wheels/entries';
 import type { Portable, PortableOutcome } from '../wheels/portable';
 
@@ -46,7 +47,7 @@ const DIVIDEND_DAYS = 35;
 /** Whether an entry that the user made by hand is the trade that a file now brings. */
 export function isSameTrade(typed: Portable, fresh: Portable): boolean {
   if (typed.type !== fresh.type || fresh.mark) return false;
-  const later = typed.date && fresh.date ? (Date.parse(fresh.date) - Date.parse(typed.date)) / DAY_MS : null;
+  const later = typed.date && fresh.date ? daysApart(typed.date, fresh.date) : null;
   const within = (days: number) => later === null || (later >= -SAME_EVENT_DAYS && later <= days);
   const agrees = (field: 'expiry' | 'shares' | 'amount') =>
     typed[field] === null || typed[field] === fresh[field];

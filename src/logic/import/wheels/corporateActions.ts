@@ -1,4 +1,4 @@
-import { contractKey, daysBetween, grouped, SAME_EVENT_DAYS, total } from '../fill';
+import { contractKey, dayGap, grouped, SAME_EVENT_DAYS, total } from '../fill';
 import { splitsInto } from './lots';
 import { beside, byDate, changed, combined, runs, type Step } from './step';
 
@@ -83,6 +83,6 @@ function settle(rows: readonly Step[]): Step[] {
 export function withActionsSettled(steps: Step[]): Step[] {
   const rows = steps.filter(isAction).sort(byDate);
   if (rows.length === 0) return steps;
-  const events = runs(rows, (first, row) => daysBetween(first, row) <= SAME_EVENT_DAYS);
+  const events = runs(rows, (first, row) => dayGap(first, row) <= SAME_EVENT_DAYS);
   return steps.filter((step) => !isAction(step)).concat(events.flatMap(settle));
 }

@@ -1,4 +1,4 @@
-import { daysBetween, exact, SAME_EVENT_DAYS } from '../fill';
+import { dayGap, exact, SAME_EVENT_DAYS } from '../fill';
 import { beside, gross, shareChange, takePart, type Step } from './step';
 
 const isShareRow = ({ action, option, quantity }: Step) => action === 'trade' && !option && quantity !== 0;
@@ -18,7 +18,7 @@ export function withDeliveries(steps: readonly Step[]): { steps: Step[]; assumed
   for (const reach of [0, SAME_EVENT_DAYS]) {
     let first = 0;
     for (const [step, wanted] of missing) {
-      const isNear = (at: number) => daysBetween(trades[at]!, step) <= reach;
+      const isNear = (at: number) => dayGap(trades[at]!, step) <= reach;
       while (first < trades.length && trades[first]!.date! < step.date! && (reach === 0 || !isNear(first)))
         first += 1;
       let shares = wanted;

@@ -1,4 +1,4 @@
-import { contractKey, daysBetween, SAME_EVENT_DAYS, type Fill } from '../fill';
+import { contractKey, dayGap, SAME_EVENT_DAYS, type Fill } from '../fill';
 import { withActionsSettled } from './corporateActions';
 import { withoutCancelled } from './corrections';
 import { withDeliveries } from './deliveries';
@@ -81,7 +81,7 @@ function play(days: readonly Step[][], positions: Positions): Step[] {
 function stepOnItsDay(fill: Fill): Step {
   const step = stepOf(fill);
   const date = step.action === 'expired' || step.action === 'delivered' ? step.option!.expiry : null;
-  if (date && date < step.date! && daysBetween(step, { date }) <= SAME_EVENT_DAYS) step.date = date;
+  if (date && date < step.date! && dayGap(step, { date }) <= SAME_EVENT_DAYS) step.date = date;
   return step;
 }
 

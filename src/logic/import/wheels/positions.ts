@@ -1,4 +1,4 @@
-import { daysBetween, exact, SAME_EVENT_DAYS } from '../fill';
+import { dayGap, exact, SAME_EVENT_DAYS } from '../fill';
 import { Lots } from './lots';
 import { beside, changed, shareChange, takePart, type Step } from './step';
 
@@ -89,7 +89,7 @@ export class Positions {
 
   /** For a row that gives only the contracts that a split added. */
   private followsSplit(step: Step): boolean {
-    if (this.lastSplit && daysBetween(this.lastSplit, step) <= SAME_EVENT_DAYS) return true;
+    if (this.lastSplit && dayGap(this.lastSplit, step) <= SAME_EVENT_DAYS) return true;
     const times = this.lots.splitAdding(step.option!, step.quantity);
     if (times) this.split(beside(step, { action: 'split', ratio: [1, times], from: step.from }));
     return times !== null;
