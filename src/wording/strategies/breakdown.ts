@@ -5,7 +5,7 @@ import type { Strategy } from '@/logic/strategies/strategy';
 import { counted } from '../counts';
 import { feesTerm, knownSections, limitText, present, returnLines, type Line, type Section } from '../report';
 import type { StrategyAnswer } from './notes';
-import { breakevensText, profitLabel } from './report';
+import { breakevensText, netProfitCaption } from './report';
 
 export function strategyBreakdown(
   strategy: Strategy,
@@ -42,7 +42,7 @@ export function strategyBreakdown(
           working: `${exact(result.incomePerShare)} ${shares}${feesTerm('−', fees, format)}`,
         },
         {
-          label: profitLabel(strategy, result),
+          label: netProfitCaption(strategy, result),
           value: money(result.netProfit),
           working: `${covered ? `(${strike} − ${exact(price)} + ${credit})` : credit} ${shares}${feesTerm('−', fees, format)}`,
           total: true,

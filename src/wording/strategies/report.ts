@@ -16,7 +16,7 @@ export const breakevensText = (result: StrategyResult | undefined, format: Forma
     ? result.breakevens.map((price) => format.money(price)).join(' and ') || 'None'
     : NO_FIGURE;
 
-export function profitLabel({ capital }: Strategy, result: StrategyResult | undefined) {
+export function netProfitCaption({ capital }: Strategy, result: StrategyResult | undefined) {
   if (capital === 'shares') return 'Net profit if assigned';
   return result?.intrinsic?.gt(0) ? 'Net profit if it expires worthless' : 'Net profit';
 }
@@ -57,7 +57,7 @@ export function strategyReport(
     headline: {
       ...figure(
         'netProfit',
-        profitLabel(strategy, result),
+        netProfitCaption(strategy, result),
         money(result?.netProfit),
         needs ? needs.profit : A_FIX,
       ),
