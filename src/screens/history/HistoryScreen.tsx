@@ -31,7 +31,7 @@ import { useReopening } from './useReopening';
 /** The list would otherwise hold its place, and leave a new first row above the fold. */
 const FROM_THE_TOP = { disabled: true };
 
-/** It follows a key at once, and the rows a frame later. */
+/** The count follows a key at once. The rows take several frames to draw, so they come after it. */
 function Found({ records }: { records: readonly Calculation[] }) {
   return calculationsText(filtered(records, useHistoryView()).length, format);
 }
